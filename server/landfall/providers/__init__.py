@@ -1,6 +1,9 @@
 """External services, each behind a Protocol. docs/providers.md describes their contracts."""
 
 from dataclasses import dataclass
+from functools import partial
+
+import httpx
 
 from landfall.providers.http import create_http_client
 from landfall.providers.mail import MailGateway, SmtpMailGateway
@@ -20,17 +23,18 @@ class Providers:
     mail: MailGateway
 
 
-def create_providers(settings: Settings) -> Providers:
+def create_providers(settings: Settings, transport: httpx.BaseTransport | None = None) -> Providers:
+    create_client = partial(create_http_client, transport=transport)
     return Providers(
-        sms=HttpSmsGateway(create_http_client(settings.sms_url, settings.sms_api_key)),
+        sms=HttpSmsGateway(create_client(settings.sms_url, settings.sms_api_key)),
         payment=HttpPaymentProvider(
-            create_http_client(settings.payment_url, settings.payment_api_key)
+            create_client(settings.payment_url, settings.payment_api_key)
         ),
         supplier=HttpEsimSupplier(
-            create_http_client(settings.supplier_url, settings.supplier_api_key)
+            create_client(settings.supplier_url, settings.supplier_api_key)
         ),
         push=GorushPushGateway(
-            create_http_client(settings.push_url, settings.push_api_key), settings.ios_bundle_id
+            create_client(settings.push_url, settings.push_api_key), settings.ios_bundle_id
         ),
         mail=SmtpMailGateway(
             host=settings.smtp_host,

@@ -34,11 +34,14 @@ class ErrorBody(BaseModel):
     code: str
 
 
-def create_http_client(base_url: str, api_key: SecretStr) -> httpx.Client:
+def create_http_client(
+    base_url: str, api_key: SecretStr, transport: httpx.BaseTransport | None = None
+) -> httpx.Client:
     return httpx.Client(
         base_url=base_url,
         headers={"Authorization": f"Bearer {api_key.get_secret_value()}"},
         timeout=TIMEOUT_SECONDS,
+        transport=transport,
     )
 
 

@@ -44,6 +44,7 @@ class PaymentState(ProviderModel):
 
 class Payment(PaymentState):
     payment_url: str
+    refunded_cents: int
 
 
 class PaymentEvent(PaymentState):
@@ -75,7 +76,7 @@ class PaymentProvider(Protocol):
     def refund_payment(
         self, payment_ref: str, *, amount_cents: int, idempotency_key: str
     ) -> Refund:
-        """Return money. Poll a `pending` refund with its key; retry a `failed` one with a new key."""
+        """Poll a `pending` refund with its key, and retry a `failed` one with a new key."""
 
 
 @dataclass(frozen=True)

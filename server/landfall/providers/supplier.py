@@ -77,6 +77,7 @@ class PackageUsage(ProviderModel):
     plan_instance_id: str
     used_mb: int = Field(alias="usedMB", ge=0, le=MAX_DATA_MB)
     measured_at: AwareDatetime
+    revoked: bool
 
 
 class ProfileUsage(ProviderModel):
@@ -107,7 +108,7 @@ class EsimSupplier(Protocol):
         """Stop the package. One that was never added is rejected with `package_not_found`."""
 
     def get_usage(self, iccid: str) -> list[PackageUsage]:
-        """Return the cumulative usage of each package on the profile."""
+        """Return the cumulative usage of each package on the profile, revoked ones included."""
 
 
 @dataclass(frozen=True)
