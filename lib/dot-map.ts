@@ -3,6 +3,7 @@ import {
   findCountryLocation,
   findCoverageBounds,
   type Bounds,
+  type Coordinates,
 } from '@/lib/country-grid';
 import {
   createBoundsProjection,
@@ -51,6 +52,7 @@ const MIN_DOT_SPACING_POINTS = 3;
 const MAX_DOT_SPACING_POINTS = 4.4;
 const TARGET_ROW_COUNT = 48;
 const MIN_RECOGNIZABLE_DOT_COUNT = 20;
+const MARKER_CONTEXT_DEGREES = 12;
 const MAX_REGION_SPAN_DEGREES = 200;
 
 function listGridPoints({ left, top, right, bottom }: Rectangle): Point[] {
@@ -116,6 +118,18 @@ function sampleGlobe(isoCodes: readonly string[], focusArea: Rectangle): Dots {
   return dots;
 }
 
+/** Zooms out from a marker at `center`, so that the surrounding coasts show where it is. */
+function sampleMarkerMap(center: Coordinates, canvas: Rectangle, focusArea: Rectangle): Dots {
+  const bounds = {
+    west: center.longitude - MARKER_CONTEXT_DEGREES,
+    south: center.latitude - MARKER_CONTEXT_DEGREES,
+    east: center.longitude + MARKER_CONTEXT_DEGREES,
+    north: center.latitude + MARKER_CONTEXT_DEGREES,
+  };
+  const projection = createBoundsProjection(bounds, focusArea);
+  return { ...sampleMap([], projection, canvas, focusArea), marker: projection.project(center) };
+}
+
 function sampleDestination(
   isoCodes: readonly string[],
   canvas: Rectangle,
@@ -124,10 +138,11 @@ function sampleDestination(
   const bounds = findCoverageBounds(isoCodes);
   if (!bounds || isWorldwide(bounds)) return sampleGlobe(isoCodes, focusArea);
 
-  const projection = createBoundsProjection(bounds, focusArea);
-  const dots = sampleMap(isoCodes, projection, canvas, focusArea);
-  const needsMarker = isoCodes.length === 1 && dots.covered.length < MIN_RECOGNIZABLE_DOT_COUNT;
-  return needsMarker ? { ...dots, marker: findCenterDots(isoCodes, projection)[0] } : dots;
+  const dots = sampleMap(isoCodes, createBoundsProjection(bounds, focusArea), canvas, focusArea);
+  const [location, ...otherLocations] = isoCodes.flatMap((code) => findCountryLocation(code) ?? []);
+  const isRecognizable = dots.covered.length >= MIN_RECOGNIZABLE_DOT_COUNT;
+  if (isRecognizable || !location || otherLocations.length > 0) return dots;
+  return sampleMarkerMap(location.center, canvas, focusArea);
 }
 
 function buildPaths({ land, covered }: Dots): DotPaths {
