@@ -1,0 +1,64 @@
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from landfall.accounts.router import router as accounts_router
+from landfall.admin.router import router as admin_router
+from landfall.auth.router import router as auth_router
+from landfall.catalog.router import router as catalog_router
+from landfall.companions.router import router as companions_router
+from landfall.config.router import router as config_router
+from landfall.context import AppContext
+from landfall.credit.router import router as credit_router
+from landfall.error_handlers import register_error_handlers
+from landfall.esims.router import router as esims_router
+from landfall.links.router import router as links_router
+from landfall.live.router import router as live_router
+from landfall.notifications.router import router as notifications_router
+from landfall.orders.router import router as orders_router
+from landfall.receipts.router import router as receipts_router
+from landfall.referrals.router import router as referrals_router
+from landfall.refunds.router import router as refunds_router
+from landfall.schemas import ErrorResponse
+from landfall.support.router import router as support_router
+from landfall.usage.router import router as usage_router
+
+ROUTERS = (
+    accounts_router,
+    admin_router,
+    auth_router,
+    catalog_router,
+    companions_router,
+    config_router,
+    credit_router,
+    esims_router,
+    links_router,
+    live_router,
+    notifications_router,
+    orders_router,
+    receipts_router,
+    referrals_router,
+    refunds_router,
+    support_router,
+    usage_router,
+)
+
+
+def create_api() -> FastAPI:
+    """Create the routes alone, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Landfall API",
+        version="1.0.0",
+        openapi_url=None,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    register_error_handlers(app)
+    return app
+
+
+def create_app(context: AppContext) -> FastAPI:
+    app = create_api()
+    app.state.context = context
+    return app

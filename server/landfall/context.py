@@ -1,0 +1,37 @@
+from dataclasses import dataclass
+
+from redis import Redis
+
+from landfall.broker import CommitPublisher, create_redis
+from landfall.database import Database
+from landfall.providers import Providers, create_providers
+from landfall.settings import Settings, load_settings
+
+
+@dataclass(frozen=True)
+class AppContext:
+    """The resources of one process, passed to routes, jobs and commands."""
+
+    settings: Settings
+    database: Database
+    redis: Redis
+    providers: Providers
+    publisher: CommitPublisher
+
+    def close(self) -> None:
+        self.publisher.close()
+        self.database.close()
+        self.redis.close()
+
+
+def create_context(settings: Settings, providers: Providers) -> AppContext:
+    redis = create_redis(settings)
+    publisher = CommitPublisher(settings, redis)
+    database = Database(settings, on_commit=publisher.submit)
+    return AppContext(settings, database, redis, providers, publisher)
+
+
+def load_context() -> AppContext:
+    """Create the context from environment variables."""
+    settings = load_settings()
+    return create_context(settings, create_providers(settings))

@@ -1,0 +1,9 @@
+"""Production entry: `uvicorn landfall.main:app` and `celery -A landfall.main:worker`."""
+
+from landfall.application import create_app
+from landfall.context import load_context
+from landfall.worker import create_worker
+
+context = load_context()
+app = create_app(context)
+worker = create_worker(context)

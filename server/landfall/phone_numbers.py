@@ -1,0 +1,95 @@
+"""Normalization of phone numbers and codes as people type or paste them."""
+
+import unicodedata
+from typing import Annotated
+
+import phonenumbers
+from phonenumbers import PhoneNumberFormat, PhoneNumberType
+from pydantic import AfterValidator, Field
+
+from landfall.errors import ApiError
+from landfall.i18n import N_
+
+MAXIMUM_PHONE_INPUT_LENGTH = 64
+MOBILE_TYPES = (PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE)
+
+
+class InvalidPhoneError(ApiError):
+    code = "invalid_phone"
+    message = N_("That doesn't look like a phone number. Check the country code and the digits.")
+
+
+class PhoneCannotReceiveSmsError(ApiError):
+    code = "phone_cannot_receive_sms"
+    message = N_("This number can't receive our text messages. Please use a mobile number.")
+
+
+class LandlinePhoneError(PhoneCannotReceiveSmsError):
+    message = N_("This is a landline, so it can't receive the code. Please use a mobile number.")
+
+
+class VoipPhoneError(PhoneCannotReceiveSmsError):
+    message = N_(
+        "This is an internet (VoIP) number, so it can't receive the code. "
+        "Please use a mobile number."
+    )
+
+
+ERRORS_BY_NUMBER_TYPE = {
+    PhoneNumberType.FIXED_LINE: LandlinePhoneError,
+    PhoneNumberType.VOIP: VoipPhoneError,
+}
+
+
+def normalize_digits(text: str) -> str:
+    """Convert digits of any script to ASCII, and drop spaces, dashes and direction marks."""
+    return "".join(
+        str(unicodedata.decimal(character, character))
+        for character in unicodedata.normalize("NFKC", text)
+        if not character.isspace() and unicodedata.category(character) not in {"Cf", "Pd"}
+    )
+
+
+def normalize_phone(text: str) -> str:
+    """Return the E.164 form of an international number, written with `+`, `00` or neither."""
+    compact_text = normalize_digits(text).removeprefix("tel:").lstrip("(")
+    # libphonenumber would map letters to keypad digits and so select someone else's number.
+    if any(character.isalpha() for character in compact_text):
+        raise InvalidPhoneError
+    try:
+        number = phonenumbers.parse("+" + compact_text.removeprefix("+").removeprefix("00"))
+    except phonenumbers.NumberParseException:
+        raise InvalidPhoneError from None
+    if not phonenumbers.is_valid_number(number):
+        raise InvalidPhoneError
+    return phonenumbers.format_number(number, PhoneNumberFormat.E164)
+
+
+def normalize_mobile_phone(text: str) -> str:
+    """Return the E.164 form of a number whose type can receive SMS."""
+    phone = normalize_phone(text)
+    number = phonenumbers.parse(phone)
+    number_type = phonenumbers.number_type(number)
+    is_satellite = get_phone_country(phone) == phonenumbers.REGION_CODE_FOR_NON_GEO_ENTITY
+    if number_type not in MOBILE_TYPES or is_satellite:
+        raise ERRORS_BY_NUMBER_TYPE.get(number_type, PhoneCannotReceiveSmsError)
+    return phone
+
+
+def get_phone_country(phone: str) -> str:
+    """Return the ISO 3166-1 alpha-2 code of an E.164 number."""
+    region_code = phonenumbers.region_code_for_number(phonenumbers.parse(phone))
+    return region_code or phonenumbers.UNKNOWN_REGION
+
+
+def get_calling_code(phone: str) -> int | None:
+    return phonenumbers.parse(phone).country_code
+
+
+def format_phone(phone: str) -> str:
+    return phonenumbers.format_number(phonenumbers.parse(phone), PhoneNumberFormat.INTERNATIONAL)
+
+
+MobilePhone = Annotated[
+    str, Field(max_length=MAXIMUM_PHONE_INPUT_LENGTH), AfterValidator(normalize_mobile_phone)
+]

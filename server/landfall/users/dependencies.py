@@ -1,0 +1,57 @@
+"""The two ways in which a route requires a session.
+
+A write takes `user: CurrentUserDep` and opens `context.database.begin()`. A read takes
+`reader: ReaderDep`, which checks the session on the connection that the route then queries.
+"""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPBearer
+from fastapi.security.utils import get_authorization_scheme_param
+from sqlalchemy import Connection
+
+from landfall.database import Database
+from landfall.dependencies import get_context
+from landfall.errors import InvalidSessionError
+from landfall.users.sessions import CurrentUser, authenticate_session, decode_session_id
+
+__all__ = ["CurrentUser", "CurrentUserDep", "Reader", "ReaderDep"]
+
+
+@dataclass(frozen=True, slots=True)
+class Reader:
+    database: Database
+    session_id: UUID
+
+    @contextmanager
+    def connect(self) -> Iterator[tuple[Connection, CurrentUser]]:
+        """Yield an autocommit connection and the user, or raise `InvalidSessionError`."""
+        with self.database.connect() as connection:
+            yield connection, authenticate_session(connection, self.session_id)
+
+
+class SessionBearer(HTTPBearer):
+    """Declares the bearer scheme in OpenAPI and yields a `Reader`, as a single dependency."""
+
+    async def __call__(self, request: Request) -> Reader:  # type: ignore[override]  # Different result
+        scheme, token = get_authorization_scheme_param(request.headers.get("authorization"))
+        if scheme.lower() != "bearer":
+            raise InvalidSessionError
+        context = await get_context(request)
+        return Reader(context.database, decode_session_id(context.settings, token))
+
+
+ReaderDep = Annotated[Reader, Depends(SessionBearer(scheme_name="session"))]
+
+
+def get_current_user(reader: ReaderDep) -> CurrentUser:
+    with reader.connect() as (_, user):
+        return user
+
+
+CurrentUserDep = Annotated[CurrentUser, Depends(get_current_user)]

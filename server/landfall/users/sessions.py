@@ -1,0 +1,74 @@
+"""Session tokens: a JWT names a `user_sessions` row, which every request checks."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from functools import cache
+from uuid import UUID
+
+import jwt
+from sqlalchemy import Connection, bindparam, select, update
+from sqlalchemy.orm import Session
+
+from landfall.errors import InvalidSessionError
+from landfall.i18n import Locale
+from landfall.models import now_utc
+from landfall.settings import Settings
+from landfall.users.models import User, UserSession
+
+TOKEN_ALGORITHM = "HS256"  # noqa: S105 (an algorithm's name)
+SESSION_IDLE_TIMEOUT = timedelta(days=180)
+# Updating `last_used_at` on every request would turn each read into a write.
+LAST_USE_RESOLUTION = timedelta(hours=1)
+
+SELECT_SESSION = (
+    select(User.id, User.phone, User.locale, User.signed_up_at, UserSession.last_used_at)
+    .join_from(UserSession, User)
+    .where(UserSession.id == bindparam("session_id"))
+)
+
+
+@dataclass(frozen=True, slots=True)
+class CurrentUser:
+    id: UUID
+    session_id: UUID
+    phone: str
+    locale: Locale
+    signed_up_at: datetime
+
+
+@cache
+def load_signing_key(secret: str) -> jwt.Key:
+    return jwt.Key.load(secret, TOKEN_ALGORITHM)
+
+
+def issue_session_token(session: Session, settings: Settings, user_id: UUID) -> str:
+    user_session = UserSession(user_id=user_id)
+    session.add(user_session)
+    session.flush()
+    key = load_signing_key(settings.session_secret.get_secret_value())
+    return jwt.encode({"sid": str(user_session.id)}, key, TOKEN_ALGORITHM)
+
+
+def decode_session_id(settings: Settings, token: str) -> UUID:
+    key = load_signing_key(settings.session_secret.get_secret_value())
+    try:
+        claims = jwt.decode(token, key, [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError:
+        raise InvalidSessionError from None
+    return UUID(claims["sid"])
+
+
+def authenticate_session(connection: Connection, session_id: UUID) -> CurrentUser:
+    """Return the session's user and extend the session. `connection` must autocommit."""
+    row = connection.execute(SELECT_SESSION, {"session_id": session_id}).first()
+    if row is None:
+        raise InvalidSessionError
+    user_id, phone, locale, signed_up_at, last_used_at = row
+    now = now_utc()
+    if phone is None or now - last_used_at >= SESSION_IDLE_TIMEOUT:
+        raise InvalidSessionError
+    if now - last_used_at >= LAST_USE_RESOLUTION:
+        connection.execute(
+            update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
+        )
+    return CurrentUser(user_id, session_id, phone, locale, signed_up_at)

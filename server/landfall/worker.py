@@ -1,0 +1,61 @@
+"""The Celery application. Messages carry no data: each tells a worker to read the outbox."""
+
+from datetime import timedelta
+from functools import partial
+
+from celery import Celery
+
+import landfall.auth.tasks
+import landfall.catalog.tasks
+import landfall.companions.tasks
+import landfall.delivery.tasks
+import landfall.esims.tasks
+import landfall.jobs.tasks
+import landfall.metadata
+import landfall.notifications.tasks
+import landfall.orders.tasks
+import landfall.refunds.tasks
+import landfall.support.tasks
+import landfall.usage.tasks
+from landfall.broker import RUN_DUE_JOBS_TASK, create_celery
+from landfall.context import AppContext
+from landfall.jobs.registry import PeriodicTask, periodic_tasks
+from landfall.jobs.runner import claim_due_job, run_job
+from landfall.models import now_utc
+
+WORKER_THREAD_COUNT = 8
+OUTBOX_POLL_INTERVAL = timedelta(seconds=5)
+# Bounds how long a backlog can delay a graceful shutdown or a periodic task.
+MAXIMUM_TASK_DURATION = timedelta(seconds=5)
+
+
+def create_worker(context: AppContext) -> Celery:
+    celery = create_celery(context.settings)
+    celery.conf.update(
+        worker_pool="threads",
+        worker_concurrency=WORKER_THREAD_COUNT,
+        worker_hijack_root_logger=False,
+        worker_enable_remote_control=False,
+        beat_scheduler="celery.beat:Scheduler",
+    )
+
+    def run_due_jobs(context: AppContext) -> None:
+        deadline = now_utc() + MAXIMUM_TASK_DURATION
+        while job := claim_due_job(context):
+            run_job(context, job)
+            if now_utc() >= deadline:
+                celery.send_task(RUN_DUE_JOBS_TASK)
+                return
+
+    def schedule_task(name: str, task: PeriodicTask, interval: timedelta) -> None:
+        def run_task() -> None:
+            task(context)
+
+        signature = celery.task(run_task, name=name, shared=False).s()
+        seconds = interval.total_seconds()
+        celery.add_periodic_task(seconds, signature, name=name, expires=seconds)
+
+    schedule_task(RUN_DUE_JOBS_TASK, run_due_jobs, OUTBOX_POLL_INTERVAL)
+    for task, interval in periodic_tasks.items():
+        schedule_task(f"{task.__module__}.{task.__name__}", task, interval)
+    return celery
