@@ -1,0 +1,1 @@
+"""Destinations and plans, loaded from the supplier."""

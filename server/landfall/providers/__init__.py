@@ -27,12 +27,8 @@ def create_providers(settings: Settings, transport: httpx.BaseTransport | None =
     create_client = partial(create_http_client, transport=transport)
     return Providers(
         sms=HttpSmsGateway(create_client(settings.sms_url, settings.sms_api_key)),
-        payment=HttpPaymentProvider(
-            create_client(settings.payment_url, settings.payment_api_key)
-        ),
-        supplier=HttpEsimSupplier(
-            create_client(settings.supplier_url, settings.supplier_api_key)
-        ),
+        payment=HttpPaymentProvider(create_client(settings.payment_url, settings.payment_api_key)),
+        supplier=HttpEsimSupplier(create_client(settings.supplier_url, settings.supplier_api_key)),
         push=GorushPushGateway(
             create_client(settings.push_url, settings.push_api_key), settings.ios_bundle_id
         ),

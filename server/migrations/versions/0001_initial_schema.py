@@ -10,6 +10,31 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "destinations",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "country",
+                "regional",
+                "global",
+                name="destinationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("iso_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "best_technology",
+            sa.Enum("3G", "4G", "5G", name="technology", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("install_before_travel", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_destinations")),
+    )
+    op.create_table(
         "jobs",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -74,6 +99,26 @@ def upgrade() -> None:
         sa.UniqueConstraint("referral_code", name=op.f("uq_users_referral_code")),
     )
     op.create_table(
+        "plans",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("destination_id", sa.Text(), nullable=False),
+        sa.Column("data_mb", sa.Integer(), nullable=False),
+        sa.Column("validity_days", sa.Integer(), nullable=False),
+        sa.Column("networks", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("country_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("top_up_allowed", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "data_mb > 0 AND validity_days > 0 AND price_cents > 0", name=op.f("ck_plans_positive")
+        ),
+        sa.ForeignKeyConstraint(
+            ["destination_id"], ["destinations.id"], name=op.f("fk_plans_destination_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+    )
+    op.create_index(op.f("ix_plans_destination_id"), "plans", ["destination_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -90,6 +135,8 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("user_sessions")
+    op.drop_table("plans")
     op.drop_table("users")
     op.drop_table("rate_limit_counters")
     op.drop_table("jobs")
+    op.drop_table("destinations")

@@ -1,0 +1,1 @@
+"""Development tooling. Production code never imports it."""

@@ -1,0 +1,50 @@
+"""Assembles the fake providers into one ASGI application."""
+
+import socket
+from collections.abc import Awaitable, Callable
+from http import HTTPStatus
+
+from fastapi import Depends, FastAPI, Request
+from fastapi.responses import JSONResponse
+from pydantic import SecretStr
+
+from dev.fakes import control, messaging, payment, supplier
+from dev.fakes.inbox import serve_inbox
+from dev.fakes.state import FakeProviderError, FakeState
+
+
+def build_provider_urls(base_url: str) -> dict[str, str]:
+    """Return the settings that point the production clients at the fakes under `base_url`."""
+    return {f"{name}_url": f"{base_url}/{name}" for name in ("sms", "payment", "supplier", "push")}
+
+
+def create_fakes_app(state: FakeState, smtp_listener: socket.socket) -> FastAPI:
+    app = FastAPI(
+        title="Landfall fake providers",
+        lifespan=lambda _app: serve_inbox(state, smtp_listener),
+        exception_handlers={FakeProviderError: render_provider_error},
+    )
+    app.state.fakes = state
+    for router, api_key in (
+        (messaging.sms_router, state.settings.sms_api_key),
+        (messaging.push_router, state.settings.push_api_key),
+        (payment.router, state.settings.payment_api_key),
+        (supplier.router, state.settings.supplier_api_key),
+    ):
+        app.include_router(router, dependencies=[Depends(create_api_key_check(api_key))])
+    app.include_router(control.router)
+    return app
+
+
+def create_api_key_check(api_key: SecretStr) -> Callable[[Request], Awaitable[None]]:
+    async def check_api_key(request: Request) -> None:
+        if request.headers.get("Authorization") != f"Bearer {api_key.get_secret_value()}":
+            raise FakeProviderError(HTTPStatus.UNAUTHORIZED, "invalid_api_key")
+
+    return check_api_key
+
+
+async def render_provider_error(_request: Request, error: FakeProviderError) -> JSONResponse:
+    retry_after = error.retry_after_seconds
+    headers = {} if retry_after is None else {"Retry-After": str(retry_after)}
+    return JSONResponse({"code": error.code}, error.status, headers)

@@ -1,0 +1,59 @@
+"""Reads of the plans that are for sale."""
+
+from sqlalchemy import Connection, func, select
+
+from landfall.catalog import schemas
+from landfall.catalog.models import Destination, Plan
+from landfall.errors import NotFoundError
+from landfall.i18n import N_
+
+FEATURED_DESTINATION_IDS = (
+    "tr",
+    "us",
+    "jp",
+    "gb",
+    "ch",
+    "kr",
+    "de",
+    "fr",
+    "au",
+    "europe",
+    "balkans",
+)
+FEATURED_RANKS = {slug: rank for rank, slug in enumerate(FEATURED_DESTINATION_IDS, start=1)}
+
+
+class DestinationNotFound(NotFoundError):
+    code = "destination_not_found"
+    message = N_("We don't have plans for this destination.")
+
+
+def load_destinations(connection: Connection) -> schemas.DestinationList:
+    rows = connection.execute(
+        select(
+            Destination,
+            func.min(Plan.price_cents).label("lowest_price_cents"),
+            func.count().label("plan_count"),
+        )
+        .join(Plan)
+        .where(Plan.active)
+        .group_by(Destination.id)
+        .order_by(Destination.name, Destination.id)
+    ).mappings()
+    return schemas.DestinationList(
+        items=[
+            schemas.Destination(**row, featured_rank=FEATURED_RANKS.get(row["id"])) for row in rows
+        ]
+    )
+
+
+def load_plans(connection: Connection, destination_id: str) -> schemas.PlanList:
+    """Return the active plans, smallest first. A destination that is no longer sold has none."""
+    rows = connection.execute(
+        select(Plan.__table__)
+        .where(Plan.destination_id == destination_id)
+        .order_by(Plan.data_mb, Plan.validity_days, Plan.id)
+    ).all()
+    if not rows:
+        raise DestinationNotFound
+    return schemas.PlanList(items=[schemas.Plan.model_validate(row) for row in rows if row.active])
