@@ -1,0 +1,1 @@
+"""The layout, styles and fonts that all server-rendered pages share."""
