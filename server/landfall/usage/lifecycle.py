@@ -1,0 +1,138 @@
+"""The plan lifecycle: how supplier events change an eSIM and its plans. No I/O happens here.
+
+Every rule compares event times rather than arrival order, so late and repeated events converge.
+"""
+
+from collections.abc import Iterable
+from dataclasses import dataclass, replace
+from datetime import datetime, timedelta
+
+from landfall.esims.status import PlanState, apply_expiry
+from landfall.providers.supplier_events import (
+    AttachEvent,
+    DeletedEvent,
+    SupplierEvent,
+    UsageEvent,
+)
+
+
+@dataclass(slots=True, kw_only=True)
+class PlanSnapshot:
+    id: str
+    destination_id: str
+    countries: list[str]
+    data_mb: int
+    validity_days: int
+    purchased_at: datetime
+    used_mb: int = 0
+    usage_measured_at: datetime | None = None
+    started_at: datetime | None = None
+    depleted_at: datetime | None = None
+    refunded_at: datetime | None = None
+
+    @property
+    def expires_at(self) -> datetime | None:
+        if self.started_at is None:
+            return None
+        return self.started_at + timedelta(days=self.validity_days)
+
+    def get_state(self, now: datetime) -> PlanState:
+        if self.refunded_at is not None:
+            return PlanState.REFUNDED
+        if self.started_at is None:
+            return PlanState.QUEUED
+        state = PlanState.ACTIVE if self.depleted_at is None else PlanState.DEPLETED
+        return apply_expiry(state, self.expires_at, now)
+
+
+@dataclass(slots=True, kw_only=True)
+class EsimSnapshot:
+    iccid: str
+    plans: dict[str, PlanSnapshot]
+    installed_at: datetime | None = None
+    installation_reported_at: datetime | None = None
+    last_attach_country: str | None = None
+    last_attach_at: datetime | None = None
+
+
+def apply_events(esim: EsimSnapshot, events: Iterable[SupplierEvent]) -> EsimSnapshot:
+    """Return a copy of `esim` after `events`, whose ICCIDs are normalized and plan ids known."""
+    result = replace(esim, plans={plan.id: replace(plan) for plan in esim.plans.values()})
+    for event in sorted(events, key=lambda event: (event.occurred_at, event.event_id)):
+        if event.iccid == result.iccid:
+            apply_installation(result, event)
+        if isinstance(event, AttachEvent):
+            apply_attach(result, event)
+        elif isinstance(event, UsageEvent):
+            apply_usage(result, event)
+    return result
+
+
+def apply_installation(esim: EsimSnapshot, event: SupplierEvent) -> None:
+    if isinstance(event, UsageEvent) and event.used_mb == 0:
+        return
+    if esim.installation_reported_at and event.occurred_at < esim.installation_reported_at:
+        return
+    esim.installation_reported_at = event.occurred_at
+    if isinstance(event, DeletedEvent):
+        esim.installed_at = None
+    elif esim.installed_at is None:
+        esim.installed_at = event.occurred_at
+
+
+def apply_attach(esim: EsimSnapshot, event: AttachEvent) -> None:
+    if esim.last_attach_at is None or event.occurred_at >= esim.last_attach_at:
+        esim.last_attach_country = event.country
+        esim.last_attach_at = event.occurred_at
+    if event.plan_instance_id is None:
+        start_covering_plan(esim.plans.values(), event.country, event.occurred_at)
+    else:
+        start_covering_plan([esim.plans[event.plan_instance_id]], event.country, event.occurred_at)
+
+
+def apply_usage(esim: EsimSnapshot, event: UsageEvent) -> None:
+    plan = esim.plans[event.plan_instance_id]
+    time = event.occurred_at
+    plan.used_mb = max(plan.used_mb, event.used_mb)
+    plan.usage_measured_at = max(plan.usage_measured_at or time, time)
+    if event.used_mb > 0 and plan.refunded_at is None:
+        plan.started_at = min(plan.started_at or time, time)
+    if event.used_mb >= plan.data_mb and (plan.depleted_at is None or time < plan.depleted_at):
+        plan.depleted_at = time
+        # Usage arrives hours late, so a later attach may have found this plan still active.
+        if esim.last_attach_country and esim.last_attach_at and esim.last_attach_at > time:
+            start_covering_plan(esim.plans.values(), esim.last_attach_country, esim.last_attach_at)
+
+
+def start_covering_plan(plans: Iterable[PlanSnapshot], country: str, time: datetime) -> None:
+    """Start the plan that an attach in `country` at `time` starts, if there is one."""
+    covering_plans = [plan for plan in plans if country in plan.countries]
+    if any(was_active(plan, time) for plan in covering_plans):
+        return
+    next_plan = select_next_plan(plan for plan in covering_plans if was_queued(plan, time))
+    if next_plan is not None:
+        next_plan.started_at = time
+
+
+def select_next_plan(queued_plans: Iterable[PlanSnapshot]) -> PlanSnapshot | None:
+    return min(
+        queued_plans,
+        key=lambda plan: (len(plan.countries), plan.purchased_at, plan.id),
+        default=None,
+    )
+
+
+def was_active(plan: PlanSnapshot, time: datetime) -> bool:
+    if plan.started_at is None or time < plan.started_at:
+        return False
+    end_times = (plan.expires_at, plan.depleted_at, plan.refunded_at)
+    # The attach that started a plan must not start another, however soon that plan ended.
+    return time == plan.started_at or all(end is None or time < end for end in end_times)
+
+
+def was_queued(plan: PlanSnapshot, time: datetime) -> bool:
+    return (
+        plan.refunded_at is None
+        and plan.purchased_at <= time
+        and (plan.started_at is None or time < plan.started_at)
+    )

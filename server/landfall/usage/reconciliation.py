@@ -1,0 +1,77 @@
+"""Reads usage from the supplier for active plans whose events have stopped arriving."""
+
+from datetime import UTC, timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.orm import Session
+
+from landfall.context import AppContext
+from landfall.esims.models import Esim, PlanInstance
+from landfall.esims.service import lock_esims
+from landfall.esims.status import PlanState
+from landfall.jobs.outbox import JobPayload, enqueue_jobs
+from landfall.models import now_utc
+from landfall.providers.supplier_events import UsageEvent
+from landfall.usage.service import apply_and_save_events
+from landfall.usage.snapshots import lock_snapshots
+
+STALE_USAGE_AGE = timedelta(hours=1)
+# One run a minute stays below the lowest rate limit known among suppliers, 8 requests a second.
+MAX_PLANS_PER_RUN = 300
+# A reading says nothing about which profile is installed, so its event matches no ICCID.
+NO_PROFILE = "none"
+
+
+class ReconcileUsage(JobPayload, frozen=True):
+    job_name = "usage.reconcile_usage"
+
+    esim_id: UUID
+
+
+def enqueue_stale_esims(session: Session) -> None:
+    now = now_utc()
+    last_known_at = func.greatest(
+        PlanInstance.started_at, PlanInstance.usage_measured_at, PlanInstance.usage_checked_at
+    )
+    is_active = PlanInstance.state == PlanState.ACTIVE
+    stale_esim_ids = (
+        select(PlanInstance.esim_id)
+        .join(Esim)
+        .where(is_active, last_known_at <= now - STALE_USAGE_AGE, Esim.owner_user_id.is_not(None))
+        .order_by(last_known_at)
+        .limit(MAX_PLANS_PER_RUN)
+        .correlate(None)
+    )
+    esim_ids = [esim.id for esim in lock_esims(session, Esim.id.in_(stale_esim_ids))]
+    session.execute(
+        update(PlanInstance)
+        .where(is_active, PlanInstance.esim_id.in_(esim_ids))
+        .values(usage_checked_at=now)
+    )
+    enqueue_jobs(session, (ReconcileUsage(esim_id=esim_id) for esim_id in esim_ids))
+
+
+def reconcile_esim(context: AppContext, esim_id: UUID) -> None:
+    with context.database.begin() as session:
+        iccid = session.get_one(Esim, esim_id).iccid
+    if iccid is None:
+        return
+    usages = context.providers.supplier.get_usage(iccid)
+    now = now_utc()
+    events = [
+        UsageEvent(
+            event_id=usage.plan_instance_id,
+            iccid=NO_PROFILE,
+            occurred_at=min(usage.measured_at, now).astimezone(UTC),
+            plan_instance_id=usage.plan_instance_id,
+            used_mb=usage.used_mb,
+        )
+        for usage in usages
+    ]
+    with context.database.begin() as session:
+        for esim in lock_snapshots(session, [iccid], named_plan_ids=(), since=now).values():
+            known_events = [
+                event for event in events if event.plan_instance_id in esim.snapshot.plans
+            ]
+            apply_and_save_events(session, [(esim, known_events)])
