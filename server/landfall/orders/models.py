@@ -78,9 +78,9 @@ class Order(Record):
     validity_days: Mapped[int]
 
     # What the buyer asked for. The plan instance says which eSIM received the plan.
-    assignee_id: Mapped[UUID | None]
+    assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("companions.id"))
     assignee_name: Mapped[str | None]
-    esim_id: Mapped[UUID | None]
+    esim_id: Mapped[UUID | None] = mapped_column(ForeignKey("esims.id"))
     top_up_plan_instance_id: Mapped[UUID | None]
 
     subtotal_cents: Mapped[int]

@@ -1,3 +1,109 @@
-from fastapi import APIRouter
+from collections.abc import Iterator
+from contextlib import contextmanager
+from enum import Enum
+from typing import Annotated
+from uuid import UUID
+
+import structlog
+from fastapi import APIRouter, Header, Query, Response
+
+from landfall.dependencies import ContextDep, LocaleDep
+from landfall.live.topics import Topic
+from landfall.orders import webhooks
+from landfall.orders.checkout import check_out
+from landfall.orders.errors import PaymentUnavailable
+from landfall.orders.models import OrderStatus
+from landfall.orders.payments import cancel_pending_order
+from landfall.orders.queries import load_order, load_orders, read_order
+from landfall.orders.quotes import prepare_purchase
+from landfall.orders.schemas import (
+    CheckoutConflictResponse,
+    Order,
+    OrderList,
+    OrderRequest,
+    Quote,
+    QuoteRequest,
+)
+from landfall.paging import PageDep
+from landfall.providers.errors import ProviderError
+from landfall.schemas import render_json
+from landfall.users.dependencies import CurrentUserDep, ReaderDep
+
+IdempotencyKey = Annotated[str, Header(alias="Idempotency-Key", pattern=r"^[!-~]{1,128}$")]
+PURCHASE_TOPICS: list[str | Enum] = [Topic.ORDERS, Topic.ME, Topic.CREDIT]
 
 router = APIRouter()
+router.include_router(webhooks.router)
+logger = structlog.get_logger()
+
+
+@contextmanager
+def convert_provider_errors() -> Iterator[None]:
+    try:
+        yield
+    except ProviderError as error:
+        logger.warning("payment_provider_failed", error=str(error))
+        raise PaymentUnavailable from error
+
+
+@router.post("/v1/quotes", tags=PURCHASE_TOPICS)
+def get_quote(body: QuoteRequest, user: CurrentUserDep, context: ContextDep) -> Quote:
+    """Price a purchase. This changes nothing."""
+    with context.database.begin() as session:
+        return prepare_purchase(session, context.settings, user.id, body).quote
+
+
+@router.post(
+    "/v1/orders", tags=PURCHASE_TOPICS, responses={409: {"model": CheckoutConflictResponse}}
+)
+def create_order(
+    body: OrderRequest,
+    idempotency_key: IdempotencyKey,
+    user: CurrentUserDep,
+    locale: LocaleDep,
+    context: ContextDep,
+) -> Order:
+    """Check out, after closing an earlier pending order. A total of zero is paid at once.
+
+    Repeat the key after a timeout or a 503, and use a new one after a failed or cancelled order.
+    """
+    with convert_provider_errors():
+        order_id = check_out(context, user.id, idempotency_key, body, locale)
+    return read_order(context, user, order_id)
+
+
+@router.get("/v1/orders", response_model=OrderList, tags=[Topic.ORDERS])
+def list_orders(
+    reader: ReaderDep,
+    page: PageDep,
+    context: ContextDep,
+    status: OrderStatus | None = None,
+    awaiting_delivery: Annotated[
+        bool, Query(alias="awaitingDelivery", description="Only paid, undelivered orders.")
+    ] = False,
+) -> Response:
+    with reader.connect() as (connection, user):
+        orders = load_orders(
+            connection,
+            context.settings,
+            user,
+            page,
+            status=status,
+            awaiting_delivery=awaiting_delivery,
+        )
+    return render_json(orders)
+
+
+@router.get("/v1/orders/{order_id}", response_model=Order, tags=[Topic.ORDERS])
+def get_order(order_id: UUID, reader: ReaderDep, context: ContextDep) -> Response:
+    with reader.connect() as (connection, user):
+        return render_json(load_order(connection, context.settings, user, order_id))
+
+
+@router.post("/v1/orders/{order_id}/cancel", tags=PURCHASE_TOPICS)
+def cancel_order(order_id: UUID, user: CurrentUserDep, context: ContextDep) -> Order:
+    """Close a pending order's payment. The returned order is paid if the money came first."""
+    order = read_order(context, user, order_id)
+    with convert_provider_errors():
+        cancel_pending_order(context, order.id)
+    return read_order(context, user, order.id)

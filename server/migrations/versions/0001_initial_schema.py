@@ -289,6 +289,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_esims_owner_user_id"), "esims", ["owner_user_id"], unique=False)
     op.create_table(
+        "push_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_reminder_plan_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("leased_until", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_push_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_push_tokens_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_tokens")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
+    )
+    op.create_index(op.f("ix_push_tokens_session_id"), "push_tokens", ["session_id"], unique=False)
+    op.create_index(op.f("ix_push_tokens_user_id"), "push_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "esim_profiles",
+        sa.Column("iccid", sa.Text(), nullable=False),
+        sa.Column("esim_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["esim_id"], ["esims.id"], name=op.f("fk_esim_profiles_esim_id")),
+        sa.PrimaryKeyConstraint("iccid", name=op.f("pk_esim_profiles")),
+    )
+    op.create_index(op.f("ix_esim_profiles_esim_id"), "esim_profiles", ["esim_id"], unique=False)
+    op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -349,8 +380,12 @@ def upgrade() -> None:
             name=op.f("ck_orders_amounts_add_up"),
         ),
         sa.ForeignKeyConstraint(
+            ["assignee_id"], ["companions.id"], name=op.f("fk_orders_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
             ["destination_id"], ["destinations.id"], name=op.f("fk_orders_destination_id")
         ),
+        sa.ForeignKeyConstraint(["esim_id"], ["esims.id"], name=op.f("fk_orders_esim_id")),
         sa.ForeignKeyConstraint(["plan_id"], ["plans.id"], name=op.f("fk_orders_plan_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_orders_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
@@ -394,48 +429,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
-        "push_tokens",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("token", sa.Text(), nullable=False),
-        sa.Column("platform", sa.Text(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("session_id", sa.Uuid(), nullable=False),
-        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("local_reminder_plan_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("leased_until", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["session_id"],
-            ["user_sessions.id"],
-            name=op.f("fk_push_tokens_session_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_push_tokens_user_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_tokens")),
-        sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
-    )
-    op.create_index(op.f("ix_push_tokens_session_id"), "push_tokens", ["session_id"], unique=False)
-    op.create_index(op.f("ix_push_tokens_user_id"), "push_tokens", ["user_id"], unique=False)
-    op.create_table(
-        "esim_profiles",
-        sa.Column("iccid", sa.Text(), nullable=False),
-        sa.Column("esim_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(["esim_id"], ["esims.id"], name=op.f("fk_esim_profiles_esim_id")),
-        sa.PrimaryKeyConstraint("iccid", name=op.f("pk_esim_profiles")),
-    )
-    op.create_index(op.f("ix_esim_profiles_esim_id"), "esim_profiles", ["esim_id"], unique=False)
-    op.create_table(
-        "payouts",
-        sa.Column("order_id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("amount_cents", sa.Integer(), nullable=False),
-        sa.Column("failure_count", sa.Integer(), nullable=False),
-        sa.Column("manual_reference", sa.Text(), nullable=True),
-        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_payouts_order_id")),
-        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_payouts")),
-    )
-    op.create_table(
         "pending_pushes",
         sa.Column("push_token_id", sa.Uuid(), nullable=False),
         sa.Column("notification_id", sa.Uuid(), nullable=False),
@@ -458,6 +451,17 @@ def upgrade() -> None:
         "pending_pushes",
         ["notification_id"],
         unique=False,
+    )
+    op.create_table(
+        "payouts",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("manual_reference", sa.Text(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_payouts_order_id")),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_payouts")),
     )
     op.create_table(
         "plan_instances",
@@ -654,11 +658,11 @@ def downgrade() -> None:
     op.drop_table("credit_entries")
     op.drop_table("referrals")
     op.drop_table("plan_instances")
-    op.drop_table("pending_pushes")
     op.drop_table("payouts")
+    op.drop_table("pending_pushes")
+    op.drop_table("orders")
     op.drop_table("esim_profiles")
     op.drop_table("push_tokens")
-    op.drop_table("orders")
     op.drop_table("esims")
     op.drop_table("user_sessions")
     op.drop_table("plans")

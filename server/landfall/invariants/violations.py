@@ -1,0 +1,6 @@
+from typing import NamedTuple
+
+
+class Violation(NamedTuple):
+    invariant: str
+    record_id: str

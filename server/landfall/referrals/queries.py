@@ -1,0 +1,140 @@
+"""Reads for the Refer tab."""
+
+from typing import Any
+
+from sqlalchemy import (
+    Connection,
+    Row,
+    Select,
+    Text,
+    bindparam,
+    cast,
+    func,
+    literal,
+    null,
+    select,
+    union_all,
+)
+
+from landfall.catalog.models import Destination
+from landfall.catalog.summaries import DESTINATION_COLUMNS, build_destination_summary
+from landfall.credit.models import CreditEntry, CreditEntryKind
+from landfall.credit.service import calculate_owed_cents, calculate_spendable_cents
+from landfall.paging import PageRequest, apply_page, split_page
+from landfall.referrals.models import Referral, ReferralState
+from landfall.referrals.schemas import (
+    CreditHistory,
+    CreditHistoryItem,
+    CreditHistoryKind,
+    ReferralSummary,
+)
+from landfall.referrals.service import REFERRAL_CREDIT_CENTS
+from landfall.settings import Settings
+from landfall.users.dependencies import CurrentUser
+from landfall.users.models import User
+
+PHONE_SUFFIX_LENGTH = 4
+
+SUMMARY_STATEMENT = (
+    select(
+        User.referral_code,
+        User.credit_cents,
+        func.count(Referral.id).label("joined_count"),
+        func.count(Referral.id)
+        .filter(Referral.state == ReferralState.CREDITED)
+        .label("ordered_count"),
+    )
+    .outerjoin(
+        Referral, (Referral.referrer_id == User.id) & (Referral.created_at >= User.signed_up_at)
+    )
+    .where(User.id == bindparam("user_id"))
+    .group_by(User.id)
+)
+
+LEDGER_ROWS = select(
+    CreditEntry.id,
+    CreditEntry.created_at,
+    cast(CreditEntry.kind, Text).label("kind"),
+    CreditEntry.amount_cents,
+    CreditEntry.referral_id,
+    CreditEntry.order_id,
+    CreditEntry.destination_id,
+    CreditEntry.data_mb,
+).where(
+    CreditEntry.user_id == bindparam("user_id"),
+    CreditEntry.created_at >= bindparam("signed_up_at"),
+    CreditEntry.kind != CreditEntryKind.FORFEITED,
+)
+
+WAITING_FRIEND_ROWS = select(
+    Referral.id,
+    Referral.created_at,
+    literal(CreditHistoryKind.WAITING.value),
+    Referral.credit_cents,
+    Referral.id.label("referral_id"),
+    null(),
+    null(),
+    null(),
+).where(
+    Referral.referrer_id == bindparam("user_id"),
+    Referral.created_at >= bindparam("signed_up_at"),
+    Referral.state == ReferralState.PENDING,
+)
+
+
+def load_referral_summary(
+    connection: Connection, settings: Settings, user: CurrentUser
+) -> ReferralSummary:
+    row = connection.execute(SUMMARY_STATEMENT, {"user_id": user.id}).one()
+    return ReferralSummary(
+        code=row.referral_code,
+        link=f"{settings.public_base_url}/r/{row.referral_code}",
+        reward_cents=REFERRAL_CREDIT_CENTS,
+        spendable_cents=calculate_spendable_cents(row.credit_cents),
+        owed_cents=calculate_owed_cents(row.credit_cents),
+        joined_count=row.joined_count,
+        ordered_count=row.ordered_count,
+    )
+
+
+def build_history_statement(page: PageRequest) -> Select[*tuple[Any, ...]]:
+    """Page each source before merging them, so that the cost does not grow with the history."""
+    history = union_all(
+        apply_page(LEDGER_ROWS, page, CreditEntry.created_at, CreditEntry.id),
+        apply_page(WAITING_FRIEND_ROWS, page, Referral.created_at, Referral.id),
+    ).subquery()
+    statement = (
+        select(
+            history,
+            func.right(User.phone, PHONE_SUFFIX_LENGTH).label("friend_phone_suffix"),
+            *DESTINATION_COLUMNS,
+        )
+        .outerjoin(Referral, Referral.id == history.c.referral_id)
+        .outerjoin(User, User.id == Referral.referee_id)
+        .outerjoin(Destination, Destination.id == history.c.destination_id)
+    )
+    return apply_page(statement, page, history.c.created_at, history.c.id)
+
+
+def build_history_item(row: Row[*tuple[Any, ...]]) -> CreditHistoryItem:
+    return CreditHistoryItem(
+        id=row.id,
+        created_at=row.created_at,
+        kind=row.kind,
+        amount_cents=row.amount_cents,
+        friend_phone_suffix=row.friend_phone_suffix,
+        order_id=row.order_id,
+        destination=build_destination_summary(row) if row.destination_id else None,
+        data_mb=row.data_mb,
+    )
+
+
+def load_credit_history(
+    connection: Connection, user: CurrentUser, page: PageRequest
+) -> CreditHistory:
+    parameters = {"user_id": user.id, "signed_up_at": user.signed_up_at}
+    rows = connection.execute(build_history_statement(page), parameters).all()
+    page_rows, next_cursor = split_page(rows, page)
+    return CreditHistory(
+        items=[build_history_item(row) for row in page_rows], next_cursor=next_cursor
+    )
