@@ -28,6 +28,7 @@ from landfall.models import Base
 
 
 def build_row_source(model: type[Base], column_names: Sequence[str]) -> TableValuedAlias:
+    """A foreign key column needs an explicit type, since its target may not be imported yet."""
     columns = [column(name, model.__table__.c[name].type) for name in column_names]
     rows = cast(bindparam("rows", type_=Text), JSON)
     return func.json_to_recordset(rows).table_valued(*columns).render_derived(with_types=True)

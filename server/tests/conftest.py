@@ -15,7 +15,7 @@ from tests.helpers.database import create_alembic_config, create_temporary_datab
 from tests.helpers.settings import create_settings
 from tests.helpers.users import create_signed_in_user
 
-pytest_plugins = ["tests.helpers.providers"]
+pytest_plugins = ["tests.helpers.providers", "tests.helpers.esims"]
 
 
 @pytest.fixture(scope="session")

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import Connection, Row, bindparam, select, true
 
 from landfall.catalog.models import Destination
-from landfall.catalog.schemas import DestinationSummary
+from landfall.catalog.summaries import DESTINATION_COLUMNS, build_destination_summary
 from landfall.companions.models import Companion
 from landfall.companions.schemas import AssignedPlan, ClaimStatus, CompanionResponse
 from landfall.companions.tokens import build_claim_url
@@ -52,9 +52,7 @@ SELECT_COMPANIONS = (
         Esim.claimed_at,
         Esim.installed_at,
         ASSIGNED_PLANS,
-        Destination.type.label("destination_type"),
-        Destination.name.label("destination_name"),
-        Destination.iso_codes,
+        *DESTINATION_COLUMNS,
     )
     .outerjoin_from(Companion, Esim, Esim.companion_id == Companion.id)
     .outerjoin(ASSIGNED_PLANS, true())
@@ -110,12 +108,7 @@ def build_assigned_plan(row: CompanionRow) -> AssignedPlan:
     return AssignedPlan(
         order_id=row.order_id,
         plan_id=row.plan_id,
-        destination=DestinationSummary(
-            id=row.destination_id,
-            type=row.destination_type,
-            name=row.destination_name,
-            iso_codes=row.iso_codes,
-        ),
+        destination=build_destination_summary(row),
         data_mb=row.data_mb,
         validity_days=row.validity_days,
         created_at=row.created_at,

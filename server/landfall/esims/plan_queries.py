@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import Connection, Row, bindparam, select, true
 
 from landfall.catalog.models import Destination
-from landfall.catalog.schemas import DestinationSummary
+from landfall.catalog.summaries import DESTINATION_COLUMNS, build_destination_summary
 from landfall.errors import NotFoundError
 from landfall.esims.forecast import (
     DAY,
@@ -72,9 +72,7 @@ SELECT_PLANS = (
         PlanInstance.expires_at,
         PlanInstance.ended_at,
         PlanInstance.destination_id,
-        Destination.type.label("destination_type"),
-        Destination.name.label("destination_name"),
-        Destination.iso_codes,
+        *DESTINATION_COLUMNS,
         Destination.install_before_travel,
         BASELINE_READING.c.measured_at.label("baseline_measured_at"),
         BASELINE_READING.c.used_mb.label("baseline_used_mb"),
@@ -122,12 +120,7 @@ def build_plan_instance(row: PlanRow, now: datetime) -> PlanInstanceResponse:
         order_id=row.order_id,
         bought_by_me=row.bought_by_owner,
         plan_id=row.plan_id,
-        destination=DestinationSummary(
-            id=row.destination_id,
-            type=row.destination_type,
-            name=row.destination_name,
-            iso_codes=row.iso_codes,
-        ),
+        destination=build_destination_summary(row),
         country_codes=row.country_codes,
         is_top_up=row.is_top_up,
         top_up_allowed=row.top_up_allowed and state != PlanState.REFUNDED,

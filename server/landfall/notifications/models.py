@@ -31,7 +31,7 @@ class Notification(Record):
         ),
     )
 
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    user_id: Mapped[UUID] = mapped_column(Uuid, ForeignKey("users.id"))
     kind: Mapped[NotificationKind]
     read_at: Mapped[datetime | None]
 
@@ -39,7 +39,7 @@ class Notification(Record):
     plan_instance_id: Mapped[UUID | None]
     order_id: Mapped[UUID | None]
 
-    destination_id: Mapped[str | None] = mapped_column(ForeignKey("destinations.id"))
+    destination_id: Mapped[str | None] = mapped_column(Text, ForeignKey("destinations.id"))
     companion_name: Mapped[str | None]
     threshold: Mapped[int | None]
     remaining_mb: Mapped[int | None]

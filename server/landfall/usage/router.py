@@ -3,17 +3,12 @@ from pydantic import ValidationError
 
 from landfall.dependencies import ContextDep, RawBodyDep
 from landfall.errors import ApiError, InvalidRequestError
-from landfall.providers.signatures import InvalidSignatureError, verify_webhook
 from landfall.providers.supplier_events import MAX_EVENTS_PER_BATCH, SupplierEventBatch
 from landfall.schemas import render_json
 from landfall.usage.ingestion import ingest_events
+from landfall.webhooks import require_webhook_signature
 
 router = APIRouter(include_in_schema=False)
-
-
-class WebhookSignatureError(ApiError):
-    code = "invalid_signature"
-    message = "The webhook signature is not valid: {reason}."
 
 
 class BatchTooLargeError(ApiError):
@@ -24,11 +19,7 @@ class BatchTooLargeError(ApiError):
 
 @router.post("/webhooks/supplier")
 def receive_supplier_events(request: Request, body: RawBodyDep, context: ContextDep) -> Response:
-    secret = context.settings.supplier_webhook_secret.get_secret_value()
-    try:
-        verify_webhook(body, request.headers, secret)
-    except InvalidSignatureError as error:
-        raise WebhookSignatureError(reason=str(error)) from None
+    require_webhook_signature(request, body, context.settings.supplier_webhook_secret)
     batch = parse_batch(body)
     with context.database.begin() as session:
         result = ingest_events(session, batch.events)
