@@ -60,6 +60,8 @@ def render_page(
         locale=locale,
         text_direction=babel.Locale(locale).text_direction,
         _=lambda message, **fields: translate(message, locale, **fields),
-        ngettext=lambda *arguments, **fields: translate_plural(*arguments, locale, **fields),
+        ngettext=lambda singular, plural, count, **fields: translate_plural(
+            singular, plural, count, locale, **fields
+        ),
     )
     return HTMLResponse(html, status_code, PAGE_HEADERS)

@@ -1,0 +1,1 @@
+"""PDF receipts of paid orders."""

@@ -1,0 +1,57 @@
+"""Chooses a font that can print a given text."""
+
+import unicodedata
+from dataclasses import dataclass
+from functools import cache
+from io import BytesIO
+
+import pymupdf_fonts  # type: ignore[import-untyped]  # The package has no type information.
+from fontTools.ttLib import TTFont  # type: ignore[import-untyped]  # Likewise.
+
+from landfall.pages.static_files import load_static_files
+
+MISSING_GLYPH = "?"
+
+
+@dataclass(frozen=True)
+class Font:
+    name: str
+    content: bytes
+    characters: frozenset[str]
+
+
+def load_font(name: str, content: bytes) -> Font:
+    with TTFont(BytesIO(content)) as font:
+        return Font(name, content, frozenset(map(chr, font.getBestCmap() or {})))
+
+
+@cache
+def load_brand_font(*, bold: bool) -> Font:
+    name = "PlusJakartaSans-Bold" if bold else "PlusJakartaSans-Medium"
+    return load_font(name, load_static_files()[f"{name}.ttf"].content)
+
+
+@cache
+def load_fallback_font(*, bold: bool) -> Font:
+    """Return FiraGO: Latin, Cyrillic, Greek, Arabic, Hebrew, Georgian, Devanagari and Thai."""
+    name = "figbo" if bold else "figo"
+    return load_font(name, pymupdf_fonts.myfont(name))
+
+
+def select_font(text: str, *, bold: bool) -> tuple[Font, str]:
+    """Return one font for all of `text`, so that it is shaped as a whole, and the text to print.
+
+    A character that no font has is printed as `MISSING_GLYPH`.
+    """
+    text = " ".join(unicodedata.normalize("NFC", text).split())
+    font = load_brand_font(bold=bold)
+    if not font.characters.issuperset(text):
+        font = load_fallback_font(bold=bold)
+    return font, "".join(substitute_character(character, font) for character in text)
+
+
+def substitute_character(character: str, font: Font) -> str:
+    if character in font.characters:
+        return character
+    is_invisible = unicodedata.category(character) in ("Cc", "Cf", "Mn")
+    return "" if is_invisible else MISSING_GLYPH
