@@ -24,7 +24,7 @@ def check_invariants(
             typer.echo(f"The check is incomplete: {error}", err=True)
             raise typer.Exit(2) from None
     for violation in violations:
-        typer.echo(f"{violation.record_id}  violates: {violation.invariant}")
+        typer.echo(violation)
     if violations:
         raise typer.Exit(1)
     typer.echo("All invariants hold.")

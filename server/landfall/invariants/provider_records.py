@@ -1,6 +1,6 @@
 """Invariants that compare the database with the payment provider's and the supplier's records.
 
-They hold once an order's jobs are done, so an order with a pending job is left out.
+They hold once an order's jobs are done, so an order that is still in progress is left out.
 """
 
 from collections import defaultdict
@@ -9,12 +9,13 @@ from itertools import groupby
 from operator import attrgetter
 from typing import Any
 
-from sqlalchemy import Row, Text, cast, select
+from sqlalchemy import Row, Text, cast, or_, select
 
 from landfall.context import AppContext
 from landfall.esims.models import Esim, PlanInstance
 from landfall.invariants.violations import Violation
 from landfall.jobs.models import Job, JobStatus
+from landfall.orders.jobs import ExpireOrder, PollPayment
 from landfall.orders.models import Order, OrderStatus, Payout
 from landfall.providers.errors import ProviderRejectedError
 from landfall.providers.payment import PaymentStatus
@@ -28,8 +29,14 @@ UNREFUNDED_STATUSES = (OrderStatus.PAID, OrderStatus.REFUND_REQUESTED)
 OrderRow = Row[*tuple[Any, ...]]
 
 JOB_ORDER_ID = Job.payload["order_id"].as_string()
-BUSY_ORDER_IDS = select(JOB_ORDER_ID).where(
-    Job.status == JobStatus.PENDING, JOB_ORDER_ID.is_not(None)
+UNFINISHED_JOB_ORDER_IDS = select(JOB_ORDER_ID).where(
+    Job.status == JobStatus.PENDING,
+    JOB_ORDER_ID.is_not(None),
+    # These stay queued after the order has left `pending`, and then do nothing.
+    Job.name.not_in([PollPayment.job_name, ExpireOrder.job_name]),
+)
+IS_IN_PROGRESS = or_(
+    Order.status == OrderStatus.PENDING, cast(Order.id, Text).in_(UNFINISHED_JOB_ORDER_IDS)
 )
 ORDERS_STATEMENT = (
     select(
@@ -37,7 +44,7 @@ ORDERS_STATEMENT = (
         Order.status,
         Order.total_cents,
         Order.payment_ref,
-        cast(Order.id, Text).in_(BUSY_ORDER_IDS).label("has_pending_job"),
+        IS_IN_PROGRESS.label("is_in_progress"),
         Payout.manual_reference,
         cast(PlanInstance.id, Text).label("plan_instance_id"),
         PlanInstance.esim_id,
@@ -86,7 +93,7 @@ def fetch_revocations(context: AppContext, iccid: str | None) -> dict[str, list[
 def find_payment_violations(context: AppContext, orders: Sequence[OrderRow]) -> Iterator[Violation]:
     for order in orders:
         # After a manual payout the provider still holds the money.
-        if order.has_pending_job or order.manual_reference:
+        if order.is_in_progress or order.manual_reference:
             continue
         expected_cents = order.total_cents if order.status in UNREFUNDED_STATUSES else 0
         if fetch_held_cents(context, order.payment_ref) != expected_cents:
@@ -108,7 +115,7 @@ def find_package_violations(context: AppContext, orders: Sequence[OrderRow]) -> 
         revocations = fetch_revocations(context, iccid)
         for order in esim_orders:
             order_revocations = revocations.pop(order.plan_instance_id, [])
-            if not order.has_pending_job and not has_correct_packages(order, order_revocations):
+            if not order.is_in_progress and not has_correct_packages(order, order_revocations):
                 yield Violation(PACKAGE_INVARIANT, str(order.id))
         for plan_instance_id in revocations:
             yield Violation(UNKNOWN_PACKAGE_INVARIANT, plan_instance_id)
