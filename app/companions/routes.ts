@@ -1,0 +1,12 @@
+import type { RouteDefinition } from '@/lib/navigation';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Companions: undefined;
+      CompanionDetail: { companionId: string };
+    }
+  }
+}
+
+export const companionRoutes: RouteDefinition[] = [];

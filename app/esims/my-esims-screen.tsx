@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/screen';
+
+export function MyEsimsScreen() {
+  return <Screen>{null}</Screen>;
+}

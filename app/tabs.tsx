@@ -1,0 +1,47 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+
+import { useAppStore } from '@/hooks/use-store';
+import { api } from '@/lib/api';
+import type { RootState } from '@/lib/store/create-store';
+
+import { AccountScreen } from './account/account-screen';
+import { MyEsimsScreen } from './esims/my-esims-screen';
+import { ReferScreen } from './referrals/refer-screen';
+import { ShopScreen } from './shop/shop-screen';
+import { TabBar } from './tab-bar';
+
+export type TabParamList = {
+  /** `esimId` is the eSIM that the next purchase is added to. */
+  Shop: { esimId?: string } | undefined;
+  MyEsims: undefined;
+  Refer: undefined;
+  Account: undefined;
+};
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+/** A traveller with an active plan, or an eSIM to install, starts on My eSIMs. */
+function selectInitialTab(state: RootState): keyof TabParamList {
+  const esims = api.endpoints.listEsims.select()(state).data?.items ?? [];
+  const needsAttention = esims.some(({ status }) => status === 'active' || status === 'ready');
+  return needsAttention ? 'MyEsims' : 'Shop';
+}
+
+export function Tabs() {
+  const store = useAppStore();
+  const [initialTab] = useState(() => selectInitialTab(store.getState()));
+  return (
+    <Tab.Navigator
+      initialRouteName={initialTab}
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Shop" component={ShopScreen} />
+      <Tab.Screen name="MyEsims" component={MyEsimsScreen} />
+      <Tab.Screen name="Refer" component={ReferScreen} />
+      <Tab.Screen name="Account" component={AccountScreen} />
+    </Tab.Navigator>
+  );
+}

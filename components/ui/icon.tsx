@@ -1,0 +1,30 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { useIsRightToLeft } from '@/hooks/use-language';
+import { useTheme } from '@/hooks/use-theme';
+import type { ColorToken } from '@/lib/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+const DIRECTIONAL_NAME_PATTERN = /-(back|forward|undo|redo)|^(log-out|send)/;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorToken;
+}
+
+/** A decorative icon. One that points along the reading direction is mirrored for Arabic. */
+export function Icon({ name, size = 20, color = 'primary' }: IconProps) {
+  const { colors } = useTheme();
+  const isMirrored = useIsRightToLeft() && DIRECTIONAL_NAME_PATTERN.test(name);
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={isMirrored && { transform: [{ scaleX: -1 }] }}
+    />
+  );
+}

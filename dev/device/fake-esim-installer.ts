@@ -1,0 +1,5 @@
+import type { EsimInstaller } from '@/lib/device/esim-installer';
+
+export function createFakeEsimInstaller(): EsimInstaller {
+  return {};
+}

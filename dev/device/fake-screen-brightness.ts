@@ -1,0 +1,5 @@
+import type { ScreenBrightness } from '@/lib/device/screen-brightness';
+
+export function createFakeScreenBrightness(): ScreenBrightness {
+  return {};
+}

@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+
+import { browserOptions, previewProcess } from '../support/environment';
+
+export default defineConfig({
+  testMatch: '*.screens.ts',
+  outputDir: '../../test-results',
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  workers: 1,
+  fullyParallel: true,
+  reporter: 'dot',
+  use: { ...browserOptions, actionTimeout: 30_000, deviceScaleFactor: 2 },
+  webServer: previewProcess,
+});

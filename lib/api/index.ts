@@ -1,0 +1,2 @@
+export * from './generated/endpoints';
+export * from './paged-endpoints';

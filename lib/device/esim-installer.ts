@@ -1,0 +1,3 @@
+export type EsimInstaller = object;
+
+export const phoneEsimInstaller: EsimInstaller = {};

@@ -1,0 +1,3 @@
+export type ImagePicker = object;
+
+export const phoneImagePicker: ImagePicker = {};

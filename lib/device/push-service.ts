@@ -1,0 +1,5 @@
+export type PushService = object;
+
+export function createPhonePushService(): PushService {
+  return {};
+}

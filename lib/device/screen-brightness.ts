@@ -1,0 +1,3 @@
+export type ScreenBrightness = object;
+
+export const phoneScreenBrightness: ScreenBrightness = {};
