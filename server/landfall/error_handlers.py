@@ -49,8 +49,11 @@ def convert_exception(exception: Exception) -> ApiError:
         error = ERRORS_BY_STATUS_CODE.get(exception.status_code, InvalidRequestError)()
         error.headers.update(exception.headers or {})
         return error
-    logger.error("request_failed", exc_info=exception)
-    return UnavailableError() if isinstance(exception, DATABASE_OUTAGE_ERRORS) else InternalError()
+    if isinstance(exception, DATABASE_OUTAGE_ERRORS):
+        logger.error("database_unavailable", exc_info=exception)
+        return UnavailableError()
+    # Starlette raises the exception again after the response, and Uvicorn logs it.
+    return InternalError()
 
 
 async def handle_exception(request: Request, exception: Exception) -> Response:

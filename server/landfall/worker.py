@@ -1,7 +1,6 @@
 """The Celery application. Messages carry no data: each tells a worker to read the outbox."""
 
 from datetime import timedelta
-from functools import partial
 
 from celery import Celery
 
@@ -35,6 +34,7 @@ def create_worker(context: AppContext) -> Celery:
         worker_pool="threads",
         worker_concurrency=WORKER_THREAD_COUNT,
         worker_hijack_root_logger=False,
+        worker_redirect_stdouts=False,
         worker_enable_remote_control=False,
         beat_scheduler="celery.beat:Scheduler",
     )
@@ -51,7 +51,7 @@ def create_worker(context: AppContext) -> Celery:
         def run_task() -> None:
             task(context)
 
-        signature = celery.task(run_task, name=name, shared=False).s()
+        signature = celery.task(name=name, shared=False)(run_task).s()
         seconds = interval.total_seconds()
         celery.add_periodic_task(seconds, signature, name=name, expires=seconds)
 

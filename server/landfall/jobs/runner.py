@@ -10,6 +10,7 @@ from landfall.database import get_commit_effects
 from landfall.jobs.errors import JobNeedsAgent, JobPending
 from landfall.jobs.models import Job, JobStatus
 from landfall.jobs.registry import job_handlers
+from landfall.logs import describe_exception
 from landfall.models import now_utc
 from landfall.providers.errors import ProviderUnavailableError, ProvisioningPendingError
 
@@ -19,7 +20,6 @@ MINIMUM_RETRY_DELAY = timedelta(seconds=1)
 MAXIMUM_RETRY_DELAY = timedelta(minutes=15)
 POLL_DELAY_FRACTION = 0.1
 MAXIMUM_POLL_DELAY = timedelta(minutes=1)
-MAXIMUM_ERROR_LENGTH = 500
 PENDING_ERRORS = (JobPending, ProvisioningPendingError)
 
 logger = structlog.get_logger()
@@ -65,7 +65,7 @@ def record_result(context: AppContext, job: Job, error: Exception | None) -> Non
         if error is None:
             session.execute(statement.values(status=JobStatus.DONE, finished_at=now))
             return
-        statement = statement.values(last_error=repr(error)[:MAXIMUM_ERROR_LENGTH])
+        statement = statement.values(last_error=describe_exception(error))
         if isinstance(error, JobNeedsAgent) or job_age >= RETRY_PERIOD:
             logger.error("job_needs_agent")
             session.execute(statement.values(status=JobStatus.FAILED, finished_at=now))

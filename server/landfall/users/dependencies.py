@@ -11,6 +11,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPBearer
 from fastapi.security.utils import get_authorization_scheme_param
 from sqlalchemy import Connection
@@ -20,7 +21,7 @@ from landfall.dependencies import get_context
 from landfall.errors import InvalidSessionError
 from landfall.users.sessions import CurrentUser, authenticate_session, decode_session_id
 
-__all__ = ["CurrentUser", "CurrentUserDep", "Reader", "ReaderDep"]
+__all__ = ["CurrentUser", "CurrentUserDep", "OptionalUserDep", "Reader", "ReaderDep"]
 
 
 @dataclass(frozen=True, slots=True)
@@ -35,15 +36,19 @@ class Reader:
             yield connection, authenticate_session(connection, self.session_id)
 
 
-class SessionBearer(HTTPBearer):
-    """Declares the bearer scheme in OpenAPI and yields a `Reader`, as a single dependency."""
+async def create_reader(request: Request) -> Reader:
+    scheme, token = get_authorization_scheme_param(request.headers.get("authorization"))
+    if scheme.lower() != "bearer":
+        raise InvalidSessionError
+    context = await get_context(request)
+    return Reader(context.database, decode_session_id(context.settings, token))
 
-    async def __call__(self, request: Request) -> Reader:  # type: ignore[override]  # Different result
-        scheme, token = get_authorization_scheme_param(request.headers.get("authorization"))
-        if scheme.lower() != "bearer":
-            raise InvalidSessionError
-        context = await get_context(request)
-        return Reader(context.database, decode_session_id(context.settings, token))
+
+class SessionBearer(HTTPBearer):
+    """Declares the bearer scheme in OpenAPI without the cost of a second dependency."""
+
+    async def __call__(self, request: Request) -> Reader:  # type: ignore[override]  # Not credentials
+        return await create_reader(request)
 
 
 ReaderDep = Annotated[Reader, Depends(SessionBearer(scheme_name="session"))]
@@ -54,4 +59,12 @@ def get_current_user(reader: ReaderDep) -> CurrentUser:
         return user
 
 
+async def get_optional_user(request: Request) -> CurrentUser | None:
+    try:
+        return await run_in_threadpool(get_current_user, await create_reader(request))
+    except InvalidSessionError:
+        return None
+
+
 CurrentUserDep = Annotated[CurrentUser, Depends(get_current_user)]
+OptionalUserDep = Annotated[CurrentUser | None, Depends(get_optional_user)]

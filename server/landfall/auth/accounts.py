@@ -1,0 +1,34 @@
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from landfall.i18n import Locale
+from landfall.models import now_utc
+from landfall.referrals.codes import generate_referral_code
+from landfall.settings import Settings
+from landfall.users.models import User
+from landfall.users.service import hash_phone
+
+
+def get_or_create_user(session: Session, settings: Settings, phone: str, locale: Locale) -> User:
+    """Return the locked user of `phone`. A deleted account is reopened with its financial state."""
+    phone_hash = hash_phone(settings, phone)
+    select_user = select(User).filter_by(phone_hash=phone_hash).with_for_update(key_share=True)
+    # The insert does nothing if a concurrent sign-up wins or the referral code is taken.
+    while (user := session.scalar(select_user)) is None:
+        session.execute(
+            insert(User)
+            .values(
+                phone=phone,
+                phone_hash=phone_hash,
+                locale=locale,
+                referral_code=generate_referral_code(),
+            )
+            .on_conflict_do_nothing()
+        )
+    if user.deleted_at:
+        user.phone = phone
+        user.locale = locale
+        user.deleted_at = None
+        user.signed_up_at = now_utc()
+    return user

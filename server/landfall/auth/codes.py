@@ -1,0 +1,117 @@
+"""One-time codes that prove the possession of a phone number."""
+
+import re
+import secrets
+from datetime import timedelta
+
+import structlog
+from passlib.hash import pbkdf2_sha256
+from sqlalchemy import update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from landfall.auth.errors import (
+    CodeExpiredError,
+    CodeRecentlySentError,
+    MalformedCodeError,
+    SmsUnavailableError,
+    TooManyAttemptsError,
+    WrongCodeError,
+)
+from landfall.auth.models import SignInCode
+from landfall.context import AppContext
+from landfall.encryption import compute_keyed_hash
+from landfall.i18n import Locale, translate
+from landfall.models import now_utc
+from landfall.phone_numbers import PhoneCannotReceiveSmsError, get_calling_code, normalize_digits
+from landfall.providers.errors import ProviderError, UndeliverablePhoneError
+from landfall.rate_limits import consume_rate_limit
+from landfall.settings import Settings
+from landfall.users.service import hash_phone
+
+CODE_LENGTH = 6
+CODE_LIFETIME = timedelta(minutes=10)
+RESEND_DELAY = timedelta(seconds=30)
+MAXIMUM_ATTEMPTS = 5
+
+# No work factor protects a million possible codes. The key of `compute_keyed_hash` does.
+code_hasher = pbkdf2_sha256.using(rounds=1000)
+logger = structlog.get_logger()
+
+
+def normalize_code(text: str) -> str:
+    code = normalize_digits(text)
+    if not re.fullmatch(f"[0-9]{{{CODE_LENGTH}}}", code):
+        raise MalformedCodeError
+    return code
+
+
+def store_code(session: Session, settings: Settings, phone_hash: str, code: str) -> None:
+    now = now_utc()
+    values = {
+        "code_hash": code_hasher.hash(compute_keyed_hash(settings, "sign-in code", code)),
+        "attempt_count": 0,
+        "resend_at": now + RESEND_DELAY,
+        "expires_at": now + CODE_LIFETIME,
+    }
+    is_stored = session.scalar(
+        insert(SignInCode)
+        .values(phone_hash=phone_hash, **values)
+        .on_conflict_do_update(
+            index_elements=[SignInCode.phone_hash], set_=values, where=SignInCode.resend_at <= now
+        )
+        .returning(SignInCode.phone_hash)
+    )
+    if not is_stored:
+        resend_at = session.get_one(SignInCode, phone_hash).resend_at
+        raise CodeRecentlySentError(min(resend_at - now, RESEND_DELAY).total_seconds())
+
+
+def consume_code_limits(session: Session, settings: Settings, phone: str, address: str) -> None:
+    hour, day = timedelta(hours=1), timedelta(days=1)
+    for key, limit, window in (
+        (f"phone:{hash_phone(settings, phone)}", settings.sign_in_codes_per_phone_per_day, day),
+        (f"address:{address}", settings.sign_in_codes_per_address_per_hour, hour),
+        (f"prefix:{get_calling_code(phone)}", settings.sign_in_codes_per_calling_code_per_day, day),
+    ):
+        consume_rate_limit(session, f"sign-in:{key}", limit, window)
+
+
+def send_code(context: AppContext, phone: str, client_address: str, locale: Locale) -> None:
+    """Send the SMS within the request, since only the gateway can tell that it is undeliverable."""
+    phone_hash = hash_phone(context.settings, phone)
+    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
+    with context.database.begin() as session:
+        store_code(session, context.settings, phone_hash, code)
+        consume_code_limits(session, context.settings, phone, client_address)
+
+    text = translate("{code} is your Landfall code. Don't share it with anyone.", locale, code=code)
+    try:
+        context.providers.sms.send_message(phone=phone, text=text)
+    except ProviderError as error:
+        # The code stays valid, because a request that timed out may still deliver it.
+        with context.database.begin() as session:
+            session.execute(
+                update(SignInCode).filter_by(phone_hash=phone_hash).values(resend_at=now_utc())
+            )
+        if isinstance(error, UndeliverablePhoneError):
+            raise PhoneCannotReceiveSmsError from error
+        logger.exception("sms_not_sent")
+        raise SmsUnavailableError from error
+
+
+def consume_code(context: AppContext, phone: str, code: str) -> None:
+    """Delete the phone's code if `code` matches it. Otherwise count the attempt and raise."""
+    keyed_code = compute_keyed_hash(context.settings, "sign-in code", code)
+    with context.database.begin() as session:
+        stored = session.get(SignInCode, hash_phone(context.settings, phone), with_for_update=True)
+        if stored is None or stored.expires_at <= now_utc():
+            raise CodeExpiredError
+        if stored.attempt_count >= MAXIMUM_ATTEMPTS:
+            raise TooManyAttemptsError
+        if code_hasher.verify(keyed_code, stored.code_hash):
+            session.delete(stored)
+            return
+        stored.attempt_count += 1
+    # Raised after the commit, so that the attempt stays counted.
+    raise WrongCodeError if stored.attempt_count < MAXIMUM_ATTEMPTS else TooManyAttemptsError
