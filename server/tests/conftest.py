@@ -10,6 +10,7 @@ from landfall.context import create_context
 from landfall.jobs.errors import JobNeedsAgent, JobPending
 from landfall.jobs.runner import claim_due_job, run_job
 from landfall.metadata import metadata
+from landfall.models import now_utc
 from landfall.providers.errors import ProviderError
 from tests.helpers.database import create_alembic_config, create_temporary_database, delete_all_rows
 from tests.helpers.settings import create_settings
@@ -73,3 +74,10 @@ def run_jobs(context):
                 raise error
 
     return run_due_jobs
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Stop the clock. `clock.shift(timedelta)` moves it."""
+    time_machine.move_to(now_utc(), tick=False)
+    return time_machine

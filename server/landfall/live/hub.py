@@ -1,7 +1,7 @@
 """Fans the changes from one Redis subscription out to this process's WebSockets."""
 
 import asyncio
-from collections.abc import AsyncIterator, Iterable, Iterator
+from collections.abc import AsyncIterator, Iterable, Iterator, Mapping
 from contextlib import asynccontextmanager, contextmanager
 from uuid import UUID
 
@@ -90,12 +90,12 @@ class LiveHub:
                 match await pubsub.get_message(timeout=HEALTH_CHECK_INTERVAL_SECONDS):
                     case {"type": "subscribe"}:
                         # Changes published while the subscription was down are lost.
-                        self._notify(dict.fromkeys(self._subscribers_by_user, list(Topic)))
+                        self._notify(dict.fromkeys(self._subscribers_by_user, tuple(Topic)))
                         self.is_listening.set()
                     case {"type": "message", "data": data}:
                         self._notify(changes_adapter.validate_json(data))
 
-    def _notify(self, topics_by_user: dict[UUID, list[str]]) -> None:
+    def _notify(self, topics_by_user: Mapping[UUID, Iterable[str]]) -> None:
         for user_id, topics in topics_by_user.items():
             for subscriber in self._subscribers_by_user.get(user_id, ()):
                 subscriber.add_topics(topics)

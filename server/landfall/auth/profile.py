@@ -1,0 +1,37 @@
+from uuid import UUID
+
+from sqlalchemy import Connection, bindparam, exists, select
+
+from landfall.auth.schemas import UserProfile
+from landfall.errors import InvalidSessionError
+from landfall.phone_numbers import get_phone_country
+from landfall.referrals.models import Referral
+from landfall.users.models import User
+
+SELECT_PROFILE = select(
+    User.phone,
+    User.locale,
+    User.credit_cents,
+    User.referral_code,
+    User.first_order_used,
+    User.signed_up_at,
+    exists().where(Referral.referee_id == User.id).label("is_referred"),
+).where(User.id == bindparam("user_id"), User.deleted_at.is_(None))
+
+
+def load_profile(connection: Connection, user_id: UUID) -> UserProfile:
+    row = connection.execute(SELECT_PROFILE, {"user_id": user_id}).first()
+    if row is None:
+        raise InvalidSessionError
+    return UserProfile(
+        id=user_id,
+        phone=row.phone,
+        locale=row.locale,
+        credit_cents=row.credit_cents,
+        referral_code=row.referral_code,
+        first_order_used=row.first_order_used,
+        created_at=row.signed_up_at,
+        home_country=get_phone_country(row.phone),
+        qualifies_for_first_order_discount=not row.first_order_used,
+        can_apply_referral_code=not row.first_order_used and not row.is_referred,
+    )
