@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field
 from landfall.auth.codes import normalize_code
 from landfall.i18n import Locale
 from landfall.phone_numbers import MobilePhone
-from landfall.referrals.service import ReferralResult
+from landfall.referrals.schemas import ReferralResult
 from landfall.schemas import RequestSchema, Schema
 
 

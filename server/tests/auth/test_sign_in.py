@@ -24,15 +24,18 @@ def test_first_sign_in_creates_a_user(client, code):
     body = submit_code(client, code).json()
 
     assert body["referralResult"] is None
-    assert body["user"].items() >= {
-        "phone": "+4915123456789",
-        "locale": "en",
-        "creditCents": 0,
-        "firstOrderUsed": False,
-        "homeCountry": "DE",
-        "qualifiesForFirstOrderDiscount": True,
-        "canApplyReferralCode": True,
-    }.items()
+    assert (
+        body["user"].items()
+        >= {
+            "phone": "+4915123456789",
+            "locale": "en",
+            "creditCents": 0,
+            "firstOrderUsed": False,
+            "homeCountry": "DE",
+            "qualifiesForFirstOrderDiscount": True,
+            "canApplyReferralCode": True,
+        }.items()
+    )
 
 
 def test_new_user_gets_the_language_of_the_request(client, code):
