@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import case
+from sqlalchemy import case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
@@ -39,3 +39,7 @@ def consume_rate_limit(session: Session, key: str, limit: int, window: timedelta
     ).one()
     if count > limit:
         raise RateLimitedError((expires_at - now).total_seconds())
+
+
+def reset_rate_limit(session: Session, key: str) -> None:
+    session.execute(delete(RateLimitCounter).filter_by(key=key))

@@ -12,6 +12,14 @@ def generate_alias(field_name: str) -> str:
     return f"{alias.removesuffix('Mb')}MB" if field_name.endswith("_mb") else alias
 
 
+def reject_nul_character(value: object) -> object:
+    """PostgreSQL cannot store or compare text that contains NUL."""
+    items = value if isinstance(value, list) else [value]
+    if any(isinstance(item, str) and "\0" in item for item in items):
+        raise ValueError("must not contain the NUL character")
+    return value
+
+
 class Schema(BaseModel):
     model_config = ConfigDict(
         alias_generator=generate_alias,
@@ -29,14 +37,7 @@ class RequestSchema(Schema):
         str_max_length=DEFAULT_MAXIMUM_STRING_LENGTH,
     )
 
-    @field_validator("*")
-    @classmethod
-    def reject_nul_character(cls, value: object) -> object:
-        """PostgreSQL cannot store or compare text that contains NUL."""
-        items = value if isinstance(value, list) else [value]
-        if any(isinstance(item, str) and "\0" in item for item in items):
-            raise ValueError("must not contain the NUL character")
-        return value
+    _reject_nul_character = field_validator("*")(reject_nul_character)
 
 
 class ErrorResponse(BaseModel):

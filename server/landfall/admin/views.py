@@ -1,0 +1,109 @@
+"""The back office's pages. `done` names the action that redirected to a page."""
+
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+
+from landfall.admin import queries
+from landfall.admin.access import VisitDep
+from landfall.admin.models import AuditAction, AuditEntry
+from landfall.admin.rendering import PageRoute, render_admin_page
+from landfall.delivery.back_office import list_stalled_deliveries
+from landfall.dependencies import ContextDep
+from landfall.errors import NotFoundError
+from landfall.esims.status import apply_expiry
+from landfall.jobs.models import Job
+from landfall.orders.models import Order, Payout
+from landfall.paging import PageDep, PageRequest
+from landfall.refunds.service import PAYOUT_JOB_NAMES
+from landfall.users.models import User
+
+RECENT_ACTIVITY_PAGE = PageRequest(limit=10)
+
+router = APIRouter(route_class=PageRoute)
+
+
+@router.get("")
+def show_refund_queue(
+    visit: VisitDep, context: ContextDep, done: AuditAction | None = None
+) -> Response:
+    with context.database.begin() as session:
+        rows = queries.list_refund_queue(session)
+        return render_admin_page(
+            "refunds.html",
+            visit,
+            done=done,
+            rows=rows,
+            queue_length=queries.count_refund_queue(session),
+            histories=queries.summarize_refunds(session, [row.User.id for row in rows]),
+        )
+
+
+@router.get("/problems")
+def show_problems(
+    visit: VisitDep, context: ContextDep, done: AuditAction | None = None
+) -> Response:
+    with context.database.begin() as session:
+        return render_admin_page(
+            "problems.html",
+            visit,
+            done=done,
+            deliveries=list_stalled_deliveries(session),
+            jobs=queries.list_failed_jobs(session),
+            payout_job_names=PAYOUT_JOB_NAMES,
+        )
+
+
+@router.get("/customers/{user_id}")
+def show_customer(
+    user_id: UUID,
+    visit: VisitDep,
+    context: ContextDep,
+    page: PageDep,
+    done: AuditAction | None = None,
+) -> Response:
+    with context.database.begin() as session:
+        rows, next_cursor = queries.list_customer_orders(session, user_id, page)
+        entries, _ = queries.list_audit_entries(
+            session, RECENT_ACTIVITY_PAGE, AuditEntry.user_id == user_id
+        )
+        return render_admin_page(
+            "customer.html",
+            visit,
+            done=done,
+            user=queries.get_or_404(session, User, user_id),
+            history=queries.summarize_refunds(session, [user_id]).get(user_id),
+            rows=rows,
+            next_cursor=next_cursor,
+            esims=queries.list_customer_esims(session, user_id),
+            companions=queries.list_customer_companions(session, user_id),
+            entries=entries,
+        )
+
+
+@router.get("/orders/{order_id}")
+def show_order(
+    order_id: UUID, visit: VisitDep, context: ContextDep, done: AuditAction | None = None
+) -> Response:
+    with context.database.begin() as session:
+        row = session.execute(queries.select_orders(Order.id == order_id)).first()
+        if row is None:
+            raise NotFoundError
+        return render_admin_page(
+            "order.html",
+            visit,
+            done=done,
+            row=row,
+            history=queries.summarize_refunds(session, [row.User.id]).get(row.User.id),
+            payout=session.get(Payout, order_id),
+            jobs=queries.list_failed_jobs(session, Job.payload["order_id"].astext == str(order_id)),
+            payout_job_names=PAYOUT_JOB_NAMES,
+            apply_expiry=apply_expiry,
+        )
+
+
+@router.get("/audit")
+def show_audit_log(visit: VisitDep, context: ContextDep, page: PageDep) -> Response:
+    with context.database.begin() as session:
+        entries, next_cursor = queries.list_audit_entries(session, page)
+    return render_admin_page("audit.html", visit, entries=entries, next_cursor=next_cursor)
