@@ -2,6 +2,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from landfall.credit.service import forfeit_credit
 from landfall.i18n import Locale
 from landfall.models import now_utc
 from landfall.referrals.codes import generate_referral_code
@@ -27,6 +28,9 @@ def get_or_create_user(session: Session, settings: Settings, phone: str, locale:
             .on_conflict_do_nothing()
         )
     if user.deleted_at:
+        # Not done at deletion, so that rewards and their reversals since then cancel out.
+        forfeit_credit(session, user)
+        session.flush()
         user.phone = phone
         user.locale = locale
         user.deleted_at = None

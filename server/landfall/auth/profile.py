@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import Connection, bindparam, exists, select
 
 from landfall.auth.schemas import UserProfile
+from landfall.credit.service import calculate_spendable_cents
 from landfall.errors import InvalidSessionError
 from landfall.phone_numbers import get_phone_country
 from landfall.referrals.models import Referral
@@ -27,7 +28,7 @@ def load_profile(connection: Connection, user_id: UUID) -> UserProfile:
         id=user_id,
         phone=row.phone,
         locale=row.locale,
-        credit_cents=row.credit_cents,
+        credit_cents=calculate_spendable_cents(row.credit_cents),
         referral_code=row.referral_code,
         first_order_used=row.first_order_used,
         created_at=row.signed_up_at,

@@ -31,7 +31,7 @@ class UserProfile(Schema):
     id: UUID
     phone: str
     locale: Locale
-    credit_cents: Annotated[int, Field(description="Negative after a reversal of spent credit")]
+    credit_cents: Annotated[int, Field(description="Spendable credit, never negative")]
     referral_code: str
     first_order_used: bool
     created_at: datetime

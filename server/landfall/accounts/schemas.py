@@ -1,0 +1,26 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from landfall.catalog.schemas import DestinationSummary
+from landfall.schemas import Schema
+
+
+class PlanLostByDeletion(Schema):
+    id: UUID
+    destination: DestinationSummary
+    data_mb: int
+    remaining_mb: int
+    refundable_order_id: Annotated[
+        UUID | None, Field(description="Null if someone else bought it, or its refund is under way")
+    ]
+    is_refund_requested: bool
+
+
+class DeletionPreview(Schema):
+    plans: list[PlanLostByDeletion]
+    credit_cents: int
+    has_open_orders: Annotated[
+        bool, Field(description="Deletion is refused until payments and refunds have finished")
+    ]
