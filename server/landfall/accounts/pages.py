@@ -8,7 +8,6 @@ from functools import partial
 from typing import Annotated
 from uuid import UUID
 
-import jwt
 from fastapi import APIRouter, Form, Response
 from sqlalchemy import select
 
@@ -17,18 +16,17 @@ from landfall.auth.codes import consume_code, normalize_code, send_code
 from landfall.catalog.names import translate_destination_name
 from landfall.context import AppContext
 from landfall.dependencies import ClientAddressDep, ContextDep, LocaleDep
-from landfall.encryption import derive_key
+from landfall.encryption import sign_claims, verify_claims
 from landfall.errors import ApiError, NotFoundError
+from landfall.formatting import format_data_amount, format_money
 from landfall.i18n import N_, Locale
-from landfall.models import now_utc
 from landfall.orders.models import Order
 from landfall.pages.rendering import render_page
 from landfall.phone_numbers import format_phone, normalize_mobile_phone
 from landfall.refunds.service import request_refund
-from landfall.settings import Settings
 from landfall.users.models import User
-from landfall.users.sessions import TOKEN_ALGORITHM
 
+TOKEN_PURPOSE = "account deletion"  # noqa: S105 (not a secret)
 REVIEW_LIFETIME = timedelta(minutes=15)
 
 FormText = Annotated[str, Form(max_length=500)]
@@ -46,29 +44,20 @@ class ReviewExpiredError(ApiError):
     message = N_("For your safety, please confirm your number again.")
 
 
-def load_review_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(derive_key(settings, "account deletion").hex(), TOKEN_ALGORITHM)
-
-
 def issue_review_token(context: AppContext, phone: str) -> str:
     with context.database.connect() as connection:
         user = connection.execute(select(User.id, User.signed_up_at).filter_by(phone=phone)).first()
     if user is None:
         raise NoAccountError
-    claims = {
-        "sub": str(user.id),
-        "signed_up_at": user.signed_up_at.isoformat(),
-        "exp": now_utc() + REVIEW_LIFETIME,
-    }
-    return jwt.encode(claims, load_review_key(context.settings), TOKEN_ALGORITHM)
+    claims = {"sub": str(user.id), "signed_up_at": user.signed_up_at.isoformat()}
+    return sign_claims(context.settings, TOKEN_PURPOSE, claims, REVIEW_LIFETIME)
 
 
 def verify_review_token(context: AppContext, token: str) -> UUID:
     """Return the user's id, unless the account has been deleted since the token was issued."""
-    try:
-        claims = jwt.decode(token, load_review_key(context.settings), [TOKEN_ALGORITHM])
-    except jwt.InvalidTokenError:
-        raise ReviewExpiredError from None
+    claims = verify_claims(context.settings, TOKEN_PURPOSE, token)
+    if claims is None:
+        raise ReviewExpiredError
     with context.database.begin() as session:
         user = session.get_one(User, UUID(claims["sub"]))
     if user.deleted_at or user.signed_up_at.isoformat() != claims["signed_up_at"]:
@@ -86,13 +75,15 @@ def render_error(template_name: str, error: ApiError, locale: Locale, **values: 
 def render_review(context: AppContext, token: str, locale: Locale) -> Response:
     user_id = verify_review_token(context, token)
     with context.database.connect() as connection:
-        preview = load_deletion_preview(connection, user_id)
+        preview = load_deletion_preview(connection, context.settings, user_id)
     return render_step(
         "review.html",
         locale=locale,
         preview=preview,
         token=token,
         open_orders_message=OpenOrdersError().translate_message(locale),
+        format_money=format_money,
+        format_data_amount=format_data_amount,
         translate_destination_name=translate_destination_name,
     )
 

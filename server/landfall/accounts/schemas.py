@@ -12,8 +12,8 @@ class PlanLostByDeletion(Schema):
     destination: DestinationSummary
     data_mb: int
     remaining_mb: int
-    refundable_order_id: Annotated[
-        UUID | None, Field(description="Null if someone else bought it, or its refund is under way")
+    order_id: Annotated[
+        UUID | None, Field(description="The order to refund. Null if someone else bought the plan")
     ]
     is_refund_requested: bool
 

@@ -14,6 +14,7 @@ from landfall.admin.access import Visit
 from landfall.admin.models import AuditAction
 from landfall.error_handlers import DATABASE_OUTAGE_ERRORS, convert_exception
 from landfall.errors import ApiError, InvalidSessionError
+from landfall.formatting import format_data_amount, format_money
 from landfall.i18n import Locale
 from landfall.models import now_utc
 from landfall.orders.receipt_links import format_receipt_number
@@ -75,6 +76,8 @@ def render_admin_page(
         visit=visit,
         now=now_utc(),
         action_labels=ACTION_LABELS,
+        format_money=format_money,
+        format_data_amount=format_data_amount,
         format_phone=format_phone,
         format_receipt_number=format_receipt_number,
         format_timedelta=format_timedelta,

@@ -2,20 +2,19 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
 from uuid import UUID
 
 import jwt
 from sqlalchemy import Connection, bindparam, select, update
 from sqlalchemy.orm import Session
 
+from landfall.encryption import JWT_ALGORITHM, load_jwt_key
 from landfall.errors import InvalidSessionError
 from landfall.i18n import Locale
 from landfall.models import now_utc
 from landfall.settings import Settings
 from landfall.users.models import User, UserSession
 
-TOKEN_ALGORITHM = "HS256"  # noqa: S105 (an algorithm's name)
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 # Updating `last_used_at` on every request would turn each read into a write.
 LAST_USE_RESOLUTION = timedelta(hours=1)
@@ -36,23 +35,18 @@ class CurrentUser:
     signed_up_at: datetime
 
 
-@cache
-def load_signing_key(secret: str) -> jwt.Key:
-    return jwt.Key.load(secret, TOKEN_ALGORITHM)
-
-
 def issue_session_token(session: Session, settings: Settings, user_id: UUID) -> str:
     user_session = UserSession(user_id=user_id)
     session.add(user_session)
     session.flush()
-    key = load_signing_key(settings.session_secret.get_secret_value())
-    return jwt.encode({"sid": str(user_session.id)}, key, TOKEN_ALGORITHM)
+    key = load_jwt_key(settings.session_secret.get_secret_value())
+    return jwt.encode({"sid": str(user_session.id)}, key, JWT_ALGORITHM)
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
-    key = load_signing_key(settings.session_secret.get_secret_value())
+    key = load_jwt_key(settings.session_secret.get_secret_value())
     try:
-        claims = jwt.decode(token, key, [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, key, [JWT_ALGORITHM])
     except jwt.InvalidTokenError:
         raise InvalidSessionError from None
     return UUID(claims["sid"])

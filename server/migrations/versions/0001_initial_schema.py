@@ -10,6 +10,15 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "agents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agents")),
+        sa.UniqueConstraint("email", name=op.f("uq_agents_email")),
+    )
+    op.create_table(
         "applied_supplier_events",
         sa.Column("event_id", sa.Text(), nullable=False),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
@@ -107,6 +116,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_rejected_supplier_events")),
     )
     op.create_table(
+        "sign_in_codes",
+        sa.Column("phone_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("resend_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("phone_hash", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -130,6 +148,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
         sa.UniqueConstraint("phone_hash", name=op.f("uq_users_phone_hash")),
         sa.UniqueConstraint("referral_code", name=op.f("uq_users_referral_code")),
+    )
+    op.create_table(
+        "agent_sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agent_id"], ["agents.id"], name=op.f("fk_agent_sessions_agent_id")
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_agent_sessions")),
+    )
+    op.create_index(
+        op.f("ix_agent_sessions_agent_id"), "agent_sessions", ["agent_id"], unique=False
     )
     op.create_table(
         "alert_settings",
@@ -246,6 +277,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
     )
     op.create_index(op.f("ix_plans_destination_id"), "plans", ["destination_id"], unique=False)
+    op.create_table(
+        "support_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("reply_address", sa.Text(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "de", "fr", "es", "ar", name="locale", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_reference", sa.Text(), nullable=True),
+        sa.Column("iccid", sa.Text(), nullable=True),
+        sa.Column("device", sa.Text(), nullable=True),
+        sa.Column("screenshot_file_name", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_support_requests_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_requests")),
+    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -450,6 +502,53 @@ def upgrade() -> None:
         op.f("ix_pending_pushes_notification_id"),
         "pending_pushes",
         ["notification_id"],
+        unique=False,
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "signIn",
+                "signOut",
+                "lookUp",
+                "approveRefund",
+                "startRefund",
+                "recordPayout",
+                "retryDelivery",
+                "retryJob",
+                "suspendPurchases",
+                "allowPurchases",
+                "replaceProfile",
+                "changeCompanionPhone",
+                name="auditaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agent_id"], ["agents.id"], name=op.f("fk_audit_entries_agent_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_audit_entries_order_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_user_id_created_at"),
+        "audit_entries",
+        ["user_id", "created_at"],
         unique=False,
     )
     op.create_table(
@@ -659,19 +758,24 @@ def downgrade() -> None:
     op.drop_table("referrals")
     op.drop_table("plan_instances")
     op.drop_table("payouts")
+    op.drop_table("audit_entries")
     op.drop_table("pending_pushes")
     op.drop_table("orders")
     op.drop_table("esim_profiles")
     op.drop_table("push_tokens")
     op.drop_table("esims")
     op.drop_table("user_sessions")
+    op.drop_table("support_requests")
     op.drop_table("plans")
     op.drop_table("notifications")
     op.drop_table("companions")
     op.drop_table("alert_settings")
+    op.drop_table("agent_sessions")
     op.drop_table("users")
+    op.drop_table("sign_in_codes")
     op.drop_table("rejected_supplier_events")
     op.drop_table("rate_limit_counters")
     op.drop_table("jobs")
     op.drop_table("destinations")
     op.drop_table("applied_supplier_events")
+    op.drop_table("agents")

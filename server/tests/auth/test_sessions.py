@@ -6,9 +6,9 @@ from sqlalchemy import func, select
 
 from landfall.auth.models import SignInCode
 from landfall.auth.tasks import prune_sign_in_records
+from landfall.encryption import load_jwt_key
 from landfall.rate_limits import RateLimitCounter
 from landfall.users.models import UserSession
-from landfall.users.sessions import load_signing_key
 from tests.helpers.auth import build_headers, request_code, sign_in
 from tests.helpers.users import create_signed_in_user
 
@@ -22,7 +22,7 @@ def test_malformed_authorization_is_a_401(client, header):
 
 def test_token_signed_with_another_key_is_a_401(client, user):
     claims = jwt.decode(user.token, options={"verify_signature": False})
-    token = jwt.encode(claims, load_signing_key("another-secret-of-at-least-32-bytes"), "HS256")
+    token = jwt.encode(claims, load_jwt_key("another-secret-of-at-least-32-bytes"), "HS256")
 
     assert client.get("/v1/me", headers={"Authorization": f"Bearer {token}"}).status_code == 401
 

@@ -10,16 +10,16 @@
     <li class="row spread">
       <div class="grow">
         <h3>{{ translate_destination_name(plan.destination.id, plan.destination.name, locale) }}</h3>
-        <p class="caption">{{ _("{amount} left", amount=format_data(plan.remaining_mb, locale)) }}</p>
+        <p class="caption">{{ _("{amount} left", amount=format_data_amount(plan.remaining_mb, locale)) }}</p>
       </div>
-      {% if plan.refundable_order_id %}
+      {% if plan.is_refund_requested %}
+      <span class="badge warning">{{ _("Refund requested") }}</span>
+      {% elif plan.order_id %}
       <form method="post" action="/delete-account/refund">
         <input type="hidden" name="token" value="{{ token }}">
-        <input type="hidden" name="order_id" value="{{ plan.refundable_order_id }}">
+        <input type="hidden" name="order_id" value="{{ plan.order_id }}">
         <button class="small secondary">{{ _("Request refund") }}</button>
       </form>
-      {% elif plan.is_refund_requested %}
-      <span class="badge warning">{{ _("Refund requested") }}</span>
       {% endif %}
     </li>
     {% endfor %}

@@ -16,7 +16,7 @@
 
 {% macro order_link(order_id) %}<a class="nowrap" href="/admin/orders/{{ order_id }}">Order {{ (order_id | string)[:8] }}</a>{% endmacro %}
 
-{% macro plan_name(row) %}{{ row.destination_name }} · {{ format_data(row.Order.data_mb, locale) }} · {{ ngettext("{count} day", "{count} days", row.Order.validity_days) }}{% endmacro %}
+{% macro plan_name(row) %}{{ row.destination_name }} · {{ format_data_amount(row.Order.data_mb, locale) }} · {{ ngettext("{count} day", "{count} days", row.Order.validity_days) }}{% endmacro %}
 
 {% macro order_status(order) %}
 {% set label, tone = ("Refunding", "accent") if order.refund_approved_at and not order.refunded_at else {
@@ -33,7 +33,7 @@
 {% macro usage(plan) %}
 {% if plan and plan.delivered_at %}
 <progress value="{{ plan.used_mb }}" max="{{ plan.data_mb }}" aria-hidden="true"></progress>
-<span class="caption nowrap">{{ format_data(plan.used_mb, locale) }} used</span>
+<span class="caption nowrap">{{ format_data_amount(plan.used_mb, locale) }} used</span>
 {% elif plan %}
 <span class="caption">Not delivered</span>
 {% endif %}
