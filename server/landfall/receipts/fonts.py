@@ -1,5 +1,6 @@
 """Chooses a font that can print a given text."""
 
+import re
 import unicodedata
 from dataclasses import dataclass
 from functools import cache
@@ -11,6 +12,7 @@ from fontTools.ttLib import TTFont  # type: ignore[import-untyped]  # Likewise.
 from landfall.pages.static_files import load_static_files
 
 MISSING_GLYPH = "?"
+DEVANAGARI_PATTERN = re.compile(r"[\u0900-\u097f]")
 
 
 @dataclass(frozen=True)
@@ -55,3 +57,8 @@ def substitute_character(character: str, font: Font) -> str:
         return character
     is_invisible = unicodedata.category(character) in ("Cc", "Cf", "Mn")
     return "" if is_invisible else MISSING_GLYPH
+
+
+def select_shaping_script(text: str) -> str | None:
+    """fpdf2 shapes left-to-right text in its first script, which breaks Devanagari after Latin."""
+    return "Deva" if DEVANAGARI_PATTERN.search(text) else None

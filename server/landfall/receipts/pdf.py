@@ -9,7 +9,7 @@ from fpdf import FPDF, Align, XPos, YPos
 
 from landfall.pages.static_files import STATIC_DIRECTORY
 from landfall.receipts.content import Receipt, Row, Section
-from landfall.receipts.fonts import select_font
+from landfall.receipts.fonts import select_font, select_shaping_script
 
 NAVY = "#0B1F36"
 GOLD = "#E6BE5A"
@@ -59,7 +59,6 @@ class ReceiptDocument:
     def render(self) -> bytes:
         self.pdf.set_title(f"{self.receipt.title} {self.receipt.number}")
         self.pdf.set_lang(self.receipt.locale)
-        self.pdf.set_text_shaping(use_shaping_engine=True)
         self.pdf.set_auto_page_break(auto=True, margin=12)
         self.pdf.c_margin = 0
         # Without an alias, "{nb}" in a name stays text and does not become the page count.
@@ -123,6 +122,7 @@ class ReceiptDocument:
             font_path.write_bytes(font.content)
             self.pdf.add_font(font.name, fname=font_path)
         self.pdf.set_font(font.name, size=style.size_points)
+        self.pdf.set_text_shaping(script=select_shaping_script(printable_text))
         self.pdf.set_text_color(style.color)
         self.pdf.set_x(self.get_x(offset, width))
         self.pdf.multi_cell(

@@ -8,7 +8,7 @@ from pypdf import PdfReader
 from landfall.i18n import Locale
 from landfall.orders.receipt_links import create_receipt_url
 from landfall.receipts.content import Receipt, Section
-from landfall.receipts.fonts import select_font
+from landfall.receipts.fonts import select_font, select_shaping_script
 from landfall.receipts.pdf import render_receipt
 from tests.helpers.esims import add_companion
 from tests.helpers.orders import (
@@ -133,3 +133,8 @@ def test_markup_in_a_name_stays_text():
 @pytest.mark.parametrize("locale", [Locale.EN, Locale.AR])
 def test_longest_name_wraps_on_one_page(locale):
     assert render_name("W" * 60, locale).count("W") == 60
+
+
+@pytest.mark.parametrize(("name", "expected_script"), [("Priya प्रिया", "Deva"), ("ليلى", None)])
+def test_devanagari_is_shaped_even_after_latin(name, expected_script):
+    assert select_shaping_script(name) == expected_script

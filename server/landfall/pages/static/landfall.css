@@ -74,11 +74,13 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: break-word;
+  word-spacing: 0.06em;
 }
 
 h1 {
   font-size: 1.75rem;
   line-height: 1.2;
+  text-wrap: balance;
 }
 
 h2 {
@@ -359,7 +361,6 @@ textarea {
   accent-color: var(--primary);
 }
 
-.list,
 .steps {
   padding: 0;
   list-style: none;
