@@ -45,8 +45,13 @@ REGION_NAMES_AND_TARIFFS = {
     "caribbean": ("Caribbean", "regional-high"),
     "oceania": ("Oceania", "regional-high"),
 }
-# Travellers search for these rather than for CLDR's formal names.
-COUNTRY_NAME_OVERRIDES = {"TR": "Turkey", "HK": "Hong Kong", "MO": "Macao"}
+# The overrides are what travellers search for, in place of CLDR's formal names.
+COUNTRY_NAMES: dict[str, str] = {
+    **Locale("en").territories,
+    "TR": "Turkey",
+    "HK": "Hong Kong",
+    "MO": "Macao",
+}
 
 
 @dataclass(frozen=True)
@@ -60,11 +65,10 @@ class Country:
 @cache
 def build_sample_catalog() -> tuple[CatalogPackage, ...]:
     countries = read_countries()
-    names = {**Locale("en").territories, **COUNTRY_NAME_OVERRIDES}
     packages: list[CatalogPackage] = []
     for country in countries:
         destination = PackageDestination(
-            id=country.code.lower(), type=DestinationType.COUNTRY, name=names[country.code]
+            id=country.code.lower(), type=DestinationType.COUNTRY, name=COUNTRY_NAMES[country.code]
         )
         packages += build_packages(destination, country.tariff, [country])
     for region_id, (name, tariff) in REGION_NAMES_AND_TARIFFS.items():

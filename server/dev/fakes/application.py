@@ -8,9 +8,10 @@ from fastapi import Depends, FastAPI, Request
 from fastapi.responses import JSONResponse
 from pydantic import SecretStr
 
-from dev.fakes import control, messaging, payment, supplier
+from dev.fakes import control, messaging, payment, payment_page, supplier
 from dev.fakes.inbox import serve_inbox
 from dev.fakes.state import FakeProviderError, FakeState
+from landfall.pages.router import router as static_router
 
 
 def build_provider_urls(base_url: str) -> dict[str, str]:
@@ -20,7 +21,7 @@ def build_provider_urls(base_url: str) -> dict[str, str]:
 
 def create_fakes_app(state: FakeState, smtp_listener: socket.socket) -> FastAPI:
     app = FastAPI(
-        title="Landfall fake providers",
+        openapi_url=None,
         lifespan=lambda _app: serve_inbox(state, smtp_listener),
         exception_handlers={FakeProviderError: render_provider_error},
     )
@@ -33,6 +34,8 @@ def create_fakes_app(state: FakeState, smtp_listener: socket.socket) -> FastAPI:
     ):
         app.include_router(router, dependencies=[Depends(create_api_key_check(api_key))])
     app.include_router(control.router)
+    app.include_router(payment_page.router)
+    app.include_router(static_router)
     return app
 
 

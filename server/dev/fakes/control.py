@@ -125,7 +125,7 @@ def set_price(package_id: str, body: Price, state: State) -> None:
         raise FakeProviderError(HTTPStatus.NOT_FOUND, "package_not_found")
     with state.lock:
         state.records.price_overrides_cents[package_id] = body.price_cents
-    state.report_catalog_change()
+    state.refresh_catalog()
 
 
 @router.get("/faults")

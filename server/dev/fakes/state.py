@@ -44,7 +44,7 @@ class FakeState:
     post_webhook: WebhookTransport
     catalog: dict[str, CatalogPackage]
     report_sms: Callable[[SmsRecord], None] = lambda _message: None
-    report_catalog_change: Callable[[], None] = lambda: None
+    refresh_catalog: Callable[[], object] = lambda: None
     records: Records = field(default_factory=Records)
     faults: list[Fault] = field(default_factory=list)
     profile_presets: list[ProfilePreset] = field(default_factory=list)
