@@ -8,7 +8,6 @@ from contextlib import closing
 from typing import Annotated
 
 import typer
-from landfall.logs import configure_logging
 
 from dev import console
 from dev.demo_accounts import DEMO_ACCOUNTS, seed_demo_accounts
@@ -27,6 +26,7 @@ from dev.settings import StackOptions, build_settings
 from dev.storage import load_records, prepare_storage, save_records
 from landfall.catalog.sync import sync_catalog
 from landfall.context import create_context
+from landfall.logs import configure_logging
 from landfall.providers import create_providers
 
 SAVE_INTERVAL_SECONDS = 2

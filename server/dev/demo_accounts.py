@@ -10,7 +10,6 @@ from uuid import uuid4
 
 import httpx
 import time_machine
-from landfall.admin.agents import save_agent
 from sqlalchemy import exists, select
 
 from dev.fakes import network
@@ -19,6 +18,7 @@ from dev.fakes.records import ProfileRecord
 from dev.fakes.state import FakeState
 from dev.fakes.supplier import get_profile
 from dev.serving import create_webhook_transport, serve_in_thread
+from landfall.admin.agents import save_agent
 from landfall.application import create_app
 from landfall.context import AppContext
 from landfall.jobs.runner import claim_due_job, run_job

@@ -10,11 +10,10 @@ from contextlib import contextmanager
 from functools import partial
 from multiprocessing.synchronize import Event
 
-from landfall.logs import configure_logging
-
 from dev.serving import allow_preview_origins, create_server
 from landfall.application import create_app
 from landfall.context import AppContext, create_context
+from landfall.logs import configure_logging
 from landfall.providers import create_providers
 from landfall.settings import Settings
 from landfall.worker import create_worker
