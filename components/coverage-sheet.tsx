@@ -1,0 +1,92 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCountrySearch } from '@/hooks/use-country-search';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { Plan } from '@/lib/api';
+import { formatNetworks } from '@/lib/plans';
+
+import { Flag } from './flag';
+import { Divider } from './ui/divider';
+import { ListGroup } from './ui/list-group';
+import { ListRow } from './ui/list-row';
+import { SearchField } from './ui/search-field';
+import { Sheet } from './ui/sheet';
+import { Text } from './ui/text';
+
+const MAX_COUNTRY_COUNT_WITHOUT_SEARCH = 6;
+
+type Coverage = Pick<Plan, 'countryCodes' | 'networks'>;
+
+interface CoverageSheetProps {
+  plan: Coverage;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** The countries in which a plan works, each with its networks. */
+export function CoverageSheet({ plan, isOpen, onClose }: CoverageSheetProps) {
+  const { t } = useTranslation();
+  const countryCount = plan.countryCodes.length;
+  const hasSearch = countryCount > MAX_COUNTRY_COUNT_WITHOUT_SEARCH;
+  return (
+    <Sheet
+      isFullHeight={hasSearch}
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('shop.coverage.title', { count: countryCount })}
+    >
+      <Text variant="caption" color="muted">
+        {t('shop.coverage.speedNote')}
+      </Text>
+      {hasSearch ? <SearchableCountries plan={plan} /> : <AllCountries plan={plan} />}
+    </Sheet>
+  );
+}
+
+function AllCountries({ plan }: { plan: Coverage }) {
+  const isoCodes = useCountrySearch(plan.countryCodes, '');
+  return (
+    <ListGroup>
+      {isoCodes.map((isoCode) => (
+        <CountryRow key={isoCode} isoCode={isoCode} plan={plan} />
+      ))}
+    </ListGroup>
+  );
+}
+
+function SearchableCountries({ plan }: { plan: Coverage }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const isoCodes = useCountrySearch(plan.countryCodes, query);
+  return (
+    <>
+      <SearchField label={t('shop.coverage.search')} value={query} onChangeText={setQuery} />
+      <BottomSheetFlatList
+        data={isoCodes}
+        keyExtractor={(isoCode) => isoCode}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <Text color="muted" className="py-8 text-center">
+            {t('shop.coverage.noMatch', { query: query.trim() })}
+          </Text>
+        }
+        renderItem={({ item }) => <CountryRow isoCode={item} plan={plan} />}
+      />
+    </>
+  );
+}
+
+function CountryRow({ isoCode, plan }: { isoCode: string; plan: Coverage }) {
+  const { getCountryName } = useFormatters();
+  return (
+    <ListRow
+      title={getCountryName(isoCode)}
+      subtitle={formatNetworks(plan.networks.filter(({ country }) => country === isoCode))}
+      leading={<Flag isoCode={isoCode} size={32} />}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatters } from '@/hooks/use-formatters';
+import type { Plan } from '@/lib/api';
+import { mergeClassNames } from '@/lib/class-names';
+import { playSelectionHaptic } from '@/lib/haptics';
+import { formatNetworks, getCentsPerGigabyte } from '@/lib/plans';
+
+import { Badge } from './ui/badge';
+import { SelectionMark } from './ui/selection-mark';
+import { Text } from './ui/text';
+import { Touchable } from './ui/touchable';
+
+interface PlanOptionProps {
+  plan: Plan;
+  isSelected: boolean;
+  onSelect: () => void;
+  /** A few words that set this plan apart, such as "Best value". */
+  badge?: string;
+}
+
+/** A plan as one radio button of a choice. */
+export function PlanOption({ plan, isSelected, onSelect, badge }: PlanOptionProps) {
+  const { t } = useTranslation();
+  const { formatData, formatDays, formatMoney } = useFormatters();
+  const allowance = formatData(plan.dataMB);
+  const validity = formatDays(plan.validityDays);
+  const price = formatMoney(plan.priceCents);
+  const unitPrice = t('shop.plan.pricePerGigabyte', {
+    price: formatMoney(Math.round(getCentsPerGigabyte(plan))),
+  });
+  const coverage =
+    plan.countryCodes.length > 1
+      ? t('shop.plan.networksInCountries', { count: plan.countryCodes.length })
+      : formatNetworks(plan.networks);
+  const hotspot = t('shop.plan.hotspot');
+  const topUp = t(plan.topUpAllowed ? 'shop.plan.topUp' : 'shop.plan.noTopUp');
+
+  return (
+    <Touchable
+      role="radio"
+      label={[allowance, validity, price, badge, unitPrice, hotspot, topUp, coverage]
+        .filter(Boolean)
+        .join(', ')}
+      aria-checked={isSelected}
+      onPress={() => {
+        playSelectionHaptic();
+        onSelect();
+      }}
+      // The padding makes up for the border's width, so that selecting moves nothing.
+      className={mergeClassNames(
+        'flex-row gap-3 rounded-2xl bg-surface',
+        isSelected ? 'border-2 border-primary p-[14px]' : 'border border-border p-[15px]',
+      )}
+    >
+      <View className="pt-0.5">
+        <SelectionMark type="radio" isSelected={isSelected} />
+      </View>
+      <View className="flex-1 gap-2">
+        <View className="flex-row items-start gap-2">
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text variant="heading" weight="extrabold">
+              {allowance}
+            </Text>
+            <Text color="muted">{validity}</Text>
+          </View>
+          <Text variant="heading" weight="extrabold" style={{ fontSize: 18 }}>
+            {price}
+          </Text>
+        </View>
+        <View className="flex-row items-start gap-2">
+          <View className="flex-1 flex-row flex-wrap gap-1.5">
+            <Badge icon="wifi" label={hotspot} />
+            <Badge
+              icon={plan.topUpAllowed ? 'add-circle' : 'remove-circle-outline'}
+              label={topUp}
+            />
+          </View>
+          <Text variant="caption" color="muted" className="pt-[3px]">
+            {unitPrice}
+          </Text>
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
+          <Text variant="caption" color="muted" className="shrink">
+            {coverage}
+          </Text>
+          {badge ? <Badge tone="accent" label={badge} /> : null}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
