@@ -19,6 +19,8 @@ from landfall.orders.transitions import lock_order, mark_order_closed, mark_orde
 from landfall.providers.errors import ProviderRejectedError
 from landfall.providers.payment import PaymentRequest, PaymentState, PaymentStatus
 
+PAYMENT_NOT_FOUND_CODE = "payment_not_found"
+
 logger = structlog.get_logger()
 
 
@@ -103,11 +105,23 @@ def close_order_without_payment(context: AppContext, order_id: UUID, status: Ord
 
 def close_payment(context: AppContext, order: Order) -> None:
     """Close the order's payment at the provider and apply its final status, which can be paid."""
-    if order.payment_ref:
+    if order.payment_ref is None:
+        return
+    try:
         payment = context.providers.payment.close_payment(
             order.payment_ref, idempotency_key=f"{order.id}:close"
         )
-        record_payment_state(context, order.id, payment)
+    except ProviderRejectedError as error:
+        if error.code != PAYMENT_NOT_FOUND_CODE:
+            raise
+        # Nobody can pay it, and a pending order would block all of the buyer's checkouts.
+        logger.error("payment_unknown_to_provider", order_id=str(order.id))
+        with context.database.begin() as session:
+            locked_order = lock_order(session, order.id)
+            if locked_order.status is OrderStatus.PENDING:
+                mark_order_closed(session, locked_order, OrderStatus.CANCELLED)
+        return
+    record_payment_state(context, order.id, payment)
 
 
 def cancel_pending_order(context: AppContext, order_id: UUID) -> None:

@@ -1,9 +1,10 @@
 """Reads of a buyer's orders. Each is one statement."""
 
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Connection, Row, bindparam, select
+from sqlalchemy import Connection, Row, Select, bindparam, select
 
 from landfall.catalog.models import Destination
 from landfall.catalog.summaries import DESTINATION_COLUMNS, build_destination_summary
@@ -102,6 +103,18 @@ def load_order(
     return describe_order(settings, row)
 
 
+@lru_cache
+def build_list_statement(
+    page: PageRequest, status: OrderStatus | None, awaiting_delivery: bool
+) -> Select[*tuple[Any, ...]]:
+    statement = ORDERS_STATEMENT
+    if status:
+        statement = statement.where(Order.status == status)
+    if awaiting_delivery:
+        statement = statement.where(IS_AWAITING_DELIVERY)
+    return apply_page(statement, page, Order.created_at, Order.id)
+
+
 def load_orders(
     connection: Connection,
     settings: Settings,
@@ -111,12 +124,7 @@ def load_orders(
     status: OrderStatus | None,
     awaiting_delivery: bool,
 ) -> schemas.OrderList:
-    statement = ORDERS_STATEMENT
-    if status:
-        statement = statement.where(Order.status == status)
-    if awaiting_delivery:
-        statement = statement.where(IS_AWAITING_DELIVERY)
-    statement = apply_page(statement, page, Order.created_at, Order.id)
+    statement = build_list_statement(page, status, awaiting_delivery)
     rows, next_cursor = split_page(connection.execute(statement, bind_user(user)).all(), page)
     return schemas.OrderList(
         items=[describe_order(settings, row) for row in rows], next_cursor=next_cursor

@@ -54,7 +54,9 @@ def get_quote(body: QuoteRequest, user: CurrentUserDep, context: ContextDep) -> 
 
 
 @router.post(
-    "/v1/orders", tags=PURCHASE_TOPICS, responses={409: {"model": CheckoutConflictResponse}}
+    "/v1/orders",
+    tags=[*PURCHASE_TOPICS, Topic.COMPANIONS],
+    responses={409: {"model": CheckoutConflictResponse}},
 )
 def create_order(
     body: OrderRequest,

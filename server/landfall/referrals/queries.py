@@ -1,5 +1,6 @@
 """Reads for the Refer tab."""
 
+from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import (
@@ -97,6 +98,7 @@ def load_referral_summary(
     )
 
 
+@lru_cache
 def build_history_statement(page: PageRequest) -> Select[*tuple[Any, ...]]:
     """Page each source before merging them, so that the cost does not grow with the history."""
     history = union_all(

@@ -5,6 +5,7 @@ from sqlalchemy import update
 
 from landfall.catalog.models import Plan
 from landfall.models import now_utc
+from tests.helpers.esims import add_companion
 from tests.helpers.orders import (
     add_credit,
     add_plan,
@@ -242,8 +243,8 @@ def test_order_for_another_users_esim_is_not_found(context, client, fakes, run_j
 
 
 def test_companion_order_uses_the_buyers_discount(context, client, user):
-    body = {"name": "Mia", "phone": "+447400123456"}
-    companion = client.post("/v1/companions", json=body, headers=user.headers).json()
+
+    companion = add_companion(client, user, name="Mia")
 
     order = start_order(client, user, add_plan(context), assigneeId=companion["id"])
 

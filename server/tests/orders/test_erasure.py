@@ -1,4 +1,5 @@
 from landfall.orders.erasure import erase_order_data, has_open_orders
+from tests.helpers.esims import add_companion
 from tests.helpers.orders import (
     add_plan,
     get_order,
@@ -44,8 +45,8 @@ def test_paid_and_refunded_orders_are_not_open(context, client, fakes, run_jobs,
 
 
 def test_erasure_removes_the_companions_name_and_keeps_the_amounts(context, client, fakes, user):
-    body = {"name": "Mia", "phone": "+447400123456"}
-    companion = client.post("/v1/companions", json=body, headers=user.headers).json()
+
+    companion = add_companion(client, user, name="Mia")
     order = pay_for_plan(client, fakes, user, add_plan(context), assigneeId=companion["id"])
 
     with context.database.begin() as session:

@@ -184,6 +184,12 @@ def test_cancelling_during_a_provider_outage_changes_nothing(
     assert get_status() == "pending"
 
 
+def test_order_whose_payment_the_provider_has_lost_can_be_cancelled(client, fakes, user, order):
+    fakes.records.payments.clear()
+
+    assert post_cancellation(client, user, order).json()["status"] == "cancelled"
+
+
 def test_another_user_cannot_cancel(context, client, order, get_status):
     response = post_cancellation(client, create_signed_in_user(context), order)
 

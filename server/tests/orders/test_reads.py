@@ -9,6 +9,7 @@ from landfall.models import now_utc
 from landfall.orders.models import Order
 from landfall.orders.receipt_links import read_receipt_token
 from landfall.users.models import User
+from tests.helpers.esims import COMPANION_PHONE, add_companion, get_claim_token, post_claim
 from tests.helpers.orders import (
     add_credit,
     add_plan,
@@ -105,6 +106,19 @@ def test_order_says_when_its_esim_is_installed(context, client, fakes, run_jobs,
     fakes.send_events(build_event("installed", iccid))
 
     assert get_order(client, user, order)["esimInstalled"]
+
+
+def test_order_hides_the_installation_of_a_claimed_esim(context, client, fakes, run_jobs, user):
+    companion = add_companion(client, user)
+    order = buy_plan(client, fakes, run_jobs, user, add_plan(context), assigneeId=companion["id"])
+    recipient = create_signed_in_user(context, COMPANION_PHONE)
+    post_claim(client, recipient, get_claim_token(client, user))
+    [iccid] = fakes.records.profiles
+
+    fakes.send_events(build_event("installed", iccid))
+
+    order = get_order(client, user, order)
+    assert (order["esimClaimed"], order["esimInstalled"]) == (True, False)
 
 
 def test_only_paid_orders_get_receipt_numbers_in_sequence(context, client, fakes, user):

@@ -2,8 +2,10 @@ import pytest
 
 from landfall.credit.service import forfeit_credit
 from landfall.users.service import lock_user
+from tests.helpers.esims import list_push_titles, register_push_token
 from tests.helpers.orders import (
     add_plan,
+    buy_plan,
     list_notification_kinds,
     pay_for_plan,
     post_cancellation,
@@ -63,6 +65,24 @@ def test_acceptance_11_referees_first_order_earns_three_euros(
 
 def test_referrer_is_notified_of_the_reward(client, user, referee_order):
     assert list_notification_kinds(client, user) == ["referralCredited"]
+
+
+def test_reward_is_pushed_to_the_referrer(client, fakes, run_jobs, user, referee, plan_id):
+    register_push_token(client, user)
+
+    buy_plan(client, fakes, run_jobs, referee, plan_id)
+
+    assert list_push_titles(fakes) == ["You earned €3.00"]
+
+
+def test_reward_updates_the_referrers_open_app(client, fakes, user, referee, plan_id):
+    with client.websocket_connect("/v1/live") as socket:
+        socket.send_json({"token": user.token})
+        socket.receive_json()
+
+        pay_for_plan(client, fakes, referee, plan_id)
+
+        assert "credit" in socket.receive_json()["topics"]
 
 
 def test_referees_second_order_earns_nothing(client, fakes, user, referee, referee_order, plan_id):

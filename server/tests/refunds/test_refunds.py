@@ -15,6 +15,7 @@ from landfall.refunds.service import (
 )
 from landfall.refunds.tasks import refund_order as run_refund_job
 from landfall.users.models import User
+from tests.helpers.esims import COMPANION_PHONE, add_companion, get_claim_token, post_claim
 from tests.helpers.orders import (
     add_credit,
     add_plan,
@@ -147,6 +148,17 @@ def test_order_paid_with_credit_is_refunded_as_credit(context, client, fakes, ru
     refund_order(context, client, run_jobs, user, order)
 
     assert (get_spendable_cents(client, user), fakes.records.payments) == (1800, {})
+
+
+def test_companion_is_told_about_the_refund_of_their_plan(context, client, fakes, run_jobs, user):
+    companion = add_companion(client, user)
+    order = buy_plan(client, fakes, run_jobs, user, add_plan(context), assigneeId=companion["id"])
+    recipient = create_signed_in_user(context, COMPANION_PHONE)
+    post_claim(client, recipient, get_claim_token(client, user))
+
+    refund_order(context, client, run_jobs, user, order)
+
+    assert list_notification_kinds(client, recipient) == ["companionPlanRefunded"]
 
 
 PROVIDER_FAULTS = [
