@@ -299,7 +299,7 @@ const injectedRtkApi = api
             "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ["orders", "me", "credit"],
+        invalidatesTags: ["orders", "me", "credit", "companions"],
       }),
       listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
         query: (queryArg) => ({
