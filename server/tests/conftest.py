@@ -1,4 +1,5 @@
 import pytest
+import structlog
 from alembic import command
 from fastapi.testclient import TestClient
 from sqlalchemy import create_engine
@@ -17,6 +18,9 @@ from tests.helpers.settings import create_settings
 from tests.helpers.users import create_signed_in_user
 
 pytest_plugins = ["tests.helpers.providers", "tests.helpers.esims"]
+
+# The default renderer prints every frame's locals, which takes seconds for each failed job.
+structlog.configure([structlog.processors.format_exc_info, structlog.processors.KeyValueRenderer()])
 
 
 @pytest.fixture(scope="session")

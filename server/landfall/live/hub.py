@@ -15,6 +15,7 @@ from landfall.live.topics import Topic
 from landfall.settings import Settings
 
 RECONNECT_DELAY_SECONDS = 1
+CANCEL_INTERVAL_SECONDS = 0.1
 HEALTH_CHECK_INTERVAL_SECONDS = 15
 
 changes_adapter = TypeAdapter(dict[UUID, list[str]])
@@ -66,7 +67,9 @@ class LiveHub:
         async with asyncio.TaskGroup() as task_group:
             listener = task_group.create_task(self._listen_forever())
             yield
-            listener.cancel()
+            # On Python 3.11, redis-py's use of `asyncio.wait_for` can swallow a cancellation.
+            while listener.cancel():
+                await asyncio.wait([listener], timeout=CANCEL_INTERVAL_SECONDS)
 
     async def _listen_forever(self) -> None:
         while True:
