@@ -37,9 +37,9 @@ export function createFormatters(language: Language, t: TFunction) {
   const namesByIsoCode: Record<string, string> = countryNames[language];
   const regionNames: Record<string, string> = t('common.regions', { returnObjects: true });
 
-  /** `€18.00` */
+  /** `€18.00`, or `−€2.00` with a true minus sign. */
   function formatMoney(cents: number): string {
-    return moneyFormat.format(cents / 100);
+    return moneyFormat.format(cents / 100).replace('-', '−');
   }
 
   /** `1.8 GB`, or `450 MB` below a gigabyte. Rounds down, so it never promises too much. */
