@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from landfall.esims.status import PlanState
 from landfall.models import Base, Record
 
+# Free space in each page lets a usage event rewrite its row in place, without touching the indexes.
+FREQUENT_UPDATE_OPTIONS = {"postgresql_with": {"fillfactor": 80}}
+
 
 class Esim(Record):
     """An eSIM across all its profiles. Its row lock also guards its plan instances.
@@ -16,6 +19,7 @@ class Esim(Record):
     """
 
     __tablename__ = "esims"
+    __table_args__ = (FREQUENT_UPDATE_OPTIONS,)
 
     # None once the owner has deleted their account.
     owner_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
@@ -76,6 +80,7 @@ class PlanInstance(Record):
             postgresql_where=text("delivered_at IS NULL"),
         ),
         Index("ix_plan_instances_expiry", "state", "expires_at"),
+        FREQUENT_UPDATE_OPTIONS,
     )
 
     esim_id: Mapped[UUID] = mapped_column(ForeignKey("esims.id"))

@@ -23,7 +23,7 @@ ALERT_KINDS = [kind for kind, channel in CHANNELS.items() if channel == Channel.
 class NotificationDraft(TypedDict):
     user_id: UUID
     kind: NotificationKind
-    esim_id: NotRequired[UUID | None]
+    esim_id: NotRequired[UUID | str | None]
     plan_instance_id: NotRequired[UUID | str | None]
     order_id: NotRequired[UUID | None]
     destination_id: NotRequired[str | None]

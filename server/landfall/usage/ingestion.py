@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import structlog
 from pydantic import JsonValue, ValidationError
@@ -63,7 +63,7 @@ def ingest_events(session: Session, raw_events: Sequence[JsonValue]) -> Ingestio
     # Sorted, so that concurrent batches wait for each other's ids in the same order.
     id_rows = [{"event_id": event_id, "received_at": now} for event_id in sorted(known_events)]
     new_event_ids = execute_bulk(session, INSERT_EVENT_IDS, id_rows).scalars().all()
-    events_by_esim_id: dict[UUID, list[SupplierEvent]] = defaultdict(list)
+    events_by_esim_id: dict[str, list[SupplierEvent]] = defaultdict(list)
     for event_id in new_event_ids:
         event = known_events[event_id]
         events_by_esim_id[esims_by_iccid[event.iccid].id].append(event)

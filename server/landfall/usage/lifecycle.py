@@ -6,6 +6,7 @@ Every rule compares event times rather than arrival order, so late and repeated 
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
+from typing import NamedTuple
 
 from landfall.esims.status import PlanState, apply_expiry
 from landfall.providers.supplier_events import (
@@ -16,8 +17,7 @@ from landfall.providers.supplier_events import (
 )
 
 
-@dataclass(slots=True, kw_only=True)
-class PlanSnapshot:
+class PlanSnapshot(NamedTuple):
     id: str
     destination_id: str
     countries: list[str]
@@ -45,7 +45,7 @@ class PlanSnapshot:
         return apply_expiry(state, self.expires_at, now)
 
 
-@dataclass(slots=True, kw_only=True)
+@dataclass(slots=True)
 class EsimSnapshot:
     iccid: str
     plans: dict[str, PlanSnapshot]
@@ -57,7 +57,7 @@ class EsimSnapshot:
 
 def apply_events(esim: EsimSnapshot, events: Iterable[SupplierEvent]) -> EsimSnapshot:
     """Return a copy of `esim` after `events`, whose ICCIDs are normalized and plan ids known."""
-    result = replace(esim, plans={plan.id: replace(plan) for plan in esim.plans.values()})
+    result = replace(esim, plans=dict(esim.plans))
     for event in sorted(events, key=lambda event: (event.occurred_at, event.event_id)):
         if event.iccid == result.iccid:
             apply_installation(result, event)
@@ -84,42 +84,37 @@ def apply_attach(esim: EsimSnapshot, event: AttachEvent) -> None:
     if esim.last_attach_at is None or event.occurred_at >= esim.last_attach_at:
         esim.last_attach_country = event.country
         esim.last_attach_at = event.occurred_at
-    if event.plan_instance_id is None:
-        start_covering_plan(esim.plans.values(), event.country, event.occurred_at)
-    else:
-        start_covering_plan([esim.plans[event.plan_instance_id]], event.country, event.occurred_at)
+    plan_id = event.plan_instance_id
+    candidates = esim.plans.values() if plan_id is None else [esim.plans[plan_id]]
+    start_covering_plan(esim, candidates, event.country, event.occurred_at)
 
 
 def apply_usage(esim: EsimSnapshot, event: UsageEvent) -> None:
     plan = esim.plans[event.plan_instance_id]
     time = event.occurred_at
-    plan.used_mb = max(plan.used_mb, event.used_mb)
-    plan.usage_measured_at = max(plan.usage_measured_at or time, time)
-    if event.used_mb > 0 and plan.refunded_at is None:
-        plan.started_at = min(plan.started_at or time, time)
-    if event.used_mb >= plan.data_mb and (plan.depleted_at is None or time < plan.depleted_at):
-        plan.depleted_at = time
-        # Usage arrives hours late, so a later attach may have found this plan still active.
-        if esim.last_attach_country and esim.last_attach_at and esim.last_attach_at > time:
-            start_covering_plan(esim.plans.values(), esim.last_attach_country, esim.last_attach_at)
-
-
-def start_covering_plan(plans: Iterable[PlanSnapshot], country: str, time: datetime) -> None:
-    """Start the plan that an attach in `country` at `time` starts, if there is one."""
-    covering_plans = [plan for plan in plans if country in plan.countries]
-    if any(was_active(plan, time) for plan in covering_plans):
-        return
-    next_plan = select_next_plan(plan for plan in covering_plans if was_queued(plan, time))
-    if next_plan is not None:
-        next_plan.started_at = time
-
-
-def select_next_plan(queued_plans: Iterable[PlanSnapshot]) -> PlanSnapshot | None:
-    return min(
-        queued_plans,
-        key=lambda plan: (len(plan.countries), plan.purchased_at, plan.id),
-        default=None,
+    starts_plan = event.used_mb > 0 and plan.refunded_at is None
+    depletes_plan = event.used_mb >= plan.data_mb
+    esim.plans[plan.id] = plan._replace(
+        used_mb=max(plan.used_mb, event.used_mb),
+        usage_measured_at=max(plan.usage_measured_at or time, time),
+        started_at=min(plan.started_at or time, time) if starts_plan else plan.started_at,
+        depleted_at=min(plan.depleted_at or time, time) if depletes_plan else plan.depleted_at,
     )
+    # Usage arrives hours late, so a later attach may have found this plan still active.
+    country, attached_at = esim.last_attach_country, esim.last_attach_at
+    if depletes_plan and country and attached_at and attached_at > time:
+        start_covering_plan(esim, esim.plans.values(), country, attached_at)
+
+
+def start_covering_plan(
+    esim: EsimSnapshot, candidates: Iterable[PlanSnapshot], country: str, time: datetime
+) -> None:
+    """Start the candidate that an attach in `country` at `time` starts, if there is one."""
+    covering_plans = [plan for plan in candidates if country in plan.countries]
+    queued_plans = [plan for plan in covering_plans if was_queued(plan, time)]
+    if queued_plans and not any(was_active(plan, time) for plan in covering_plans):
+        plan = min(queued_plans, key=lambda plan: (len(plan.countries), plan.purchased_at, plan.id))
+        esim.plans[plan.id] = plan._replace(started_at=time)
 
 
 def was_active(plan: PlanSnapshot, time: datetime) -> bool:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text, any_, bindparam, cast, func, or_, select
+from sqlalchemy import Text, Uuid, any_, bindparam, cast, func, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -21,19 +21,22 @@ PLAN_FIELDS = ("used_mb", "usage_measured_at", "started_at", "expires_at", "depl
 
 @dataclass(slots=True)
 class LockedEsim:
-    id: UUID
+    id: str
     owner_user_id: UUID | None
     companion_name: str | None
     thresholds: Sequence[int]
     snapshot: EsimSnapshot
 
 
+# A subquery, unlike a join, follows an owner that changes while the statement waits for the lock.
+OWNER_THRESHOLDS = select(AlertSetting.thresholds).where(AlertSetting.user_id == Esim.owner_user_id)
 LOCK_ESIMS = (
     select(
-        EsimProfile.iccid.label("event_iccid"),
-        Esim.id,
+        EsimProfile.iccid,
+        cast(Esim.id, Text),
         Esim.owner_user_id,
         Esim.companion_name,
+        OWNER_THRESHOLDS.scalar_subquery(),
         Esim.iccid,
         *(Esim.__table__.c[name] for name in ESIM_FIELDS),
     )
@@ -43,34 +46,27 @@ LOCK_ESIMS = (
     .with_for_update(key_share=True, of=Esim)
 )
 
-IS_NAMED = cast(PlanInstance.id, Text) == any_(bindparam("named_plan_ids", type_=ARRAY(Text)))
-# A separate statement, because the one that waited for a lock would read outdated joined rows.
-SELECT_PLANS = (
-    select(
-        PlanInstance.esim_id,
-        AlertSetting.thresholds,
-        cast(PlanInstance.id, Text).label("id"),
-        PlanInstance.destination_id,
-        PlanInstance.country_codes,
-        PlanInstance.data_mb,
-        PlanInstance.validity_days,
-        PlanInstance.created_at,
-        PlanInstance.used_mb,
-        PlanInstance.usage_measured_at,
-        PlanInstance.started_at,
-        PlanInstance.depleted_at,
-        PlanInstance.refunded_at,
-    )
-    .join_from(PlanInstance, Esim)
-    .outerjoin(AlertSetting, AlertSetting.user_id == Esim.owner_user_id)
-    .where(
-        PlanInstance.esim_id == any_(bindparam("esim_ids")),
-        or_(
-            PlanInstance.delivered_at.is_not(None)
-            & or_(PlanInstance.ended_at.is_(None), PlanInstance.ended_at >= bindparam("since")),
-            IS_NAMED,
-        ),
-    )
+# The eSIM's id, then the fields of `PlanSnapshot` in their order.
+SELECT_PLANS = select(
+    cast(PlanInstance.esim_id, Text),
+    cast(PlanInstance.id, Text),
+    PlanInstance.destination_id,
+    PlanInstance.country_codes,
+    PlanInstance.data_mb,
+    PlanInstance.validity_days,
+    PlanInstance.created_at,
+    PlanInstance.used_mb,
+    PlanInstance.usage_measured_at,
+    PlanInstance.started_at,
+    PlanInstance.depleted_at,
+    PlanInstance.refunded_at,
+).where(PlanInstance.esim_id == any_(cast(bindparam("esim_ids"), ARRAY(Uuid))))
+SELECT_RECENT_PLANS = SELECT_PLANS.where(
+    PlanInstance.delivered_at.is_not(None),
+    or_(PlanInstance.ended_at.is_(None), PlanInstance.ended_at >= bindparam("since")),
+)
+SELECT_NAMED_PLANS = SELECT_PLANS.where(
+    cast(PlanInstance.id, Text) == any_(bindparam("plan_ids", type_=ARRAY(Text)))
 )
 
 UPDATE_ESIMS = build_bulk_update(Esim, ESIM_FIELDS)
@@ -90,39 +86,26 @@ def lock_snapshots(
     A plan that ended before `since` is loaded only if it is in `named_plan_ids`.
     """
     connection = session.connection()
-    esims_by_id: dict[UUID, LockedEsim] = {}
+    esims_by_id: dict[str, LockedEsim] = {}
     esims_by_iccid: dict[str, LockedEsim] = {}
     for row in connection.execute(LOCK_ESIMS, {"iccids": list(iccids)}).all():
-        snapshot = EsimSnapshot(
-            iccid=row.iccid, plans={}, **{name: getattr(row, name) for name in ESIM_FIELDS}
-        )
+        iccid, esim_id, owner_user_id, companion_name, thresholds, current_iccid, *fields = row
         esim = LockedEsim(
-            row.id, row.owner_user_id, row.companion_name, DEFAULT_THRESHOLDS, snapshot
+            esim_id,
+            owner_user_id,
+            companion_name,
+            DEFAULT_THRESHOLDS if thresholds is None else thresholds,
+            EsimSnapshot(current_iccid, {}, *fields),
         )
-        esims_by_iccid[row.event_iccid] = esims_by_id.setdefault(row.id, esim)
+        esims_by_iccid[iccid] = esims_by_id.setdefault(esim_id, esim)
 
-    parameters = {
-        "esim_ids": list(esims_by_id),
-        "named_plan_ids": list(named_plan_ids),
-        "since": since,
-    }
-    for row in connection.execute(SELECT_PLANS, parameters).all():
-        esim = esims_by_id[row.esim_id]
-        if row.thresholds is not None:
-            esim.thresholds = row.thresholds
-        esim.snapshot.plans[row.id] = PlanSnapshot(
-            id=row.id,
-            destination_id=row.destination_id,
-            countries=row.country_codes,
-            data_mb=row.data_mb,
-            validity_days=row.validity_days,
-            purchased_at=row.created_at,
-            used_mb=row.used_mb,
-            usage_measured_at=row.usage_measured_at,
-            started_at=row.started_at,
-            depleted_at=row.depleted_at,
-            refunded_at=row.refunded_at,
-        )
+    parameters = {"esim_ids": list(esims_by_id), "since": since}
+    rows = list(connection.execute(SELECT_RECENT_PLANS, parameters).all())
+    if missing_ids := set(named_plan_ids).difference(row[1] for row in rows):
+        rows += connection.execute(SELECT_NAMED_PLANS, parameters | {"plan_ids": list(missing_ids)})
+    for esim_id, *fields in rows:
+        plan = PlanSnapshot(*fields)
+        esims_by_id[esim_id].snapshot.plans[plan.id] = plan
     return esims_by_iccid
 
 

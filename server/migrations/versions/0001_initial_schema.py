@@ -338,6 +338,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_esims")),
         sa.UniqueConstraint("companion_id", name=op.f("uq_esims_companion_id")),
+        postgresql_with={"fillfactor": 80},
     )
     op.create_index(op.f("ix_esims_owner_user_id"), "esims", ["owner_user_id"], unique=False)
     op.create_table(
@@ -627,6 +628,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["plan_id"], ["plans.id"], name=op.f("fk_plan_instances_plan_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_instances")),
         sa.UniqueConstraint("order_id", name=op.f("uq_plan_instances_order_id")),
+        postgresql_with={"fillfactor": 80},
     )
     op.create_index(
         "ix_plan_instances_by_end", "plan_instances", ["esim_id", "ended_at", "id"], unique=False
