@@ -7,6 +7,7 @@ import { usePaymentResume } from './checkout/use-payment-resume';
 import { useClaimLinks } from './companions/use-claim-links';
 import { useInstallationSync } from './install/use-installation-sync';
 import { usePushNotifications } from './notifications/use-push-notifications';
+import { InvitationResultSheet } from './referrals/invitation-result-sheet';
 import { useReferralLinks } from './referrals/use-referral-links';
 import { useConnectionMonitor } from './use-connection-monitor';
 import { useLiveUpdates } from './use-live-updates';
@@ -28,5 +29,5 @@ function SignedInTasks({ server, token }: { server: ServerConnection; token: str
   usePaymentResume();
   useInstallationSync();
   usePushNotifications();
-  return null;
+  return <InvitationResultSheet />;
 }

@@ -1,5 +1,8 @@
 import type { RouteDefinition } from '@/lib/navigation';
 
+import { PaymentResultScreen } from './payment-result-screen';
+import { ReviewScreen } from './review-screen';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -15,4 +18,7 @@ declare global {
   }
 }
 
-export const checkoutRoutes: RouteDefinition[] = [];
+export const checkoutRoutes: RouteDefinition[] = [
+  { name: 'Review', component: ReviewScreen, path: 'review/:destinationId/:planId' },
+  { name: 'PaymentResult', component: PaymentResultScreen, path: 'payments/:orderId' },
+];

@@ -5,6 +5,7 @@ declare global {
     interface RootParamList {
       Companions: undefined;
       CompanionDetail: { companionId: string };
+      CompanionHandover: { orderId: string };
     }
   }
 }

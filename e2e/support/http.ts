@@ -18,5 +18,5 @@ export async function sendJson<Result = void>(
   if (!response.ok) {
     throw new Error(`${method} ${url} returned ${response.status}: ${text}`);
   }
-  return text ? JSON.parse(text) : undefined;
+  return JSON.parse(text || 'null');
 }

@@ -1,0 +1,20 @@
+import { DestinationIcon } from '@/components/destination-icon';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { Order } from '@/lib/api';
+
+export function OrderSummary({ order, note }: { order: Order; note?: string }) {
+  const { formatDays, formatMoney, formatPlanTitle } = useFormatters();
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<DestinationIcon destination={order.destination} size={40} />}
+        title={formatPlanTitle(order)}
+        subtitle={note ?? formatDays(order.validityDays)}
+        trailing={<Text variant="subheading">{formatMoney(order.totalCents)}</Text>}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,79 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showSuccessToast } from '@/components/ui/toast';
+import { useStoredValue } from '@/hooks/use-stored-value';
+import type { Order } from '@/lib/api';
+import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
+import type { ScreenProps } from '@/lib/navigation';
+
+import { getOrderStage, type OrderStage } from './order-stage';
+import { unfinishedOrderId } from './stored-values';
+
+const ADDED_MESSAGE_DURATION_MS = 4000;
+
+/** Moves on from the payment result as the order advances, and returns the manual ways out. */
+export function useResultNavigation(
+  { navigation, route }: ScreenProps<'PaymentResult'>,
+  order: Order,
+) {
+  const { t } = useTranslation();
+  const [unfinishedId, setUnfinishedId] = useStoredValue(unfinishedOrderId);
+  const stage = getOrderStage(order);
+
+  function openEsims(): void {
+    navigation.popTo('Tabs', { screen: 'MyEsims' });
+  }
+
+  function returnToReview(): void {
+    const params = {
+      destinationId: order.destination.id,
+      planId: order.planId,
+      assigneeId: order.assigneeId ?? undefined,
+      topUpPlanInstanceId: order.topUpPlanInstanceId ?? undefined,
+    };
+    navigation.popTo('Review', params, { merge: true });
+  }
+
+  /** After a payment, going back leads to My eSIMs rather than to another Pay button. */
+  function removePurchaseScreens(): void {
+    navigation.reset({
+      index: 1,
+      routes: [{ name: 'Tabs', params: { screen: 'MyEsims' } }, route],
+    });
+  }
+
+  const handleStage = useEffectEvent((currentStage: OrderStage) => {
+    if (currentStage !== 'awaitingPayment' && unfinishedId === order.id) {
+      setUnfinishedId(null);
+    }
+    if (order.status === 'paid') {
+      playSuccessHaptic();
+      removePurchaseScreens();
+    }
+    switch (currentStage) {
+      case 'readyToInstall':
+        return navigation.replace('InstallGuide', { esimId: order.esimId ?? '' });
+      case 'readyForCompanion':
+        return navigation.replace('CompanionHandover', { orderId: order.id });
+      case 'refunded':
+        return navigation.replace('OrderDetail', { orderId: order.id });
+      case 'cancelled':
+        showSuccessToast(t('checkout.payment.cancelled'));
+        return returnToReview();
+      case 'failed':
+        return playErrorHaptic();
+    }
+  });
+  const handleMessageEnd = useEffectEvent(openEsims);
+
+  useEffect(() => {
+    handleStage(stage);
+    if (stage === 'addedToEsim') {
+      const timer = setTimeout(() => handleMessageEnd(), ADDED_MESSAGE_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [stage]);
+
+  return { stage, openEsims, returnToReview };
+}

@@ -1,0 +1,48 @@
+import i18next from 'i18next';
+
+import { offsetNow, NOW } from '@/dev/fixtures/time';
+
+import { createFormatters } from './formatters';
+import { initializeI18n } from './i18n';
+
+initializeI18n();
+const formatters = createFormatters('en', i18next.t);
+
+test.each([
+  [1800, '€18.00'],
+  [-200, '−€2.00'],
+  [123_456, '€1,234.56'],
+])('%i cents are %s', (cents, expected) => {
+  expect(formatters.formatMoney(cents)).toBe(expected);
+});
+
+test.each([
+  [0, '0 MB'],
+  [999, '999 MB'],
+  [1000, '1 GB'],
+  [1899, '1.8 GB'],
+  [10_000, '10 GB'],
+])('%i megabytes are %s', (megabytes, expected) => {
+  expect(formatters.formatData(megabytes)).toBe(expected);
+});
+
+test.each([
+  ['2027-04-14T18:20:00Z', '14 Apr'],
+  ['2026-12-31T18:20:00Z', '31 Dec 2026'],
+])('the date %s is %s', (timestamp, expected) => {
+  expect(formatters.formatDate(timestamp)).toBe(expected);
+});
+
+test.each([
+  [0, 'just now'],
+  [3, 'just now'],
+  [-120, '2 hours ago'],
+])('a time %i minutes from now is %s', (minutes, expected) => {
+  expect(formatters.formatTimeAgo(offsetNow({ minutes }), NOW)).toBe(expected);
+});
+
+test("a region that the app has no name for keeps the supplier's name", () => {
+  const region = { id: 'nordics', type: 'regional' as const, name: 'Nordics', isoCodes: ['SE'] };
+
+  expect(formatters.getDestinationName(region)).toBe('Nordics');
+});
