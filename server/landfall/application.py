@@ -11,7 +11,6 @@ from landfall.catalog.router import router as catalog_router
 from landfall.companions.router import router as companions_router
 from landfall.config.router import router as config_router
 from landfall.context import AppContext
-from landfall.credit.router import router as credit_router
 from landfall.error_handlers import register_error_handlers
 from landfall.esims.router import router as esims_router
 from landfall.links.router import router as links_router
@@ -44,7 +43,6 @@ ROUTERS = (
     catalog_router,
     companions_router,
     config_router,
-    credit_router,
     esims_router,
     links_router,
     live_router,

@@ -64,6 +64,8 @@ class CommitPublisher:
     def __init__(self, settings: Settings, redis: Redis) -> None:
         self._redis = redis
         self._celery = create_celery(settings)
+        # Kombu would retry a refused connection for seconds, while later messages wait.
+        self._celery.conf.broker_transport_options["max_retries"] = 0
         self._channel = get_change_channel(settings)
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="commit-publisher")
         self._queue_slots = BoundedSemaphore(MAXIMUM_QUEUED_COMMITS)

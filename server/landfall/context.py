@@ -4,6 +4,7 @@ from redis import Redis
 
 from landfall.broker import CommitPublisher, create_redis
 from landfall.database import Database
+from landfall.logs import configure_logging
 from landfall.providers import Providers, create_providers
 from landfall.settings import Settings, load_settings
 
@@ -32,6 +33,7 @@ def create_context(settings: Settings, providers: Providers) -> AppContext:
 
 
 def load_context() -> AppContext:
-    """Create the context from environment variables."""
+    """Configure logging and create the context, both from environment variables."""
     settings = load_settings()
+    configure_logging(settings)
     return create_context(settings, create_providers(settings))

@@ -2,10 +2,8 @@
 
 from landfall.application import create_app
 from landfall.context import load_context
-from landfall.logs import configure_logging
 from landfall.worker import create_worker
 
 context = load_context()
-configure_logging(context.settings)
 app = create_app(context)
 worker = create_worker(context)

@@ -5,15 +5,12 @@ import landfall.auth.models
 import landfall.catalog.models
 import landfall.companions.models
 import landfall.credit.models
-import landfall.delivery.models
 import landfall.esims.models
 import landfall.jobs.models
 import landfall.notifications.models
 import landfall.orders.models
 import landfall.rate_limits
-import landfall.receipts.models
 import landfall.referrals.models
-import landfall.refunds.models
 import landfall.support.models
 import landfall.usage.models
 import landfall.users.models

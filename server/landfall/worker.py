@@ -6,9 +6,7 @@ from celery import Celery
 
 import landfall.auth.tasks
 import landfall.catalog.tasks
-import landfall.companions.tasks
 import landfall.delivery.tasks
-import landfall.esims.tasks
 import landfall.jobs.tasks
 import landfall.metadata
 import landfall.notifications.tasks

@@ -7,6 +7,7 @@ from landfall.admin.access import (
     CookieToken,
     VisitDep,
     compute_csrf_token,
+    require_agent,
     require_csrf_token,
     set_session_cookie,
 )
@@ -59,7 +60,7 @@ def create_agent_session(
     return response
 
 
-@router.post("/sign-out", dependencies=[Depends(require_csrf_token)])
+@router.post("/sign-out", dependencies=[Depends(require_agent), Depends(require_csrf_token)])
 def delete_agent_session(visit: VisitDep, token: CookieToken, context: ContextDep) -> Response:
     with context.database.begin() as session:
         end_session(session, context.settings, token)

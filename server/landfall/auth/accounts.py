@@ -1,10 +1,11 @@
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from landfall.credit.service import forfeit_credit
 from landfall.i18n import Locale
 from landfall.models import now_utc
+from landfall.notifications.models import Notification
 from landfall.referrals.codes import generate_referral_code
 from landfall.settings import Settings
 from landfall.users.models import User
@@ -28,8 +29,9 @@ def get_or_create_user(session: Session, settings: Settings, phone: str, locale:
             .on_conflict_do_nothing()
         )
     if user.deleted_at:
-        # Not done at deletion, so that rewards and their reversals since then cancel out.
+        # Rewards and reversals go on after deletion, so their result is cleared only now.
         forfeit_credit(session, user)
+        session.execute(delete(Notification).filter_by(user_id=user.id))
         session.flush()
         user.phone = phone
         user.locale = locale
