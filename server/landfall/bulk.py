@@ -1,4 +1,4 @@
-"""Statements that write many rows at once.
+"""Statements that read or write many rows at once.
 
 The rows travel as one JSON parameter, so a statement compiles once and runs once for any row count.
 """
@@ -9,11 +9,13 @@ from typing import Any
 from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
+    ColumnElement,
     CursorResult,
     Executable,
     TableValuedAlias,
     Text,
     Update,
+    any_,
     bindparam,
     cast,
     column,
@@ -22,7 +24,7 @@ from sqlalchemy import (
     update,
 )
 from sqlalchemy.dialects.postgresql import Insert, insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import QueryableAttribute, Session
 
 from landfall.models import Base
 
@@ -32,6 +34,15 @@ def build_row_source(model: type[Base], column_names: Sequence[str]) -> TableVal
     columns = [column(name, model.__table__.c[name].type) for name in column_names]
     rows = cast(bindparam("rows", type_=Text), JSON)
     return func.json_to_recordset(rows).table_valued(*columns).render_derived(with_types=True)
+
+
+def build_key_condition(key: QueryableAttribute[Any], parameter_name: str) -> ColumnElement[bool]:
+    """Match rows whose `key` is in the list of strings bound to `parameter_name`.
+
+    PostgreSQL plans this as an index scan once. It would plan a bound array again for each batch.
+    """
+    texts = func.json_array_elements_text(bindparam(parameter_name, type_=JSON))
+    return key == any_(func.array(select(cast(texts, key.type)).scalar_subquery()))
 
 
 def build_bulk_insert(model: type[Base]) -> Insert:

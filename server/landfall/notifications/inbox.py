@@ -16,27 +16,28 @@ from landfall.paging import PageRequest, apply_page, split_page
 MAX_UNREAD_COUNT = 100
 
 IS_RECIPIENT = Notification.user_id == bindparam("user_id")
-SELECT_USER_NOTIFICATIONS = SELECT_NOTIFICATIONS.where(IS_RECIPIENT)
 COUNT_UNREAD = select(func.count()).select_from(
     select(Notification.id)
     .where(IS_RECIPIENT, Notification.read_at.is_(None))
     .limit(MAX_UNREAD_COUNT)
     .subquery()
 )
+SELECT_USER_NOTIFICATIONS = SELECT_NOTIFICATIONS.where(IS_RECIPIENT).add_columns(
+    COUNT_UNREAD.scalar_subquery().label("unread_count")
+)
 
 
 def load_notification_page(
     connection: Connection, user_id: UUID, page: PageRequest, locale: str
 ) -> NotificationPage:
-    parameters = {"user_id": user_id}
     statement = apply_page(
         SELECT_USER_NOTIFICATIONS, page, Notification.created_at, Notification.id
     )
-    rows, next_cursor = split_page(connection.execute(statement, parameters).all(), page)
+    rows, next_cursor = split_page(connection.execute(statement, {"user_id": user_id}).all(), page)
     return NotificationPage(
         items=[build_notification(row, locale) for row in rows],
         next_cursor=next_cursor,
-        unread_count=connection.execute(COUNT_UNREAD, parameters).scalar_one(),
+        unread_count=rows[0].unread_count if rows else 0,
     )
 
 

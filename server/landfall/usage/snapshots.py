@@ -5,11 +5,11 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text, Uuid, any_, bindparam, cast, func, or_, select
+from sqlalchemy import Text, any_, bindparam, cast, func, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
-from landfall.bulk import build_bulk_insert, build_bulk_update, execute_bulk
+from landfall.bulk import build_bulk_insert, build_bulk_update, build_key_condition, execute_bulk
 from landfall.esims.models import Esim, EsimProfile, PlanInstance, UsageReading
 from landfall.notifications.models import DEFAULT_THRESHOLDS, AlertSetting
 from landfall.providers.supplier_events import UsageEvent
@@ -41,7 +41,7 @@ LOCK_ESIMS = (
         *(Esim.__table__.c[name] for name in ESIM_FIELDS),
     )
     .join_from(EsimProfile, Esim)
-    .where(EsimProfile.iccid == any_(bindparam("iccids", type_=ARRAY(Text))))
+    .where(build_key_condition(EsimProfile.iccid, "iccids"))
     .order_by(Esim.id)
     .with_for_update(key_share=True, of=Esim)
 )
@@ -60,7 +60,7 @@ SELECT_PLANS = select(
     PlanInstance.started_at,
     PlanInstance.depleted_at,
     PlanInstance.refunded_at,
-).where(PlanInstance.esim_id == any_(cast(bindparam("esim_ids"), ARRAY(Uuid))))
+).where(build_key_condition(PlanInstance.esim_id, "esim_ids"))
 SELECT_RECENT_PLANS = SELECT_PLANS.where(
     PlanInstance.delivered_at.is_not(None),
     or_(PlanInstance.ended_at.is_(None), PlanInstance.ended_at >= bindparam("since")),
