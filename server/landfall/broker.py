@@ -48,6 +48,8 @@ def create_celery(settings: Settings) -> Celery:
         broker_connection_retry_on_startup=True,
         broker_transport_options={
             "global_keyprefix": get_redis_prefix(settings),
+            # With it, a worker crashes while restoring countdown messages after losing Redis.
+            "ack_emulation": False,
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
         },
