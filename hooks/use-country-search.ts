@@ -17,5 +17,5 @@ export function useCountrySearch(isoCodes: readonly string[], query: string): st
     );
     return buildSearchIndex(sortedIsoCodes, (code) => getCountryTerms(code, getCountryName(code)));
   }, [isoCodes, language, getCountryName]);
-  return useMemo(() => searchIndex(index, query).map(({ item }) => item), [index, query]);
+  return useMemo(() => searchIndex(index, query), [index, query]);
 }

@@ -1,5 +1,95 @@
-import { Screen } from '@/components/ui/screen';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { OfflineBanner } from '@/components/offline-banner';
+import { QueryContent } from '@/components/query-content';
+import { Notice } from '@/components/ui/notice';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { ListSkeleton } from '@/components/ui/skeleton';
+import type { DestinationType } from '@/lib/api';
+
+import { DestinationList } from './destination-list';
+import { FirstOrderBanner } from './first-order-banner';
+import { EmptySegment, NoSearchResults } from './shop-empty-states';
+import { ShopHero } from './shop-hero';
+import { useDestinations } from './use-destinations';
+import { useShopSections } from './use-shop-sections';
+import { useTargetEsimId } from './use-target-esim-id';
+
+const SEGMENTS = ['country', 'regional', 'global'] as const;
 
 export function ShopScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const esimId = useTargetEsimId();
+  const catalog = useDestinations();
+  const [segment, setSegment] = useState<DestinationType>('country');
+  const [searchText, setSearchText] = useState('');
+  // The field shows a keystroke before the list renders its results.
+  const query = useDeferredValue(searchText.trim());
+  const { sections, countryName } = useShopSections(catalog.data?.items, segment, query);
+
+  const openDestination = useCallback(
+    (destinationId: string) => navigation.navigate('Destination', { destinationId, esimId }),
+    [esimId, navigation],
+  );
+  const openTrip = useCallback(() => navigation.navigate('Trip', { esimId }), [esimId, navigation]);
+
+  const header = (
+    <View className="gap-3">
+      <OfflineBanner />
+      {esimId !== undefined && <Notice icon="add-circle" message={t('shop.addingToEsim')} />}
+      {query === '' && (
+        <>
+          <FirstOrderBanner />
+          <SegmentedControl
+            options={SEGMENTS.map((value) => ({ value, label: t(`shop.segments.${value}`) }))}
+            value={segment}
+            onChange={setSegment}
+          />
+        </>
+      )}
+    </View>
+  );
+
+  const emptyState = (
+    <QueryContent
+      query={catalog}
+      skeleton={
+        <View className="pt-11">
+          <ListSkeleton rowCount={7} />
+        </View>
+      }
+    >
+      {() =>
+        query === '' ? (
+          <EmptySegment isRefreshing={catalog.isFetching} onRefresh={catalog.refetch} />
+        ) : (
+          <NoSearchResults
+            query={query}
+            countryName={countryName}
+            onClear={() => setSearchText('')}
+            onOpenTrip={openTrip}
+          />
+        )
+      }
+    </QueryContent>
+  );
+
+  return (
+    <View className="flex-1 bg-background">
+      <ShopHero searchText={searchText} onChangeSearchText={setSearchText} />
+      <DestinationList
+        sections={sections}
+        scrollResetKey={query}
+        header={header}
+        emptyState={emptyState}
+        onOpenDestination={openDestination}
+        onOpenTrip={openTrip}
+        onRefresh={catalog.refetch}
+      />
+    </View>
+  );
 }

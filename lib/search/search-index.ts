@@ -6,19 +6,14 @@ export interface SearchTerms {
   name: string;
   /** Other names, which match as `name` does but rank just below it. */
   aliases: string[];
-  /** Codes match only in full, and names of places inside the item only from a word's start. */
+  /** These match only in full. */
   codes: string[];
+  /** Cities and areas inside the item, which rank below its names. */
   places: string[];
 }
 
 export interface SearchEntry<Item> extends SearchTerms {
   item: Item;
-}
-
-export interface SearchResult<Item> {
-  item: Item;
-  /** True when the query is one of the item's terms in full. */
-  isExact: boolean;
 }
 
 const MIN_PLACE_QUERY_LENGTH = 3;
@@ -31,16 +26,12 @@ function hasWordPrefix(term: string, query: string): boolean {
   return term.startsWith(query) || term.includes(` ${query}`);
 }
 
-function isExactMatch({ name, aliases, codes, places }: SearchTerms, query: string): boolean {
-  return name === query || [aliases, codes, places].some((terms) => terms.includes(query));
-}
-
 /** From the best kind of match to the worst. */
 const MATCHERS: Matcher[] = [
   ({ name }, query) => name === query,
   ({ aliases }, query) => aliases.includes(query),
   ({ name }, query) => name.startsWith(query),
-  isExactMatch,
+  ({ codes, places }, query) => codes.includes(query) || places.includes(query),
   ({ name }, query) => hasWordPrefix(name, query),
   ({ aliases }, query) => query.length > 1 && aliases.some((term) => hasWordPrefix(term, query)),
   ({ places }, query) =>
@@ -86,12 +77,12 @@ export function buildSearchIndex<Item>(
 }
 
 /** Returns the best matches first, and equal ones in index order. Tolerates a typo if none match. */
-export function searchIndex<Item>(index: SearchEntry<Item>[], text: string): SearchResult<Item>[] {
+export function searchIndex<Item>(index: SearchEntry<Item>[], text: string): Item[] {
   const query = normalizeSearchText(text);
   const matches = new Set(
     MATCHERS.flatMap((matcher) => index.filter((entry) => matcher(entry, query))),
   );
   const entries =
     matches.size > 0 ? [...matches] : index.filter((entry) => matchesWithTypo(entry, query));
-  return entries.map((entry) => ({ item: entry.item, isExact: isExactMatch(entry, query) }));
+  return entries.map(({ item }) => item);
 }

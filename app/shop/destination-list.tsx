@@ -1,0 +1,105 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { ListGroupSlice } from '@/components/ui/list-group';
+import { SectionLabel } from '@/components/ui/section-label';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+import type { Destination } from '@/lib/api';
+
+import { DestinationRow } from './destination-row';
+import type { ShopSection } from './use-shop-sections';
+
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };
+// FlashList's default follows a row that a new search moves, instead of staying at the top.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+type ListItem =
+  | { type: 'title'; key: string; title: string }
+  | { type: 'row'; key: string; destination: Destination; isFirst: boolean; isLast: boolean };
+
+function flattenSections(sections: ShopSection[]): ListItem[] {
+  return sections
+    .filter(({ destinations }) => destinations.length > 0)
+    .flatMap(({ id, title, destinations }): ListItem[] => [
+      { type: 'title', key: id, title },
+      ...destinations.map((destination, index) => ({
+        type: 'row' as const,
+        key: `${id}/${destination.id}`,
+        destination,
+        isFirst: index === 0,
+        isLast: index === destinations.length - 1,
+      })),
+    ]);
+}
+
+const getItemKey = (item: ListItem) => item.key;
+const getItemType = (item: ListItem) => item.type;
+
+interface DestinationListProps {
+  sections: ShopSection[];
+  /** The list returns to the top when this changes. */
+  scrollResetKey: string;
+  header: ReactElement;
+  emptyState: ReactElement;
+  onOpenDestination: (destinationId: string) => void;
+  onOpenTrip: () => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function DestinationList({
+  sections,
+  scrollResetKey,
+  header,
+  emptyState,
+  onOpenDestination,
+  onOpenTrip,
+  onRefresh,
+}: DestinationListProps) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const refreshControl = useRefreshControl(onRefresh);
+  const items = useMemo(() => flattenSections(sections), [sections]);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  const renderItem = useCallback<ListRenderItem<ListItem>>(
+    ({ item, index }) =>
+      item.type === 'title' ? (
+        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 pe-1">
+          <View className="shrink pb-2 pt-1">
+            <SectionLabel>{item.title}</SectionLabel>
+          </View>
+          {index === 0 && <Button variant="link" label={t('shop.tripLink')} onPress={onOpenTrip} />}
+        </View>
+      ) : (
+        <ListGroupSlice isFirst={item.isFirst} isLast={item.isLast}>
+          <DestinationRow destination={item.destination} onOpen={onOpenDestination} />
+        </ListGroupSlice>
+      ),
+    [onOpenDestination, onOpenTrip, t],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      refreshControl={refreshControl}
+      contentContainerStyle={CONTENT_STYLE}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
