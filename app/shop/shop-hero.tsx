@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { NotificationBell } from '@/components/notification-bell';
 import { Hero } from '@/components/ui/hero';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
@@ -23,6 +24,7 @@ export function ShopHero({ searchText, onChangeSearchText }: ShopHeroProps) {
         <View className="gap-1.5">
           <View className="min-h-11 flex-row items-center justify-between">
             <Wordmark />
+            <NotificationBell variant="translucent" />
           </View>
           <Text role="heading" variant="title" color="white">
             {t('shop.title')}
