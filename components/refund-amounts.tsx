@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Order } from '@/lib/api';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { Text } from './ui/text';
 
 /** What a refund of `order` returns to the payment method and to the credit balance. */
-export function RefundAmounts({ order }: { order: Order }) {
+export function RefundAmounts({ order, className }: { order: Order; className?: string }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const amounts = [
@@ -15,7 +16,12 @@ export function RefundAmounts({ order }: { order: Order }) {
     { label: t('orders.refund.toCredit'), cents: order.creditUsedCents },
   ].filter(({ cents }) => cents > 0);
   return (
-    <View className="gap-2 rounded-control border border-border bg-background px-4 py-3.5">
+    <View
+      className={mergeClassNames(
+        'gap-2 rounded-control border border-border bg-background px-4 py-3.5',
+        className,
+      )}
+    >
       {amounts.map(({ label, cents }) => (
         <View key={label} accessible className="flex-row gap-3">
           <Text color="muted" className="flex-1">

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as v from 'valibot';
 
+import { useEsims } from '@/hooks/use-esims';
 import { useReferralOffer } from '@/hooks/use-referral-offer';
 import { useReferralShare } from '@/hooks/use-referral-share';
 import { useStoredValue } from '@/hooks/use-stored-value';
@@ -27,7 +28,7 @@ const shareInvitationDismissal = defineStoredValue({
 export function ShareInvitation() {
   const { t } = useTranslation();
   const [isDismissed, setIsDismissed] = useStoredValue(shareInvitationDismissal);
-  const { data: esims } = api.endpoints.listEsims.useQueryState();
+  const { data: esims } = useEsims();
   const { data: summary } = api.endpoints.getReferralSummary.useQueryState();
   const offer = useReferralOffer();
   const share = useReferralShare();

@@ -1,5 +1,5 @@
 import { useApplyReferralCodeMutation, type ReferralResult } from '@/lib/api';
-import { markReferralCodeSubmitted, selectPendingReferralCode } from '@/lib/store/invitation';
+import { removePendingReferralCode } from '@/lib/store/invitation';
 
 import { useAppStore } from './use-store';
 
@@ -9,10 +9,7 @@ export function useReferralCodeSubmission(): (code: string) => Promise<ReferralR
   const [applyReferralCode] = useApplyReferralCodeMutation();
   return async (code) => {
     const { result } = await applyReferralCode({ referralCodeRequest: { code } }).unwrap();
-    // A different code may have arrived during the request, and must stay pending.
-    if (selectPendingReferralCode(store.getState()) === code) {
-      store.dispatch(markReferralCodeSubmitted(code));
-    }
+    removePendingReferralCode(store, code);
     return result;
   };
 }

@@ -1,5 +1,8 @@
 import type { RouteDefinition } from '@/lib/navigation';
 
+import { OrderDetailScreen } from './order-detail-screen';
+import { OrdersScreen } from './orders-screen';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -9,4 +12,7 @@ declare global {
   }
 }
 
-export const orderRoutes: RouteDefinition[] = [];
+export const orderRoutes: RouteDefinition[] = [
+  { name: 'Orders', component: OrdersScreen, path: 'orders' },
+  { name: 'OrderDetail', component: OrderDetailScreen, path: 'orders/:orderId' },
+];

@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/lib/navigation';
 import { createEmptyPhoneInput, toInternationalNumber } from '@/lib/phone-number';
 
 import { SignInHero } from './sign-in-hero';
+import { SignInInvitation } from './sign-in-invitation';
 import { useCodeRequest, type SentCode } from './use-code-request';
 
 // Keeps an error message and the button between the field and the keyboard.
@@ -70,6 +71,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <Text variant="caption" color="muted" className="text-center">
           {t('signIn.explanation')}
         </Text>
+        <SignInInvitation />
       </View>
     </KeyboardAwareScrollView>
   );

@@ -3,20 +3,18 @@ import * as v from 'valibot';
 import type { ReferralResult } from '@/lib/api';
 import { vReferralResult } from '@/lib/api/generated/schemas';
 
-import type { RootState } from './create-store';
+import type { AppStore, RootState } from './create-store';
 import { selectSession } from './session';
 import { defineStoredValue, selectStoredValue, setStoredValue } from './stored-values';
 
 /**
- * The last referral code that this phone received. `userId` restricts it to one account, and is
- * null for a code that arrived before sign-in. The device scope lets it outlast an expired session.
+ * A referral code that the server has not answered yet. `userId` restricts it to one account, and
+ * is null before sign-in. The device scope lets the code outlast an expired session.
  */
-export const savedInvitation = defineStoredValue({
-  key: 'savedInvitation',
+const pendingInvitation = defineStoredValue({
+  key: 'pendingInvitation',
   scope: 'device',
-  schema: v.nullable(
-    v.object({ code: v.string(), userId: v.nullable(v.string()), isSubmitted: v.boolean() }),
-  ),
+  schema: v.nullable(v.object({ code: v.string(), userId: v.nullable(v.string()) })),
   defaultValue: null,
 });
 
@@ -28,22 +26,24 @@ export const invitationOutcome = defineStoredValue({
   defaultValue: null,
 });
 
-/** Returns the code that is still to be submitted for the current user, or for the next sign-in. */
+/** Returns the code to submit for the current user, or with the next sign-in. */
 export function selectPendingReferralCode(state: RootState): string | undefined {
-  const invitation = selectStoredValue(state, savedInvitation);
-  if (!invitation || invitation.isSubmitted) {
-    return undefined;
+  const invitation = selectStoredValue(state, pendingInvitation);
+  const isForCurrentUser =
+    invitation?.userId === null || invitation?.userId === selectSession(state)?.userId;
+  return isForCurrentUser ? invitation?.code : undefined;
+}
+
+export function savePendingReferralCode(store: AppStore, code: string): void {
+  const userId = selectSession(store.getState())?.userId ?? null;
+  store.dispatch(setStoredValue(pendingInvitation, { code, userId }));
+}
+
+/** Removes `code`, but keeps a different one that has arrived since. */
+export function removePendingReferralCode(store: AppStore, code: string): void {
+  if (selectPendingReferralCode(store.getState()) === code) {
+    store.dispatch(setStoredValue(pendingInvitation, null));
   }
-  const { code, userId } = invitation;
-  return userId === null || userId === selectSession(state)?.userId ? code : undefined;
-}
-
-export function saveReferralCode(code: string, userId: string | null) {
-  return setStoredValue(savedInvitation, { code, userId, isSubmitted: false });
-}
-
-export function markReferralCodeSubmitted(code: string) {
-  return setStoredValue(savedInvitation, { code, userId: null, isSubmitted: true });
 }
 
 export function showReferralResult(result: ReferralResult) {
