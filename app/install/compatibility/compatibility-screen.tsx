@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Emblem } from '@/components/ui/emblem';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useDevice } from '@/hooks/use-device';
+import { useEsimSupport } from '@/hooks/use-esim-support';
+import type { ScreenProps } from '@/lib/navigation';
+
+import { CardHeading } from '../card-heading';
+import { usePhoneFamily } from '../steps/phone-family';
+import { PhoneFamilyPicker } from '../steps/phone-family-picker';
+import { StepInstruction } from '../steps/step-list';
+
+const SUPPORT_EMBLEMS = {
+  yes: { icon: 'checkmark', tone: 'success' },
+  no: { icon: 'close', tone: 'warning' },
+  unknown: { icon: 'help', tone: 'neutral' },
+} as const;
+
+const CHECKS = [
+  { step: 'checkLock', icon: 'lock-open' },
+  { step: 'findEid', icon: 'hardware-chip' },
+] as const;
+
+export function CompatibilityScreen({ navigation }: ScreenProps<'Compatibility'>) {
+  const { t } = useTranslation();
+  const { phone } = useDevice().esimInstaller;
+  const support = useEsimSupport();
+  const [family, setFamily] = usePhoneFamily();
+  return (
+    <Screen
+      header={<ScreenHeader title={t('install.compatibility.title')} />}
+      footer={<Button label={t('install.compatibility.done')} onPress={navigation.goBack} />}
+    >
+      <Card className="items-center gap-3">
+        <Emblem {...SUPPORT_EMBLEMS[support]} size={88} />
+        <CardHeading
+          title={t(`install.compatibility.${support}.title`)}
+          message={t(`install.compatibility.${support}.message`)}
+        />
+        {phone.modelName && <Badge icon="phone-portrait-outline" label={phone.modelName} />}
+      </Card>
+      <PhoneFamilyPicker family={family} onChange={setFamily} />
+      <ListGroup>
+        {CHECKS.map(({ step, icon }) => (
+          <View key={step} className="pb-4">
+            <ListRow
+              icon={icon}
+              title={t(`install.stepTitles.${step}`)}
+              subtitle={t(`install.compatibility.reasons.${step}`)}
+            />
+            <StepInstruction family={family} step={step} />
+          </View>
+        ))}
+      </ListGroup>
+      {family === 'iphone' && <Notice message={t('install.compatibility.regionalIphones')} />}
+      <Notice tone="success" icon="shield-checkmark" message={t('install.compatibility.refund')} />
+    </Screen>
+  );
+}

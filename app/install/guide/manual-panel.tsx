@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { useDevice } from '@/hooks/use-device';
+import type { EsimResponse } from '@/lib/api';
+
+import { DetailRow } from '../detail-row';
+import type { PhoneFamily } from '../steps/phone-family';
+import { SimSettingsButton } from './sim-settings-button';
+
+interface ManualPanelProps {
+  esim: EsimResponse;
+  activationString: string;
+  family: PhoneFamily;
+}
+
+/** An iPhone takes the address and the code separately, and Android the whole string. */
+export function ManualPanel({ esim, activationString, family }: ManualPanelProps) {
+  const { t } = useTranslation();
+  const { phone } = useDevice().esimInstaller;
+  const canOpenSettings = phone.platform === 'android' && family !== 'iphone' && !esim.companion;
+  return (
+    <>
+      <ListGroup>
+        {family !== 'iphone' && (
+          <DetailRow name={t('install.details.activationString')} value={activationString} />
+        )}
+        <DetailRow name={t('install.details.smdpAddress')} value={esim.smdpAddress} />
+        {esim.activationCode === '' ? (
+          <ListRow
+            title={t('install.details.activationCode')}
+            subtitle={t('install.details.noActivationCode')}
+          />
+        ) : (
+          <DetailRow name={t('install.details.activationCode')} value={esim.activationCode} />
+        )}
+        {esim.apn && <DetailRow name={t('install.details.apn')} value={esim.apn} />}
+      </ListGroup>
+      {canOpenSettings && (
+        <SimSettingsButton variant="secondary" activationString={activationString} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useCopy } from '@/hooks/use-copy';
+import { useDevice } from '@/hooks/use-device';
+
+interface SimSettingsButtonProps extends Pick<ButtonProps, 'variant'> {
+  activationString: string;
+  onPress?: () => void;
+}
+
+/** Android's fallback for one-tap: copies the activation string and opens the page that takes it. */
+export function SimSettingsButton({ activationString, variant, onPress }: SimSettingsButtonProps) {
+  const { t } = useTranslation();
+  const { esimInstaller } = useDevice();
+  const { copyText } = useCopy(activationString);
+  const open = useAsyncAction(async () => {
+    await copyText();
+    await esimInstaller.openSimSettings();
+  });
+  return (
+    <>
+      <Button
+        variant={variant}
+        icon="settings-outline"
+        label={t('install.manual.openSettings')}
+        onPress={() => {
+          void open.run();
+          onPress?.();
+        }}
+      />
+      {open.error !== undefined && (
+        <Notice tone="danger" message={t('install.manual.settingsFailed')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Emblem } from '@/components/ui/emblem';
+import { ListGroup } from '@/components/ui/list-group';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { useIsOnline } from '@/hooks/use-is-online';
+import type { EsimResponse } from '@/lib/api';
+
+import { CardHeading } from '../card-heading';
+import { DetailRow } from '../detail-row';
+import type { PhoneFamily } from '../steps/phone-family';
+import { PhoneFamilyPicker } from '../steps/phone-family-picker';
+import { StepInstruction } from '../steps/step-list';
+import { CoverageCheck } from './coverage-check';
+import type { Check } from './diagnosis';
+import { InstallErrorList } from './install-error-list';
+import { ProblemCheck } from './problem-check';
+
+interface CheckContentProps {
+  check: Check;
+  esim: EsimResponse | undefined;
+  family: PhoneFamily;
+  onFamilyChange: (family: PhoneFamily) => void;
+}
+
+/** One step of the troubleshooter. */
+export function CheckContent({ check, esim, family, onFamilyChange }: CheckContentProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  switch (check.type) {
+    case 'problem':
+      return esim && <ProblemCheck esimId={esim.id} problem={check.problem} />;
+    case 'coverage':
+      return (
+        <>
+          <CheckHeading
+            title={t('install.troubleshooter.coverage.title')}
+            message={t('install.troubleshooter.coverage.message')}
+          />
+          {esim && <CoverageCheck esimId={esim.id} plans={check.plans} />}
+        </>
+      );
+    case 'setting':
+      return (
+        <>
+          <CheckHeading
+            title={t(`install.stepTitles.${check.step}`)}
+            message={t(`install.troubleshooter.reasons.${check.step}`)}
+          />
+          <PhoneFamilyPicker family={family} onChange={onFamilyChange} />
+          <Card>
+            <StepInstruction family={family} step={check.step} />
+          </Card>
+          {check.step === 'setApn' && esim?.apn && (
+            <ListGroup>
+              <DetailRow name={t('install.details.apn')} value={esim.apn} />
+            </ListGroup>
+          )}
+          {check.step === 'enableLine' && esim && (
+            <Button
+              variant="link"
+              label={t('install.troubleshooter.lineMissing')}
+              onPress={() => navigation.navigate('Reinstall', { esimId: esim.id })}
+            />
+          )}
+        </>
+      );
+    case 'installErrors':
+      return (
+        <>
+          <CheckHeading
+            title={t('install.errors.question')}
+            message={t('install.troubleshooter.errorsHint')}
+          />
+          <InstallErrorList esimId={esim?.id} />
+        </>
+      );
+    case 'support':
+      return (
+        <>
+          <Card className="gap-3">
+            <Emblem icon="chatbubbles" size={104} />
+            <CardHeading
+              title={t('install.troubleshooter.support.title')}
+              message={t('install.troubleshooter.support.message')}
+            />
+          </Card>
+          {esim && (
+            <ListGroup>
+              <DetailRow name={t('install.details.iccid')} value={esim.iccid} />
+            </ListGroup>
+          )}
+          {!isOnline && <Notice icon="wifi" message={t('install.troubleshooter.findWifi')} />}
+        </>
+      );
+  }
+}
+
+function CheckHeading({ title, message }: { title: string; message: string }) {
+  return (
+    <View className="gap-1 px-1 py-1">
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      <Text color="muted">{message}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Flag } from '@/components/flag';
+import { Notice } from '@/components/ui/notice';
+import { SearchField } from '@/components/ui/search-field';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { PlanInstanceResponse } from '@/lib/api';
+import { normalizeSearchText } from '@/lib/text-input';
+
+import { PlanList } from './plan-list';
+
+const MAX_VISIBLE_COUNTRIES = 8;
+
+interface CoverageCheckProps {
+  esimId: string;
+  plans: PlanInstanceResponse[];
+}
+
+/** The countries in which `plans` give data, searchable when there are many. */
+export function CoverageCheck({ esimId, plans }: CoverageCheckProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getCountryName } = useFormatters();
+  const [query, setQuery] = useState('');
+  const countries = [...new Set(plans.flatMap((plan) => plan.countryCodes))]
+    .map((isoCode) => ({ isoCode, name: getCountryName(isoCode) }))
+    .sort((first, second) => first.name.localeCompare(second.name));
+  const matches = countries.filter(({ name }) =>
+    normalizeSearchText(name).includes(normalizeSearchText(query)),
+  );
+  const hiddenCount = matches.length - MAX_VISIBLE_COUNTRIES;
+  return (
+    <>
+      {countries.length > MAX_VISIBLE_COUNTRIES && (
+        <SearchField
+          label={t('install.troubleshooter.coverage.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      <View className="flex-row flex-wrap items-center gap-2">
+        {matches.slice(0, MAX_VISIBLE_COUNTRIES).map(({ isoCode, name }) => (
+          <View
+            key={isoCode}
+            className="max-w-full flex-row items-center gap-2 rounded-full border border-border bg-surface py-1.5 pe-3.5 ps-1.5"
+          >
+            <Flag isoCode={isoCode} size={24} />
+            <Text variant="caption" weight="bold" className="shrink">
+              {name}
+            </Text>
+          </View>
+        ))}
+        {hiddenCount > 0 && (
+          <Text variant="caption" color="muted">
+            {t('install.troubleshooter.coverage.more', { count: hiddenCount })}
+          </Text>
+        )}
+      </View>
+      <Notice
+        tone={matches.length === 0 ? 'warning' : 'neutral'}
+        message={t(
+          matches.length === 0
+            ? 'install.troubleshooter.coverage.noMatch'
+            : 'install.troubleshooter.coverage.elsewhere',
+        )}
+        action={{
+          label: t('install.troubleshooter.coverage.addDestination'),
+          onPress: () =>
+            navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shop', params: { esimId } })),
+        }}
+      />
+      <PlanList plans={plans} />
+    </>
+  );
+}

@@ -1,0 +1,277 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { FakeServices } from '@/dev/device/fake-services';
+import { EUROPE, GLOBAL, SOUTH_KOREA, TURKEY } from '@/dev/fixtures/catalog';
+import {
+  buildActiveEsim,
+  buildActivePlanInstance,
+  buildEsim,
+  buildInstalledEsim,
+  buildPlanInstance,
+} from '@/dev/fixtures/esims';
+import { COMPANION_ID, createId, ESIM_ID } from '@/dev/fixtures/ids';
+import { buildPreparingOrder } from '@/dev/fixtures/orders';
+import { offsetNow } from '@/dev/fixtures/time';
+import type { EsimResponse } from '@/lib/api';
+
+import { captureScreen } from './capture-screen';
+
+function showEsim(path: string, esim: EsimResponse) {
+  return { path, responses: { listEsims: { items: [esim] } } };
+}
+
+const guide = (esim = buildEsim()) => showEsim(`/install/${ESIM_ID}`, esim);
+const arrival = (esim = buildInstalledEsim()) => showEsim(`/arrival/${ESIM_ID}`, esim);
+const troubleshooter = (esim = buildActiveEsim()) => showEsim('/troubleshooter', esim);
+const reinstall = (esim = buildActiveEsim()) => showEsim(`/reinstall/${ESIM_ID}`, esim);
+
+const companionEsim = buildEsim({
+  companion: { id: COMPANION_ID, name: 'Maximiliane von Hohenberg-Schönau' },
+});
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).click();
+}
+
+function selectMethod(page: Page, t: TFunction, method: 'oneTap' | 'qr' | 'manual') {
+  return page.getByRole('tab', { name: t(`install.methods.${method}`) }).click();
+}
+
+function scrollToSteps(page: Page, t: TFunction) {
+  return page
+    .getByRole('heading', { name: t('install.phones.stepsFor') })
+    .evaluate((heading) => heading.scrollIntoView());
+}
+
+async function goOffline(page: Page) {
+  await page.evaluate(() => window.fakeServices.network.setType('none'));
+}
+
+async function skipChecks(page: Page, t: TFunction, settingCount: number) {
+  await pressButton(page, t('install.troubleshooter.next.coverage'));
+  for (let index = 0; index < settingCount; index++) {
+    await pressButton(page, t('install.troubleshooter.next.setting'));
+  }
+}
+
+function configureSamsung({ esimInstaller }: FakeServices) {
+  Object.assign(esimInstaller.phone, {
+    platform: 'android',
+    osVersion: '14',
+    manufacturer: 'samsung',
+  });
+}
+
+function configurePixel({ esimInstaller }: FakeServices) {
+  Object.assign(esimInstaller.phone, { platform: 'android', osVersion: '15' });
+}
+
+captureScreen('install/one-tap', {
+  ...guide(),
+  configureDevice: ({ network }) => network.setType('cellular'),
+});
+
+captureScreen('install/one-tap-opened', {
+  ...guide(),
+  act: ({ page, t }) => pressButton(page, t('install.oneTap.install')),
+});
+
+captureScreen('install/one-tap-failed', {
+  ...guide(),
+  configureDevice: configurePixel,
+  async act({ page, t }) {
+    await pressButton(page, t('install.oneTap.install'));
+    await pressButton(page, t('install.oneTap.opened.no'));
+  },
+});
+
+captureScreen('install/one-tap-unavailable', {
+  ...guide(),
+  configureDevice: ({ esimInstaller }) => Object.assign(esimInstaller.phone, { osVersion: '16.7' }),
+  act: ({ page, t }) => selectMethod(page, t, 'oneTap'),
+});
+
+captureScreen('install/warnings', {
+  ...guide(
+    buildEsim({
+      planInstances: [
+        buildPlanInstance({ destination: TURKEY, installBeforeTravel: true }),
+        buildPlanInstance({ id: createId(201), destination: EUROPE }),
+      ],
+    }),
+  ),
+  async act({ page, t }) {
+    await page.getByText(t('install.notices.home.title')).waitFor();
+    await goOffline(page);
+  },
+});
+
+captureScreen('install/qr', { ...guide(), act: ({ page, t }) => selectMethod(page, t, 'qr') });
+
+captureScreen('install/qr-companion', guide(companionEsim));
+
+captureScreen('install/manual', {
+  ...guide(),
+  async act({ page, t }) {
+    await selectMethod(page, t, 'manual');
+    await pressButton(page, t('common.copyNamed', { name: t('install.details.smdpAddress') }));
+  },
+});
+
+captureScreen('install/manual-android', {
+  ...guide(
+    buildEsim({
+      smdpAddress: 'consumer-provisioning.rsp.example.com',
+      activationCode: '04386AGYFTA74Y8F3F815A1B2C3D4E5F',
+      confirmationCodeRequired: true,
+      confirmationCode: '482913',
+      apn: 'globaldata',
+    }),
+  ),
+  configureDevice: configurePixel,
+  act: ({ page, t }) => selectMethod(page, t, 'manual'),
+});
+
+for (const [name, configureDevice] of [
+  ['iphone', undefined],
+  ['pixel', configurePixel],
+  ['samsung', configureSamsung],
+] as const) {
+  captureScreen(`install/steps-${name}`, {
+    ...guide(),
+    configureDevice,
+    async act({ page, t }) {
+      await selectMethod(page, t, 'manual');
+      await scrollToSteps(page, t);
+    },
+  });
+}
+
+captureScreen('install/phone-picker', {
+  ...guide(),
+  act: ({ page, t }) =>
+    pressButton(page, t('install.phones.change', { phone: t('install.phones.iphone.name') })),
+});
+
+captureScreen('install/already-installed', guide(buildInstalledEsim()));
+
+captureScreen('install/replacing', guide(buildEsim({ replacementPending: true })));
+
+captureScreen('install/invalid-details', guide(buildEsim({ activationCode: 'K2\n4HQ' })));
+
+captureScreen('install/preparing', { path: `/install/${ESIM_ID}` });
+
+captureScreen('install/gone', {
+  path: `/install/${ESIM_ID}`,
+  arrange: (api) => api.refuse('listPastPlans', 404, { code: 'not_found', message: 'Not found.' }),
+});
+
+captureScreen('install/loading', { ...guide(), arrange: (api) => api.delay('listEsims') });
+
+captureScreen('install/error', { ...guide(), arrange: (api) => api.setReachable(false) });
+
+captureScreen('install/errors', {
+  ...showEsim(`/install/${ESIM_ID}/help`, buildEsim()),
+  act: ({ page, t }) => pressButton(page, t('install.errors.codeUsed.message')),
+});
+
+captureScreen('install/preparing-card', {
+  path: '/esims',
+  responses: {
+    listOrders: {
+      items: [
+        buildPreparingOrder({ paidAt: offsetNow({ minutes: -7 }) }),
+        buildPreparingOrder({ id: createId(301), assigneeName: 'Mia' }),
+      ],
+      nextCursor: null,
+    },
+  },
+});
+
+captureScreen('install/arrival', arrival());
+
+captureScreen('install/arrival-not-installed', arrival(buildEsim()));
+
+captureScreen('install/arrival-ticked', {
+  ...arrival(buildInstalledEsim({ apn: 'globaldata' })),
+  configureDevice: configureSamsung,
+  async act({ page, t }) {
+    await page.getByRole('checkbox', { name: t('install.stepTitles.enableLine') }).click();
+    await page.getByRole('checkbox', { name: t('install.stepTitles.selectData') }).click();
+    await scrollToSteps(page, t);
+  },
+});
+
+captureScreen('install/compatibility-yes', { path: '/compatibility', isSignedIn: false });
+
+captureScreen('install/compatibility-no', {
+  path: '/compatibility',
+  configureDevice: ({ esimInstaller }) =>
+    Object.assign(esimInstaller.phone, {
+      platform: 'android',
+      osVersion: '8.0.0',
+      modelName: 'Moto G5',
+    }),
+});
+
+captureScreen('install/compatibility-unknown', {
+  path: '/compatibility',
+  configureDevice: ({ esimInstaller }) =>
+    Object.assign(esimInstaller.phone, { modelId: 'iPad13,2', modelName: 'iPad Air' }),
+});
+
+captureScreen('install/troubleshooter-choice', {
+  path: '/troubleshooter',
+  responses: { listEsims: { items: [buildActiveEsim(), { ...companionEsim, id: createId(101) }] } },
+});
+
+captureScreen('install/troubleshooter-depleted', {
+  ...troubleshooter(
+    buildActiveEsim({
+      status: 'depleted',
+      planInstances: [buildActivePlanInstance({ state: 'depleted', usedMB: 10_000 })],
+    }),
+  ),
+  async act({ page, t }) {
+    await page.getByRole('button', { name: t('install.troubleshooter.getData') }).waitFor();
+    await goOffline(page);
+  },
+});
+
+captureScreen(
+  'install/troubleshooter-coverage',
+  troubleshooter(
+    buildInstalledEsim({ planInstances: [buildPlanInstance({ destination: GLOBAL })] }),
+  ),
+);
+
+captureScreen('install/troubleshooter-setting', {
+  ...troubleshooter(),
+  act: ({ page, t }) => skipChecks(page, t, 0),
+});
+
+captureScreen('install/troubleshooter-support', {
+  ...troubleshooter(),
+  act: ({ page, t }) => skipChecks(page, t, 6),
+});
+
+captureScreen(
+  'install/reinstall',
+  reinstall(
+    buildActiveEsim({
+      planInstances: [
+        buildActivePlanInstance(),
+        buildPlanInstance({ id: createId(201), destination: SOUTH_KOREA, dataMB: 5000 }),
+      ],
+    }),
+  ),
+);
+
+captureScreen('install/reinstall-limit', reinstall(buildActiveEsim({ replacementsLeft: 0 })));
+
+captureScreen('install/reinstall-confirm', {
+  ...reinstall(),
+  configureDevice: ({ network }) => network.setType('cellular'),
+  act: ({ page, t }) => pressButton(page, t('install.reinstall.start')),
+});
