@@ -1,5 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NotificationBell } from '@/components/notification-bell';
+import { OfflineBanner } from '@/components/offline-banner';
+import { PreparingOrders } from '@/components/preparing-orders';
+import { PushPermissionPrompt } from '@/components/push-permission-prompt';
+import { QueryContent } from '@/components/query-content';
+import { ShareInvitation } from '@/components/share-invitation';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { ListSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useEsims } from '@/hooks/use-esims';
+import { usePreparingOrders } from '@/hooks/use-preparing-orders';
+import type { EsimResponse } from '@/lib/api';
+
+import { EsimSection } from './esim-section';
+import { LastUpdated } from './last-updated';
+import { useOpenShop } from './use-open-shop';
+import { useRefreshEsims } from './use-refresh-esims';
 
 export function MyEsimsScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const query = useEsims();
+  const refreshEsims = useRefreshEsims();
+  const hasEsims = Boolean(query.data?.items.length);
+  const header = (
+    <View className="min-h-[68px] flex-row items-center gap-3 pb-2 pe-4 ps-5 pt-2">
+      <View className="flex-1">
+        <Text role="heading" variant="title">
+          {t('common.tabs.esims')}
+        </Text>
+        {hasEsims && query.fulfilledTimeStamp && (
+          <LastUpdated timestamp={query.fulfilledTimeStamp} />
+        )}
+      </View>
+      <NotificationBell variant="subtle" />
+    </View>
+  );
+  return (
+    <Screen header={header} onRefresh={refreshEsims}>
+      <QueryContent query={query} skeleton={<EsimListSkeleton />}>
+        {({ items }) => <EsimList esims={items} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function EsimList({ esims }: { esims: EsimResponse[] }) {
+  const isPreparing = usePreparingOrders().length > 0;
+  const ownEsims = esims.filter(({ companion }) => !companion);
+  const hasPurchase = ownEsims.length > 0 || isPreparing;
+  return (
+    <>
+      <OfflineBanner />
+      <PreparingOrders />
+      {ownEsims.map((esim) => (
+        <EsimSection key={esim.id} esim={esim} hasLabel={ownEsims.length > 1} />
+      ))}
+      {hasPurchase ? <PushPermissionPrompt /> : <NoEsims />}
+      <ShareInvitation />
+    </>
+  );
+}
+
+function NoEsims() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openShop = useOpenShop();
+  return (
+    <EmptyState title={t('esims.empty.title')} message={t('esims.empty.message')}>
+      <Button label={t('esims.empty.findDestination')} onPress={openShop} />
+      <Button
+        variant="link"
+        label={t('esims.empty.compatibility')}
+        onPress={() => navigation.navigate('Compatibility')}
+      />
+    </EmptyState>
+  );
+}
+
+function EsimListSkeleton() {
+  return (
+    <>
+      <Skeleton>
+        <SkeletonBlock className="h-[270px] rounded-[20px]" />
+      </Skeleton>
+      <ListSkeleton rowCount={2} />
+    </>
+  );
 }

@@ -1,5 +1,8 @@
 import type { RouteDefinition } from '@/lib/navigation';
 
+import { EsimDetailScreen } from './esim-detail-screen';
+import { TopUpScreen } from './top-up-screen';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -9,4 +12,7 @@ declare global {
   }
 }
 
-export const esimRoutes: RouteDefinition[] = [];
+export const esimRoutes: RouteDefinition[] = [
+  { name: 'EsimDetail', component: EsimDetailScreen, path: 'esims/:esimId' },
+  { name: 'TopUp', component: TopUpScreen, path: 'top-up/:planInstanceId' },
+];

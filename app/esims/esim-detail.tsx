@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import type { EsimResponse } from '@/lib/api';
+import { getErrorMessage } from '@/lib/api/api-error';
+import { findCurrentPlan, isUsable } from '@/lib/plan-usage';
+
+import { AddDataButton } from './add-data-button';
+import { EsimActions } from './esim-actions';
+import { HomeCountryNotice } from './home-country-notice';
+import { PlanSection } from './plan-section';
+import { PlanUsageCard } from './plan-usage-card';
+import { RefundEntry } from './refund-entry';
+import { UsageBanner } from './usage-banner';
+import { useAllPlans } from './use-all-plans';
+
+/** The plans of an eSIM, from the current one to the past ones, and what can be done with it. */
+export function EsimDetail({ esim, now }: { esim: EsimResponse; now: number }) {
+  const { t } = useTranslation();
+  const { plans, hasOlderPlans, isLoading, error, loadOlderPlans } = useAllPlans(esim, now);
+  const currentPlan = findCurrentPlan(esim);
+  const leadPlan =
+    currentPlan && (isUsable(currentPlan) || currentPlan.state === 'depleted')
+      ? currentPlan
+      : undefined;
+  const otherPlans = plans.filter((plan) => plan !== leadPlan);
+  return (
+    <>
+      {esim.replacementPending && <Notice icon="sync" message={t('esims.detail.replacing')} />}
+      <HomeCountryNotice esim={esim} />
+      {leadPlan?.state === 'depleted' && <UsageBanner esim={esim} plan={leadPlan} now={now} />}
+      {leadPlan ? (
+        <PlanUsageCard plan={leadPlan} now={now} />
+      ) : (
+        <Notice icon="earth" message={t('esims.detail.noPlan')} />
+      )}
+      {otherPlans
+        .filter(({ state }) => state === 'active')
+        .map((plan) => (
+          <PlanUsageCard
+            key={plan.id}
+            plan={plan}
+            now={now}
+            action={<AddDataButton plan={plan} variant="secondary" size="small" />}
+          />
+        ))}
+      <PlanSection
+        title={t('esims.list.upNext')}
+        plans={otherPlans.filter(({ state }) => state === 'queued')}
+      />
+      <EsimActions esim={esim} />
+      <RefundEntry plans={plans.filter(({ boughtByMe }) => boughtByMe)} />
+      <PlanSection
+        title={t('esims.detail.pastPlans')}
+        plans={otherPlans.filter((plan) => !isUsable(plan))}
+      />
+      {error && <Notice tone="danger" message={getErrorMessage(error, t)} />}
+      {hasOlderPlans && (
+        <Button
+          variant="link"
+          label={t('esims.detail.showOlder')}
+          isLoading={isLoading}
+          onPress={loadOlderPlans}
+        />
+      )}
+      <Text selectable variant="caption" color="muted" className="pt-1 text-center">
+        {t('esims.detail.iccid', { iccid: esim.iccid })}
+      </Text>
+    </>
+  );
+}
