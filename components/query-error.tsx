@@ -10,7 +10,7 @@ export function QueryError({ error, onRetry }: { error: unknown; onRetry: () => 
   const isOffline = isConnectionError(error);
   return (
     <EmptyState
-      icon={isOffline ? 'cloud-offline' : 'alert'}
+      icon={isOffline ? 'cloud-offline' : 'warning'}
       size={112}
       title={t(isOffline ? 'common.errors.connectionTitle' : 'common.errors.title')}
       message={getErrorMessage(error, t)}

@@ -43,7 +43,7 @@ function OrderResult({ order, navigation, route }: Props & { order: Order }) {
     case 'expired':
       return (
         <ResultLayout
-          icon={stage === 'failed' ? 'alert' : 'time'}
+          icon={stage === 'failed' ? 'warning' : 'time'}
           tone={stage === 'failed' ? 'danger' : 'warning'}
           title={t(`checkout.payment.${stage}Title`)}
           message={t(`checkout.payment.${stage}Message`)}
@@ -55,7 +55,7 @@ function OrderResult({ order, navigation, route }: Props & { order: Order }) {
     case 'addedToEsim':
       return (
         <ResultLayout
-          icon="checkmark"
+          icon="checkmark-circle"
           tone="success"
           title={t('checkout.delivery.addedTitle')}
           message={t('checkout.delivery.addedMessage')}

@@ -6,9 +6,9 @@ import * as v from 'valibot';
 
 import { showErrorToast } from '@/components/ui/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { cacheOrder } from '@/hooks/use-order';
 import { useAppDispatch } from '@/hooks/use-store';
 import {
-  api,
   useCreateOrderMutation,
   type Order,
   type OrderRequest,
@@ -57,9 +57,8 @@ export function useCheckout(request: QuoteRequest) {
     setPriceChange(undefined);
     try {
       const order = await placeOrder({ ...request, expectedTotalCents });
-      const arg = { orderId: order.id };
-      dispatch(api.util.upsertQueryEntries([{ endpointName: 'getOrder', arg, value: order }]));
-      navigation.navigate('PaymentResult', arg);
+      dispatch(cacheOrder(order));
+      navigation.navigate('PaymentResult', { orderId: order.id });
       openPaymentPage(order).catch((error) => showErrorToast(getErrorMessage(error, t)));
     } catch (error) {
       const body = getErrorBody(error);

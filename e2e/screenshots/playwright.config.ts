@@ -10,6 +10,11 @@ export default defineConfig({
   workers: 1,
   fullyParallel: true,
   reporter: 'dot',
-  use: { ...browserOptions, actionTimeout: 30_000, deviceScaleFactor: 2 },
+  use: {
+    ...browserOptions,
+    actionTimeout: 30_000,
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 2),
+    contextOptions: { reducedMotion: 'reduce' },
+  },
   webServer: previewProcess,
 });
