@@ -21,6 +21,10 @@ export default function createAppConfig({ config }: ConfigContext): ExpoConfig {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       associatedDomains: [`applinks:${linkHost}`],
+      infoPlist: {
+        NSPhotoLibraryAddUsageDescription:
+          'Landfall saves your eSIM QR code to your photos when you ask it to.',
+      },
       config: { usesNonExemptEncryption: false },
     },
     android: {

@@ -13,8 +13,7 @@ import countryNames from '@/assets/data/country-names.json';
 import type { DestinationSummary } from '@/lib/api';
 
 import type { Language } from './languages';
-
-const MEGABYTES_PER_GIGABYTE = 1000;
+import { MEGABYTES_PER_GIGABYTE } from './plans';
 
 // Arabic uses Western digits here, as the phones' own mobile data settings do.
 const LOCALES: Record<Language, { numbers: string; dates: Locale; dayPattern: string }> = {

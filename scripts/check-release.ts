@@ -74,9 +74,10 @@ function checkIosProject(projectDirectory: string): void {
   assert(entitlements.includes(`applinks:${API_HOST}`));
   assert(readFile('Landfall.xcodeproj/project.pbxproj').includes(APPLICATION_ID));
   assert(readFile('Landfall/Images.xcassets/AppIcon.appiconset/Contents.json').includes('.png'));
-  assert.deepEqual(readFile('Landfall/Info.plist').match(/NS\w+UsageDescription/g), [
+  assert.deepEqual(readFile('Landfall/Info.plist').match(/NS\w+UsageDescription/g)?.sort(), [
     // The development client's build phase removes this one from release builds.
     'NSLocalNetworkUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
 }

@@ -1,7 +1,6 @@
 import type { Order } from '@/lib/api';
 
 const ORDER_TIMEOUT_MS = 10 * 60_000;
-const DELIVERY_DELAY_THRESHOLD_MS = 5 * 60_000;
 
 export type OrderStage =
   | 'awaitingPayment'
@@ -43,8 +42,4 @@ function getDeliveryStage(order: Order): OrderStage {
     return 'readyForCompanion';
   }
   return order.esimInstalled ? 'addedToEsim' : 'readyToInstall';
-}
-
-export function isDeliveryDelayed({ paidAt }: Order, now: number): boolean {
-  return paidAt !== null && now - Date.parse(paidAt) >= DELIVERY_DELAY_THRESHOLD_MS;
 }

@@ -11,8 +11,8 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { useTheme } from '@/hooks/use-theme';
 import type { Order } from '@/lib/api';
+import { isDeliveryDelayed } from '@/lib/delivery';
 
-import { isDeliveryDelayed } from './order-stage';
 import { ResultLayout } from './result-layout';
 
 const STEP_ICON_SIZE = 24;

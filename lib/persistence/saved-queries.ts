@@ -28,7 +28,7 @@ const RESPONSE_SCHEMAS: Record<string, v.GenericSchema> = {
   orderPages: createPagesSchema(schemas.vOrderList),
 } satisfies Partial<Record<keyof typeof api.endpoints, v.GenericSchema>>;
 
-const MAX_SAVED_QUERIES_PER_ENDPOINT = 8;
+const MAX_SAVED_QUERIES_PER_ENDPOINT = 40;
 
 // Saved as null. The links hold tokens, and are of no use without a connection.
 const SECRET_FIELDS = new Set([...ACTIVATION_FIELDS, 'claimUrl', 'paymentUrl', 'receiptUrl']);

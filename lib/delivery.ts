@@ -1,0 +1,7 @@
+import type { Order } from '@/lib/api';
+
+const DELIVERY_DELAY_THRESHOLD_MS = 5 * 60_000;
+
+export function isDeliveryDelayed({ paidAt }: Order, now: number): boolean {
+  return paidAt !== null && now - Date.parse(paidAt) >= DELIVERY_DELAY_THRESHOLD_MS;
+}
