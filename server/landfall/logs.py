@@ -30,9 +30,9 @@ def describe_exception(exception: BaseException) -> str:
     return f"{type(exception).__name__}: {redact_text(first_line)}"[:MAXIMUM_DESCRIPTION_LENGTH]
 
 
-def format_exception(exception_info: ExcInfo) -> str:
+def format_exception(exc_info: ExcInfo) -> str:
     lines: list[str] = []
-    exception: BaseException | None = exception_info[1]
+    exception: BaseException | None = exc_info[1]
     while exception:
         lines += [
             f"{describe_exception(exception)}\n",

@@ -5,7 +5,7 @@ import secrets
 from datetime import timedelta
 
 import structlog
-from passlib.hash import pbkdf2_sha256
+from passlib.context import CryptContext
 from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
@@ -35,7 +35,7 @@ RESEND_DELAY = timedelta(seconds=30)
 MAXIMUM_ATTEMPTS = 5
 
 # No work factor protects a million possible codes. The key of `compute_keyed_hash` does.
-code_hasher = pbkdf2_sha256.using(rounds=1000)
+code_hasher = CryptContext(["pbkdf2_sha256"], pbkdf2_sha256__default_rounds=1000)
 logger = structlog.get_logger()
 
 
