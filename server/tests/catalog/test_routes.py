@@ -84,7 +84,7 @@ def test_destination_without_active_plans_is_not_listed(client, context):
     assert list(list_destinations(client)) == ["middle-east"]
 
 
-@pytest.mark.parametrize("destination_id", ["atlantis", "a%00"])
+@pytest.mark.parametrize("destination_id", ["atlantis", "Not a slug"])
 def test_unknown_destination_is_not_found(client, destination_id):
     assert client.get(f"/v1/destinations/{destination_id}/plans").status_code == 404
 
