@@ -1,5 +1,8 @@
 import type { RouteDefinition } from '@/lib/navigation';
 
+import { AlertSettingsScreen } from './alert-settings-screen';
+import { NotificationsScreen } from './notifications-screen';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -9,4 +12,7 @@ declare global {
   }
 }
 
-export const notificationRoutes: RouteDefinition[] = [];
+export const notificationRoutes: RouteDefinition[] = [
+  { name: 'Notifications', component: NotificationsScreen, path: 'notifications' },
+  { name: 'AlertSettings', component: AlertSettingsScreen, path: 'notifications/settings' },
+];

@@ -44,10 +44,8 @@ export function createBrowserPushService(fake: FakePushService): PushService {
       return isGranted;
     },
     async showMessage(message) {
-      if (fake.isPermitted) {
-        await fake.showMessage(message);
-        showBanner(message, () => fake.pressMessage(message.data));
-      }
+      await fake.showMessage(message);
+      showBanner(message, () => fake.pressMessage(message.data));
     },
     async clearAll() {
       await fake.clearAll();
