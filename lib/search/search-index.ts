@@ -79,6 +79,10 @@ export function buildSearchIndex<Item>(
 /** Returns the best matches first, and equal ones in index order. Tolerates a typo if none match. */
 export function searchIndex<Item>(index: SearchEntry<Item>[], text: string): Item[] {
   const query = normalizeSearchText(text);
+  const isOnlyPunctuation = query === '' && text.trim() !== '';
+  if (isOnlyPunctuation) {
+    return [];
+  }
   const matches = new Set(
     MATCHERS.flatMap((matcher) => index.filter((entry) => matcher(entry, query))),
   );

@@ -1,0 +1,20 @@
+import { estimateData, HABIT_IDS, type HabitId } from './data-estimate';
+
+test.each<[number, HabitId[], number]>([
+  [1, [], 100],
+  [10, [], 600],
+  [7, ['maps', 'browsing'], 1700],
+  [10, ['maps', 'social'], 7200],
+  [14, ['video'], 12_600],
+  [30, [...HABIT_IDS], 92_900],
+])('%i days with habits %j need %i MB, margin included', (days, habitIds, expectedMB) => {
+  expect(estimateData(days, habitIds).dataMB).toBe(expectedMB);
+});
+
+test('lists the assumptions in a fixed order, starting with background use', () => {
+  expect(estimateData(7, ['video', 'maps']).assumptions).toEqual([
+    { id: 'basics', dailyMB: 50 },
+    { id: 'maps', dailyMB: 50 },
+    { id: 'video', dailyMB: 700 },
+  ]);
+});
