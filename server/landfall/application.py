@@ -36,24 +36,25 @@ BODY_LIMITS_IN_BYTES = {
     "/webhooks/": 1_000_000,
     "": 64_000,
 }
+# Routes are matched in this order, so the busiest come first.
 ROUTERS = (
-    accounts_router,
-    admin_router,
-    auth_router,
     catalog_router,
-    companions_router,
-    config_router,
     esims_router,
-    links_router,
-    live_router,
-    monitoring_router,
-    notifications_router,
+    auth_router,
     orders_router,
-    receipts_router,
-    referrals_router,
-    refunds_router,
-    support_router,
+    notifications_router,
     usage_router,
+    config_router,
+    referrals_router,
+    companions_router,
+    live_router,
+    refunds_router,
+    accounts_router,
+    links_router,
+    monitoring_router,
+    receipts_router,
+    support_router,
+    admin_router,
 )
 
 

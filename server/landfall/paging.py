@@ -4,7 +4,8 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated, Any, TypeVar
+from functools import lru_cache
+from typing import Annotated, Any, TypeVar, cast
 from uuid import UUID
 
 from fastapi import Depends, Query
@@ -52,7 +53,18 @@ def apply_page(
     """Select the page and one more row, which tells `split_page` whether another page follows."""
     if page.after:
         statement = statement.where(tuple_(created_at_column, id_column) < page.after)
-    return statement.order_by(created_at_column.desc(), id_column.desc()).limit(page.limit + 1)
+    return cast(SelectT, _select_newest(statement, page.limit + 1, created_at_column, id_column))
+
+
+# Returning the same object for a module-level statement lets SQLAlchemy reuse its cache key.
+@lru_cache
+def _select_newest(
+    statement: Select[*tuple[Any, ...]],
+    row_count: int,
+    created_at_column: SQLColumnExpression[datetime],
+    id_column: SQLColumnExpression[UUID],
+) -> Select[*tuple[Any, ...]]:
+    return statement.order_by(created_at_column.desc(), id_column.desc()).limit(row_count)
 
 
 def split_page(rows: Sequence[RowT], page: PageRequest) -> tuple[Sequence[RowT], str | None]:

@@ -1,6 +1,7 @@
 """Normalization of phone numbers and codes as people type or paste them."""
 
 import unicodedata
+from functools import lru_cache
 from typing import Annotated
 
 import phonenumbers
@@ -11,6 +12,7 @@ from landfall.errors import ApiError
 from landfall.i18n import N_
 
 MAXIMUM_PHONE_INPUT_LENGTH = 64
+COUNTRY_CACHE_SIZE = 10_000
 MOBILE_TYPES = (PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE)
 
 
@@ -76,6 +78,7 @@ def normalize_mobile_phone(text: str) -> str:
     return phone
 
 
+@lru_cache(COUNTRY_CACHE_SIZE)
 def get_phone_country(phone: str) -> str:
     """Return the ISO 3166-1 alpha-2 code of an E.164 number."""
     region_code = phonenumbers.region_code_for_number(phonenumbers.parse(phone))

@@ -1,14 +1,14 @@
 import { baseApi as api } from "../base-api";
 export const addTagTypes = [
+  "catalog",
   "esims",
   "orders",
-  "credit",
-  "me",
-  "catalog",
   "companions",
-  "config",
+  "me",
+  "credit",
   "notifications",
   "alertSettings",
+  "config",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -16,28 +16,77 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
-      getDeletionPreview: build.query<
-        GetDeletionPreviewApiResponse,
-        GetDeletionPreviewApiArg
+      listDestinations: build.query<
+        ListDestinationsApiResponse,
+        ListDestinationsApiArg
       >({
-        query: () => ({ url: `/v1/me/deletion-preview` }),
-        providesTags: ["esims", "orders", "credit"],
+        query: () => ({ url: `/v1/destinations` }),
+        providesTags: ["catalog"],
       }),
-      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
-        query: () => ({ url: `/v1/me` }),
-        providesTags: ["me", "credit"],
-      }),
-      deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
-        query: () => ({ url: `/v1/me`, method: "DELETE" }),
-        invalidatesTags: [],
-      }),
-      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+      listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
         query: (queryArg) => ({
-          url: `/v1/me`,
-          method: "PATCH",
-          body: queryArg.userUpdate,
+          url: `/v1/destinations/${encodeURIComponent(String(queryArg.destinationId))}/plans`,
         }),
-        invalidatesTags: ["me"],
+        providesTags: ["catalog"],
+      }),
+      listEsims: build.query<ListEsimsApiResponse, ListEsimsApiArg>({
+        query: () => ({ url: `/v1/esims` }),
+        providesTags: ["esims"],
+      }),
+      listPastPlans: build.query<ListPastPlansApiResponse, ListPastPlansApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/esims/${encodeURIComponent(String(queryArg.esimId))}/past-plans`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["esims"],
+        },
+      ),
+      markEsimInstalled: build.mutation<
+        MarkEsimInstalledApiResponse,
+        MarkEsimInstalledApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/esims/${encodeURIComponent(String(queryArg.esimId))}/installation`,
+          method: "POST",
+          body: queryArg.markInstalledRequest,
+        }),
+        invalidatesTags: ["esims", "orders", "companions"],
+      }),
+      replaceEsimProfile: build.mutation<
+        ReplaceEsimProfileApiResponse,
+        ReplaceEsimProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/esims/${encodeURIComponent(String(queryArg.esimId))}/replacements`,
+          method: "POST",
+          body: queryArg.replaceProfileRequest,
+        }),
+        invalidatesTags: ["esims"],
+      }),
+      getDailyUsage: build.query<GetDailyUsageApiResponse, GetDailyUsageApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/plan-instances/${encodeURIComponent(String(queryArg.planInstanceId))}/daily-usage`,
+            params: {
+              timeZone: queryArg.timeZone,
+              dayCount: queryArg.dayCount,
+            },
+          }),
+          providesTags: ["esims"],
+        },
+      ),
+      getTopUpOptions: build.query<
+        GetTopUpOptionsApiResponse,
+        GetTopUpOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/plan-instances/${encodeURIComponent(String(queryArg.planInstanceId))}/top-up-options`,
+        }),
+        providesTags: ["esims", "catalog"],
       }),
       requestSignInCode: build.mutation<
         RequestSignInCodeApiResponse,
@@ -68,18 +117,164 @@ const injectedRtkApi = api
         query: () => ({ url: `/v1/auth/sessions/current`, method: "DELETE" }),
         invalidatesTags: [],
       }),
-      listDestinations: build.query<
-        ListDestinationsApiResponse,
-        ListDestinationsApiArg
-      >({
-        query: () => ({ url: `/v1/destinations` }),
-        providesTags: ["catalog"],
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/v1/me` }),
+        providesTags: ["me", "credit"],
       }),
-      listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
+      deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+        query: () => ({ url: `/v1/me`, method: "DELETE" }),
+        invalidatesTags: [],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
         query: (queryArg) => ({
-          url: `/v1/destinations/${encodeURIComponent(String(queryArg.destinationId))}/plans`,
+          url: `/v1/me`,
+          method: "PATCH",
+          body: queryArg.userUpdate,
         }),
-        providesTags: ["catalog"],
+        invalidatesTags: ["me"],
+      }),
+      getQuote: build.query<GetQuoteApiResponse, GetQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/quotes`,
+          method: "POST",
+          body: queryArg.quoteRequest,
+        }),
+        providesTags: ["orders", "me", "credit"],
+      }),
+      createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/orders`,
+          method: "POST",
+          body: queryArg.orderRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["orders", "me", "credit", "companions"],
+      }),
+      listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/orders`,
+          params: {
+            status: queryArg.status,
+            awaitingDelivery: queryArg.awaitingDelivery,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["orders"],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/orders/${encodeURIComponent(String(queryArg.orderId))}`,
+        }),
+        providesTags: ["orders"],
+      }),
+      cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/orders/${encodeURIComponent(String(queryArg.orderId))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["orders", "me", "credit"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["notifications"],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/notifications/read`,
+          method: "POST",
+          body: queryArg.markReadRequest,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      registerPushToken: build.mutation<
+        RegisterPushTokenApiResponse,
+        RegisterPushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/push-tokens`,
+          method: "PUT",
+          body: queryArg.pushTokenRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      setLocalReminders: build.mutation<
+        SetLocalRemindersApiResponse,
+        SetLocalRemindersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/push-tokens/local-reminders`,
+          method: "PUT",
+          body: queryArg.localRemindersRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      getAlertSettings: build.query<
+        GetAlertSettingsApiResponse,
+        GetAlertSettingsApiArg
+      >({
+        query: () => ({ url: `/v1/alert-settings` }),
+        providesTags: ["alertSettings"],
+      }),
+      updateAlertSettings: build.mutation<
+        UpdateAlertSettingsApiResponse,
+        UpdateAlertSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/alert-settings`,
+          method: "PUT",
+          body: queryArg.alertSettingsRequest,
+        }),
+        invalidatesTags: ["alertSettings"],
+      }),
+      getConfig: build.query<GetConfigApiResponse, GetConfigApiArg>({
+        query: () => ({ url: `/v1/config` }),
+        providesTags: ["config"],
+      }),
+      getReferralSummary: build.query<
+        GetReferralSummaryApiResponse,
+        GetReferralSummaryApiArg
+      >({
+        query: () => ({ url: `/v1/referrals/summary` }),
+        providesTags: ["credit"],
+      }),
+      applyReferralCode: build.mutation<
+        ApplyReferralCodeApiResponse,
+        ApplyReferralCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/referrals`,
+          method: "POST",
+          body: queryArg.referralCodeRequest,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      listCreditHistory: build.query<
+        ListCreditHistoryApiResponse,
+        ListCreditHistoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/credit/history`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["credit"],
       }),
       listCompanions: build.query<
         ListCompanionsApiResponse,
@@ -155,208 +350,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["companions", "esims"],
       }),
-      getConfig: build.query<GetConfigApiResponse, GetConfigApiArg>({
-        query: () => ({ url: `/v1/config` }),
-        providesTags: ["config"],
-      }),
-      listEsims: build.query<ListEsimsApiResponse, ListEsimsApiArg>({
-        query: () => ({ url: `/v1/esims` }),
-        providesTags: ["esims"],
-      }),
-      listPastPlans: build.query<ListPastPlansApiResponse, ListPastPlansApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/v1/esims/${encodeURIComponent(String(queryArg.esimId))}/past-plans`,
-            params: {
-              cursor: queryArg.cursor,
-              limit: queryArg.limit,
-            },
-          }),
-          providesTags: ["esims"],
-        },
-      ),
-      markEsimInstalled: build.mutation<
-        MarkEsimInstalledApiResponse,
-        MarkEsimInstalledApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/esims/${encodeURIComponent(String(queryArg.esimId))}/installation`,
-          method: "POST",
-          body: queryArg.markInstalledRequest,
-        }),
-        invalidatesTags: ["esims", "orders", "companions"],
-      }),
-      replaceEsimProfile: build.mutation<
-        ReplaceEsimProfileApiResponse,
-        ReplaceEsimProfileApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/esims/${encodeURIComponent(String(queryArg.esimId))}/replacements`,
-          method: "POST",
-          body: queryArg.replaceProfileRequest,
-        }),
-        invalidatesTags: ["esims"],
-      }),
-      getDailyUsage: build.query<GetDailyUsageApiResponse, GetDailyUsageApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/v1/plan-instances/${encodeURIComponent(String(queryArg.planInstanceId))}/daily-usage`,
-            params: {
-              timeZone: queryArg.timeZone,
-              dayCount: queryArg.dayCount,
-            },
-          }),
-          providesTags: ["esims"],
-        },
-      ),
-      getTopUpOptions: build.query<
-        GetTopUpOptionsApiResponse,
-        GetTopUpOptionsApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/plan-instances/${encodeURIComponent(String(queryArg.planInstanceId))}/top-up-options`,
-        }),
-        providesTags: ["esims", "catalog"],
-      }),
-      listNotifications: build.query<
-        ListNotificationsApiResponse,
-        ListNotificationsApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/notifications`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ["notifications"],
-      }),
-      markNotificationsRead: build.mutation<
-        MarkNotificationsReadApiResponse,
-        MarkNotificationsReadApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/notifications/read`,
-          method: "POST",
-          body: queryArg.markReadRequest,
-        }),
-        invalidatesTags: ["notifications"],
-      }),
-      registerPushToken: build.mutation<
-        RegisterPushTokenApiResponse,
-        RegisterPushTokenApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/push-tokens`,
-          method: "PUT",
-          body: queryArg.pushTokenRequest,
-        }),
-        invalidatesTags: [],
-      }),
-      setLocalReminders: build.mutation<
-        SetLocalRemindersApiResponse,
-        SetLocalRemindersApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/push-tokens/local-reminders`,
-          method: "PUT",
-          body: queryArg.localRemindersRequest,
-        }),
-        invalidatesTags: [],
-      }),
-      getAlertSettings: build.query<
-        GetAlertSettingsApiResponse,
-        GetAlertSettingsApiArg
-      >({
-        query: () => ({ url: `/v1/alert-settings` }),
-        providesTags: ["alertSettings"],
-      }),
-      updateAlertSettings: build.mutation<
-        UpdateAlertSettingsApiResponse,
-        UpdateAlertSettingsApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/alert-settings`,
-          method: "PUT",
-          body: queryArg.alertSettingsRequest,
-        }),
-        invalidatesTags: ["alertSettings"],
-      }),
-      getQuote: build.query<GetQuoteApiResponse, GetQuoteApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/quotes`,
-          method: "POST",
-          body: queryArg.quoteRequest,
-        }),
-        providesTags: ["orders", "me", "credit"],
-      }),
-      createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/orders`,
-          method: "POST",
-          body: queryArg.orderRequest,
-          headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
-          },
-        }),
-        invalidatesTags: ["orders", "me", "credit", "companions"],
-      }),
-      listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/orders`,
-          params: {
-            status: queryArg.status,
-            awaitingDelivery: queryArg.awaitingDelivery,
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ["orders"],
-      }),
-      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/orders/${encodeURIComponent(String(queryArg.orderId))}`,
-        }),
-        providesTags: ["orders"],
-      }),
-      cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/orders/${encodeURIComponent(String(queryArg.orderId))}/cancel`,
-          method: "POST",
-        }),
-        invalidatesTags: ["orders", "me", "credit"],
-      }),
-      getReferralSummary: build.query<
-        GetReferralSummaryApiResponse,
-        GetReferralSummaryApiArg
-      >({
-        query: () => ({ url: `/v1/referrals/summary` }),
-        providesTags: ["credit"],
-      }),
-      applyReferralCode: build.mutation<
-        ApplyReferralCodeApiResponse,
-        ApplyReferralCodeApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/referrals`,
-          method: "POST",
-          body: queryArg.referralCodeRequest,
-        }),
-        invalidatesTags: ["me"],
-      }),
-      listCreditHistory: build.query<
-        ListCreditHistoryApiResponse,
-        ListCreditHistoryApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/credit/history`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ["credit"],
-      }),
       requestRefund: build.mutation<
         RequestRefundApiResponse,
         RequestRefundApiArg
@@ -366,6 +359,13 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["orders"],
+      }),
+      getDeletionPreview: build.query<
+        GetDeletionPreviewApiResponse,
+        GetDeletionPreviewApiArg
+      >({
+        query: () => ({ url: `/v1/me/deletion-preview` }),
+        providesTags: ["esims", "orders", "credit"],
       }),
       createSupportRequest: build.mutation<
         CreateSupportRequestApiResponse,
@@ -382,18 +382,47 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
-export type GetDeletionPreviewApiResponse =
-  /** status 200 Successful Response */ DeletionPreview;
-export type GetDeletionPreviewApiArg = void;
-export type GetMeApiResponse =
-  /** status 200 Successful Response */ UserProfile;
-export type GetMeApiArg = void;
-export type DeleteMeApiResponse = unknown;
-export type DeleteMeApiArg = void;
-export type UpdateMeApiResponse =
-  /** status 200 Successful Response */ UserProfile;
-export type UpdateMeApiArg = {
-  userUpdate: UserUpdate;
+export type ListDestinationsApiResponse =
+  /** status 200 Successful Response */ DestinationList;
+export type ListDestinationsApiArg = void;
+export type ListPlansApiResponse =
+  /** status 200 Successful Response */ PlanList;
+export type ListPlansApiArg = {
+  destinationId: string;
+};
+export type ListEsimsApiResponse =
+  /** status 200 Successful Response */ EsimList;
+export type ListEsimsApiArg = void;
+export type ListPastPlansApiResponse =
+  /** status 200 Successful Response */ PlanInstancePage;
+export type ListPastPlansApiArg = {
+  esimId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type MarkEsimInstalledApiResponse =
+  /** status 200 Successful Response */ EsimResponse;
+export type MarkEsimInstalledApiArg = {
+  esimId: string;
+  markInstalledRequest: MarkInstalledRequest;
+};
+export type ReplaceEsimProfileApiResponse =
+  /** status 200 Successful Response */ EsimResponse;
+export type ReplaceEsimProfileApiArg = {
+  esimId: string;
+  replaceProfileRequest: ReplaceProfileRequest;
+};
+export type GetDailyUsageApiResponse =
+  /** status 200 Successful Response */ DailyUsage;
+export type GetDailyUsageApiArg = {
+  planInstanceId: string;
+  timeZone?: string;
+  dayCount?: number;
+};
+export type GetTopUpOptionsApiResponse =
+  /** status 200 Successful Response */ TopUpOptions;
+export type GetTopUpOptionsApiArg = {
+  planInstanceId: string;
 };
 export type RequestSignInCodeApiResponse =
   /** status 200 Successful Response */ SentSignInCode;
@@ -407,13 +436,86 @@ export type CreateSessionApiArg = {
 };
 export type DeleteCurrentSessionApiResponse = unknown;
 export type DeleteCurrentSessionApiArg = void;
-export type ListDestinationsApiResponse =
-  /** status 200 Successful Response */ DestinationList;
-export type ListDestinationsApiArg = void;
-export type ListPlansApiResponse =
-  /** status 200 Successful Response */ PlanList;
-export type ListPlansApiArg = {
-  destinationId: string;
+export type GetMeApiResponse =
+  /** status 200 Successful Response */ UserProfile;
+export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
+export type UpdateMeApiResponse =
+  /** status 200 Successful Response */ UserProfile;
+export type UpdateMeApiArg = {
+  userUpdate: UserUpdate;
+};
+export type GetQuoteApiResponse = /** status 200 Successful Response */ Quote;
+export type GetQuoteApiArg = {
+  quoteRequest: QuoteRequest;
+};
+export type CreateOrderApiResponse =
+  /** status 200 Successful Response */ Order;
+export type CreateOrderApiArg = {
+  "Idempotency-Key": string;
+  orderRequest: OrderRequest;
+};
+export type ListOrdersApiResponse =
+  /** status 200 Successful Response */ OrderList;
+export type ListOrdersApiArg = {
+  status?: OrderStatus | null;
+  /** Only paid, undelivered orders. */
+  awaitingDelivery?: boolean;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetOrderApiResponse = /** status 200 Successful Response */ Order;
+export type GetOrderApiArg = {
+  orderId: string;
+};
+export type CancelOrderApiResponse =
+  /** status 200 Successful Response */ Order;
+export type CancelOrderApiArg = {
+  orderId: string;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  markReadRequest: MarkReadRequest;
+};
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushTokenRequest: PushTokenRequest;
+};
+export type SetLocalRemindersApiResponse = unknown;
+export type SetLocalRemindersApiArg = {
+  localRemindersRequest: LocalRemindersRequest;
+};
+export type GetAlertSettingsApiResponse =
+  /** status 200 Successful Response */ AlertSettings;
+export type GetAlertSettingsApiArg = void;
+export type UpdateAlertSettingsApiResponse =
+  /** status 200 Successful Response */ AlertSettings;
+export type UpdateAlertSettingsApiArg = {
+  alertSettingsRequest: AlertSettingsRequest;
+};
+export type GetConfigApiResponse =
+  /** status 200 Successful Response */ AppConfig;
+export type GetConfigApiArg = void;
+export type GetReferralSummaryApiResponse =
+  /** status 200 Successful Response */ ReferralSummary;
+export type GetReferralSummaryApiArg = void;
+export type ApplyReferralCodeApiResponse =
+  /** status 200 Successful Response */ ReferralCodeResponse;
+export type ApplyReferralCodeApiArg = {
+  referralCodeRequest: ReferralCodeRequest;
+};
+export type ListCreditHistoryApiResponse =
+  /** status 200 Successful Response */ CreditHistory;
+export type ListCreditHistoryApiArg = {
+  cursor?: string | null;
+  limit?: number;
 };
 export type ListCompanionsApiResponse =
   /** status 200 Successful Response */ CompanionList;
@@ -451,195 +553,20 @@ export type AcceptPendingClaimApiResponse =
 export type AcceptPendingClaimApiArg = {
   claimId: string;
 };
-export type GetConfigApiResponse =
-  /** status 200 Successful Response */ AppConfig;
-export type GetConfigApiArg = void;
-export type ListEsimsApiResponse =
-  /** status 200 Successful Response */ EsimList;
-export type ListEsimsApiArg = void;
-export type ListPastPlansApiResponse =
-  /** status 200 Successful Response */ PlanInstancePage;
-export type ListPastPlansApiArg = {
-  esimId: string;
-  cursor?: string | null;
-  limit?: number;
-};
-export type MarkEsimInstalledApiResponse =
-  /** status 200 Successful Response */ EsimResponse;
-export type MarkEsimInstalledApiArg = {
-  esimId: string;
-  markInstalledRequest: MarkInstalledRequest;
-};
-export type ReplaceEsimProfileApiResponse =
-  /** status 200 Successful Response */ EsimResponse;
-export type ReplaceEsimProfileApiArg = {
-  esimId: string;
-  replaceProfileRequest: ReplaceProfileRequest;
-};
-export type GetDailyUsageApiResponse =
-  /** status 200 Successful Response */ DailyUsage;
-export type GetDailyUsageApiArg = {
-  planInstanceId: string;
-  timeZone?: string;
-  dayCount?: number;
-};
-export type GetTopUpOptionsApiResponse =
-  /** status 200 Successful Response */ TopUpOptions;
-export type GetTopUpOptionsApiArg = {
-  planInstanceId: string;
-};
-export type ListNotificationsApiResponse =
-  /** status 200 Successful Response */ NotificationPage;
-export type ListNotificationsApiArg = {
-  cursor?: string | null;
-  limit?: number;
-};
-export type MarkNotificationsReadApiResponse = unknown;
-export type MarkNotificationsReadApiArg = {
-  markReadRequest: MarkReadRequest;
-};
-export type RegisterPushTokenApiResponse = unknown;
-export type RegisterPushTokenApiArg = {
-  pushTokenRequest: PushTokenRequest;
-};
-export type SetLocalRemindersApiResponse = unknown;
-export type SetLocalRemindersApiArg = {
-  localRemindersRequest: LocalRemindersRequest;
-};
-export type GetAlertSettingsApiResponse =
-  /** status 200 Successful Response */ AlertSettings;
-export type GetAlertSettingsApiArg = void;
-export type UpdateAlertSettingsApiResponse =
-  /** status 200 Successful Response */ AlertSettings;
-export type UpdateAlertSettingsApiArg = {
-  alertSettingsRequest: AlertSettingsRequest;
-};
-export type GetQuoteApiResponse = /** status 200 Successful Response */ Quote;
-export type GetQuoteApiArg = {
-  quoteRequest: QuoteRequest;
-};
-export type CreateOrderApiResponse =
-  /** status 200 Successful Response */ Order;
-export type CreateOrderApiArg = {
-  "Idempotency-Key": string;
-  orderRequest: OrderRequest;
-};
-export type ListOrdersApiResponse =
-  /** status 200 Successful Response */ OrderList;
-export type ListOrdersApiArg = {
-  status?: OrderStatus | null;
-  /** Only paid, undelivered orders. */
-  awaitingDelivery?: boolean;
-  cursor?: string | null;
-  limit?: number;
-};
-export type GetOrderApiResponse = /** status 200 Successful Response */ Order;
-export type GetOrderApiArg = {
-  orderId: string;
-};
-export type CancelOrderApiResponse =
-  /** status 200 Successful Response */ Order;
-export type CancelOrderApiArg = {
-  orderId: string;
-};
-export type GetReferralSummaryApiResponse =
-  /** status 200 Successful Response */ ReferralSummary;
-export type GetReferralSummaryApiArg = void;
-export type ApplyReferralCodeApiResponse =
-  /** status 200 Successful Response */ ReferralCodeResponse;
-export type ApplyReferralCodeApiArg = {
-  referralCodeRequest: ReferralCodeRequest;
-};
-export type ListCreditHistoryApiResponse =
-  /** status 200 Successful Response */ CreditHistory;
-export type ListCreditHistoryApiArg = {
-  cursor?: string | null;
-  limit?: number;
-};
 export type RequestRefundApiResponse =
   /** status 200 Successful Response */ Order;
 export type RequestRefundApiArg = {
   orderId: string;
 };
+export type GetDeletionPreviewApiResponse =
+  /** status 200 Successful Response */ DeletionPreview;
+export type GetDeletionPreviewApiArg = void;
 export type CreateSupportRequestApiResponse =
   /** status 202 Successful Response */ SupportRequestReceipt;
 export type CreateSupportRequestApiArg = {
   supportRequestForm: SupportRequestForm;
 };
 export type DestinationType = "country" | "regional" | "global";
-export type DestinationSummary = {
-  id: string;
-  type: DestinationType;
-  /** In English. */
-  name: string;
-  isoCodes: string[];
-};
-export type PlanLostByDeletion = {
-  id: string;
-  destination: DestinationSummary;
-  dataMB: number;
-  remainingMB: number;
-  /** The order to refund. Null if someone else bought the plan */
-  orderId: string | null;
-  isRefundRequested: boolean;
-};
-export type DeletionPreview = {
-  plans: PlanLostByDeletion[];
-  creditCents: number;
-  /** Deletion is refused until payments and refunds have finished */
-  hasOpenOrders: boolean;
-};
-export type ErrorResponse = {
-  code: string;
-  message: string;
-  retryAfterSeconds?: number | null;
-  field?: string | null;
-  reason?: string | null;
-};
-export type Locale = "en" | "de" | "fr" | "es" | "ar";
-export type UserProfile = {
-  id: string;
-  phone: string;
-  locale: Locale;
-  /** Spendable credit, never negative */
-  creditCents: number;
-  referralCode: string;
-  firstOrderUsed: boolean;
-  createdAt: string;
-  /** ISO 3166-1 alpha-2, from the phone number */
-  homeCountry: string;
-  qualifiesForFirstOrderDiscount: boolean;
-  canApplyReferralCode: boolean;
-};
-export type UserUpdate = {
-  locale: Locale;
-};
-export type SentSignInCode = {
-  /** The number in E.164 */
-  phone: string;
-  resendAfterSeconds: number;
-  expiresAfterSeconds: number;
-};
-export type SignInCodeRequest = {
-  phone: string;
-};
-export type ReferralResult =
-  | "applied"
-  | "unknown"
-  | "own"
-  | "alreadyReferred"
-  | "alreadyOrdered"
-  | "mutual";
-export type CreatedSession = {
-  token: string;
-  user: UserProfile;
-  referralResult: ReferralResult | null;
-};
-export type SessionRequest = {
-  phone: string;
-  code: string;
-  referralCode?: string | null;
-};
 export type Technology = "3G" | "4G" | "5G";
 export type Destination = {
   id: string;
@@ -657,6 +584,13 @@ export type Destination = {
 };
 export type DestinationList = {
   items: Destination[];
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  retryAfterSeconds?: number | null;
+  field?: string | null;
+  reason?: string | null;
 };
 export type PlanNetwork = {
   country: string;
@@ -677,81 +611,19 @@ export type Plan = {
 export type PlanList = {
   items: Plan[];
 };
-export type ClaimStatus =
-  "noPlan" | "waiting" | "expired" | "claimed" | "refunded";
-export type AssignedPlan = {
-  orderId: string;
-  planId: string;
-  destination: DestinationSummary;
-  dataMB: number;
-  validityDays: number;
-  createdAt: string;
-  isDelivered: boolean;
-  isRefunded: boolean;
-};
-export type CompanionResponse = {
-  id: string;
-  name: string;
-  phone: string;
-  canEditPhone: boolean;
-  canDelete: boolean;
-  /** One claim covers all plans. `refunded` means all were refunded before it. */
-  claimStatus: ClaimStatus;
-  /** Set while the status is `waiting`. */
-  claimUrl: string | null;
-  /** Set if `waiting` or `expired`. */
-  claimExpiresAt: string | null;
-  claimedAt: string | null;
-  /** Set while the buyer can see the eSIM in listEsims. */
-  esimId: string | null;
-  /** The latest ten, unrefunded ones first. */
-  plans: AssignedPlan[];
-};
-export type CompanionList = {
-  items: CompanionResponse[];
-};
-export type CompanionRequest = {
-  /** 1 to 60 characters in any script. */
-  name: string;
-  phone: string;
-};
-export type ClaimResult = {
-  esimId: string;
-  /** If false, the eSIM is still being prepared and is not in listEsims yet. */
-  isEsimReady: boolean;
-};
-export type ClaimRequest = {
-  token: string;
-};
-export type OfferedPlan = {
-  destination: DestinationSummary;
-  dataMB: number;
-  validityDays: number;
-};
-export type PendingClaim = {
-  id: string;
-  /** Null if the buyer's account is gone. */
-  buyerPhoneLastDigits: string | null;
-  expiresAt: string | null;
-  plans: OfferedPlan[];
-};
-export type PendingClaimList = {
-  items: PendingClaim[];
-};
-export type AppConfig = {
-  supportMessagingUrl: string;
-  supportEmail: string;
-  termsUrl: string;
-  privacyUrl: string;
-  referralCreditCents: number;
-  firstOrderDiscountPercent: number;
-};
 export type EsimCompanion = {
   id: string;
   name: string;
 };
 export type EsimStatus =
   "ready" | "installed" | "active" | "depleted" | "expired";
+export type DestinationSummary = {
+  id: string;
+  type: DestinationType;
+  /** In English. */
+  name: string;
+  isoCodes: string[];
+};
 export type PlanState =
   "queued" | "active" | "depleted" | "expired" | "refunded";
 export type Forecast = {
@@ -849,57 +721,49 @@ export type TopUpOptions = {
   /** The extra data that the days left need at the recent rate. Null without a rate, in which case the suggestion matches the current allowance. */
   neededMB: number | null;
 };
-export type NotificationKind =
-  | "esimReady"
-  | "planAdded"
-  | "profileReplaced"
-  | "planStarted"
-  | "usageThreshold"
-  | "planDepleted"
-  | "planExpiring"
-  | "companionClaimed"
-  | "companionPlanRefunded"
-  | "referralCredited"
-  | "referralReversed"
-  | "orderRefunded"
-  | "latePaymentReturned";
-export type NotificationResponse = {
+export type SentSignInCode = {
+  /** The number in E.164 */
+  phone: string;
+  resendAfterSeconds: number;
+  expiresAfterSeconds: number;
+};
+export type SignInCodeRequest = {
+  phone: string;
+};
+export type Locale = "en" | "de" | "fr" | "es" | "ar";
+export type UserProfile = {
   id: string;
-  kind: NotificationKind;
-  title: string;
-  body: string;
-  esimId: string | null;
-  planInstanceId: string | null;
-  orderId: string | null;
+  phone: string;
+  locale: Locale;
+  /** Spendable credit, never negative */
+  creditCents: number;
+  referralCode: string;
+  firstOrderUsed: boolean;
   createdAt: string;
-  readAt: string | null;
+  /** ISO 3166-1 alpha-2, from the phone number */
+  homeCountry: string;
+  qualifiesForFirstOrderDiscount: boolean;
+  canApplyReferralCode: boolean;
 };
-export type NotificationPage = {
-  items: NotificationResponse[];
-  nextCursor: string | null;
-  /** Over all pages, and at most 100. */
-  unreadCount: number;
-};
-export type MarkReadRequest = {
-  /** Omit it to mark all as read. */
-  ids?: string[] | null;
-};
-export type PushTokenRequest = {
+export type ReferralResult =
+  | "applied"
+  | "unknown"
+  | "own"
+  | "alreadyReferred"
+  | "alreadyOrdered"
+  | "mutual";
+export type CreatedSession = {
   token: string;
-  platform: "ios" | "android";
+  user: UserProfile;
+  referralResult: ReferralResult | null;
 };
-export type LocalRemindersRequest = {
-  token: string;
-  planInstanceIds: string[];
+export type SessionRequest = {
+  phone: string;
+  code: string;
+  referralCode?: string | null;
 };
-export type AlertSettings = {
-  /** Percentages of the allowance, ascending. */
-  thresholds: number[];
-  pushEnabled: boolean;
-};
-export type AlertSettingsRequest = {
-  thresholds: number[];
-  pushEnabled: boolean;
+export type UserUpdate = {
+  locale: Locale;
 };
 export type Quote = {
   subtotalCents: number;
@@ -996,6 +860,66 @@ export type OrderList = {
   items: Order[];
   nextCursor: string | null;
 };
+export type NotificationKind =
+  | "esimReady"
+  | "planAdded"
+  | "profileReplaced"
+  | "planStarted"
+  | "usageThreshold"
+  | "planDepleted"
+  | "planExpiring"
+  | "companionClaimed"
+  | "companionPlanRefunded"
+  | "referralCredited"
+  | "referralReversed"
+  | "orderRefunded"
+  | "latePaymentReturned";
+export type NotificationResponse = {
+  id: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  esimId: string | null;
+  planInstanceId: string | null;
+  orderId: string | null;
+  createdAt: string;
+  readAt: string | null;
+};
+export type NotificationPage = {
+  items: NotificationResponse[];
+  nextCursor: string | null;
+  /** Over all pages, and at most 100. */
+  unreadCount: number;
+};
+export type MarkReadRequest = {
+  /** Omit it to mark all as read. */
+  ids?: string[] | null;
+};
+export type PushTokenRequest = {
+  token: string;
+  platform: "ios" | "android";
+};
+export type LocalRemindersRequest = {
+  token: string;
+  planInstanceIds: string[];
+};
+export type AlertSettings = {
+  /** Percentages of the allowance, ascending. */
+  thresholds: number[];
+  pushEnabled: boolean;
+};
+export type AlertSettingsRequest = {
+  thresholds: number[];
+  pushEnabled: boolean;
+};
+export type AppConfig = {
+  supportMessagingUrl: string;
+  supportEmail: string;
+  termsUrl: string;
+  privacyUrl: string;
+  referralCreditCents: number;
+  firstOrderDiscountPercent: number;
+};
 export type ReferralSummary = {
   code: string;
   link: string;
@@ -1033,6 +957,82 @@ export type CreditHistory = {
   items: CreditHistoryItem[];
   nextCursor: string | null;
 };
+export type ClaimStatus =
+  "noPlan" | "waiting" | "expired" | "claimed" | "refunded";
+export type AssignedPlan = {
+  orderId: string;
+  planId: string;
+  destination: DestinationSummary;
+  dataMB: number;
+  validityDays: number;
+  createdAt: string;
+  isDelivered: boolean;
+  isRefunded: boolean;
+};
+export type CompanionResponse = {
+  id: string;
+  name: string;
+  phone: string;
+  canEditPhone: boolean;
+  canDelete: boolean;
+  /** One claim covers all plans. `refunded` means all were refunded before it. */
+  claimStatus: ClaimStatus;
+  /** Set while the status is `waiting`. */
+  claimUrl: string | null;
+  /** Set if `waiting` or `expired`. */
+  claimExpiresAt: string | null;
+  claimedAt: string | null;
+  /** Set while the buyer can see the eSIM in listEsims. */
+  esimId: string | null;
+  /** The latest ten, unrefunded ones first. */
+  plans: AssignedPlan[];
+};
+export type CompanionList = {
+  items: CompanionResponse[];
+};
+export type CompanionRequest = {
+  /** 1 to 60 characters in any script. */
+  name: string;
+  phone: string;
+};
+export type ClaimResult = {
+  esimId: string;
+  /** If false, the eSIM is still being prepared and is not in listEsims yet. */
+  isEsimReady: boolean;
+};
+export type ClaimRequest = {
+  token: string;
+};
+export type OfferedPlan = {
+  destination: DestinationSummary;
+  dataMB: number;
+  validityDays: number;
+};
+export type PendingClaim = {
+  id: string;
+  /** Null if the buyer's account is gone. */
+  buyerPhoneLastDigits: string | null;
+  expiresAt: string | null;
+  plans: OfferedPlan[];
+};
+export type PendingClaimList = {
+  items: PendingClaim[];
+};
+export type PlanLostByDeletion = {
+  id: string;
+  destination: DestinationSummary;
+  dataMB: number;
+  remainingMB: number;
+  /** The order to refund. Null if someone else bought the plan */
+  orderId: string | null;
+  isRefundRequested: boolean;
+};
+export type DeletionPreview = {
+  plans: PlanLostByDeletion[];
+  creditCents: number;
+  /** Deletion is refused until payments and refunds have finished */
+  hasOpenOrders: boolean;
+};
 export type SupportRequestReceipt = {
   /** Appears in the subject of support's reply */
   reference: string;
@@ -1048,15 +1048,35 @@ export type SupportRequestForm = {
   screenshot?: Blob | null;
 };
 export const {
-  useGetDeletionPreviewQuery,
-  useGetMeQuery,
-  useDeleteMeMutation,
-  useUpdateMeMutation,
+  useListDestinationsQuery,
+  useListPlansQuery,
+  useListEsimsQuery,
+  useListPastPlansQuery,
+  useMarkEsimInstalledMutation,
+  useReplaceEsimProfileMutation,
+  useGetDailyUsageQuery,
+  useGetTopUpOptionsQuery,
   useRequestSignInCodeMutation,
   useCreateSessionMutation,
   useDeleteCurrentSessionMutation,
-  useListDestinationsQuery,
-  useListPlansQuery,
+  useGetMeQuery,
+  useDeleteMeMutation,
+  useUpdateMeMutation,
+  useGetQuoteQuery,
+  useCreateOrderMutation,
+  useListOrdersQuery,
+  useGetOrderQuery,
+  useCancelOrderMutation,
+  useListNotificationsQuery,
+  useMarkNotificationsReadMutation,
+  useRegisterPushTokenMutation,
+  useSetLocalRemindersMutation,
+  useGetAlertSettingsQuery,
+  useUpdateAlertSettingsMutation,
+  useGetConfigQuery,
+  useGetReferralSummaryQuery,
+  useApplyReferralCodeMutation,
+  useListCreditHistoryQuery,
   useListCompanionsQuery,
   useCreateCompanionMutation,
   useUpdateCompanionMutation,
@@ -1065,27 +1085,7 @@ export const {
   useClaimEsimMutation,
   useListPendingClaimsQuery,
   useAcceptPendingClaimMutation,
-  useGetConfigQuery,
-  useListEsimsQuery,
-  useListPastPlansQuery,
-  useMarkEsimInstalledMutation,
-  useReplaceEsimProfileMutation,
-  useGetDailyUsageQuery,
-  useGetTopUpOptionsQuery,
-  useListNotificationsQuery,
-  useMarkNotificationsReadMutation,
-  useRegisterPushTokenMutation,
-  useSetLocalRemindersMutation,
-  useGetAlertSettingsQuery,
-  useUpdateAlertSettingsMutation,
-  useGetQuoteQuery,
-  useCreateOrderMutation,
-  useListOrdersQuery,
-  useGetOrderQuery,
-  useCancelOrderMutation,
-  useGetReferralSummaryQuery,
-  useApplyReferralCodeMutation,
-  useListCreditHistoryQuery,
   useRequestRefundMutation,
+  useGetDeletionPreviewQuery,
   useCreateSupportRequestMutation,
 } = injectedRtkApi;

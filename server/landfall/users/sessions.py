@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -18,6 +19,7 @@ from landfall.users.models import User, UserSession
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 # Updating `last_used_at` on every request would turn each read into a write.
 LAST_USE_RESOLUTION = timedelta(hours=1)
+VERIFIED_TOKEN_CACHE_SIZE = 10_000
 
 SELECT_SESSION = (
     select(User.id, User.phone, User.locale, User.signed_up_at, UserSession.last_used_at)
@@ -44,9 +46,14 @@ def issue_session_token(session: Session, settings: Settings, user_id: UUID) -> 
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
-    key = load_jwt_key(settings.session_secret.get_secret_value())
+    return _verify_token(settings.session_secret.get_secret_value(), token)
+
+
+# A token has no expiry claim, so its result never changes. Revocation is checked in the database.
+@lru_cache(VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_token(secret: str, token: str) -> UUID:
     try:
-        claims = jwt.decode(token, key, [JWT_ALGORITHM])
+        claims = jwt.decode(token, load_jwt_key(secret), [JWT_ALGORITHM])
     except jwt.InvalidTokenError:
         raise InvalidSessionError from None
     return UUID(claims["sid"])

@@ -1,6 +1,6 @@
 {% extends "layout.html" %}
 {% block title %}{{ _("Enter your code") }}{% endblock %}
-{% block lead %}{{ _("We sent 6 digits by text message to") }} <bdi dir="ltr">{{ phone }}</bdi>{% endblock %}
+{% block lead %}{{ _("We sent 6 digits by text message to") }} <bdi dir="ltr">{{ phone | replace(" ", "\u00a0") }}</bdi>{% endblock %}
 {% block content %}
 <form class="card stack" method="post" action="/delete-account/review">
   <input type="hidden" name="phone" value="{{ phone }}">

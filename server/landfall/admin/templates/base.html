@@ -14,7 +14,7 @@
 <form class="card row" role="search" method="post" action="/admin/search">
   {{ csrf_field() }}
   <input class="grow" name="query" type="search" required maxlength="200" value="{{ query | default('') }}"
-         aria-label="Phone, order, receipt or ICCID" placeholder="Phone, order, receipt or ICCID">
+         aria-label="Phone, order, receipt or ICCID" placeholder="Phone, order or ICCID">
   <button class="small secondary">Look up</button>
 </form>
 {% if done is defined and done %}<p class="notice success" role="status">{{ action_labels[done] }}.</p>{% endif %}

@@ -64,8 +64,8 @@
           {% else %}<span class="badge">Not installed</span>{% endif %}
         </div>
         <p class="caption">
-          {% if esim.companion_name %}For <bdi>{{ esim.companion_name }}</bdi>.{% endif %}
-          {% if esim.last_attach_at %}Last connected in {{ esim.last_attach_country }}, {{ ui.timestamp(esim.last_attach_at) }}.{% else %}Never connected.{% endif %}
+          {% if esim.companion_name %}For <bdi>{{ esim.companion_name }}</bdi>. {% endif %}
+          {% if esim.last_attach_at %}Last connected in {{ esim.last_attach_country }}, {{ ui.timestamp(esim.last_attach_at) }}. {% else %}Never connected. {% endif %}
           {% if esim.replacement_times %}Last replaced {{ ui.timestamp(esim.replacement_times | max) }}.{% endif %}
         </p>
         {% if esim.iccid and not esim.replacement_pending %}

@@ -64,3 +64,27 @@ form.stack button {
 .empty-state {
   padding-block: 32px;
 }
+
+@media (max-width: 48rem) {
+  .top-bar nav {
+    gap: 0;
+    font-size: 0.875rem;
+  }
+
+  thead {
+    display: none;
+  }
+
+  tr,
+  td {
+    display: block;
+  }
+
+  tbody tr {
+    padding-block: 8px;
+  }
+
+  td {
+    padding: 4px 0;
+  }
+}

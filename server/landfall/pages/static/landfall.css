@@ -361,6 +361,7 @@ textarea {
   accent-color: var(--primary);
 }
 
+.list,
 .steps {
   padding: 0;
   list-style: none;
