@@ -12,8 +12,8 @@ import { ShopScreen } from './shop/shop-screen';
 import { TabBar } from './tab-bar';
 
 export type TabParamList = {
-  /** `esimId` is the eSIM that the next purchase is added to. */
-  Shop: { esimId?: string } | undefined;
+  /** `esimId` is the eSIM that the next purchase is added to, or `assigneeId` its companion. */
+  Shop: { esimId?: string; assigneeId?: string } | undefined;
   MyEsims: undefined;
   Refer: undefined;
   Account: undefined;

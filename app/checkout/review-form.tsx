@@ -10,6 +10,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useGetQuoteQuery, type Destination, type Plan, type QuoteRequest } from '@/lib/api';
 import { getErrorMessage } from '@/lib/api/api-error';
 
+import { AssigneePicker } from './assignee-picker';
 import { CompatibilityChecklist } from './compatibility-checklist';
 import { PayFooter } from './pay-footer';
 import { PlanSummary } from './plan-summary';
@@ -29,7 +30,7 @@ export function ReviewForm({ destination, plan, target }: ReviewFormProps) {
   const { formatMoney } = useFormatters();
   const [chosenPriceCents] = useState(plan.priceCents);
   const [isUsingCredit, setIsUsingCredit] = useState(true);
-  const [assigneeId] = useState(target.assigneeId ?? undefined);
+  const [assigneeId, setAssigneeId] = useState(target.assigneeId ?? undefined);
   const isTopUp = Boolean(target.topUpPlanInstanceId);
   const isForCompanion = assigneeId !== undefined;
   const request: QuoteRequest = {
@@ -55,6 +56,7 @@ export function ReviewForm({ destination, plan, target }: ReviewFormProps) {
     >
       <OfflineBanner />
       <PlanSummary destination={destination} plan={plan} isTopUp={isTopUp} />
+      {!isTopUp && <AssigneePicker assigneeId={assigneeId} onChange={setAssigneeId} />}
       {!isForCompanion && <PurchaseNotices destination={destination} plan={plan} />}
       {!isTopUp && <CompatibilityChecklist isForCompanion={isForCompanion} />}
       {quote.data && quote.data.subtotalCents !== chosenPriceCents && (

@@ -14,10 +14,12 @@ interface RequestArguments {
   body?: unknown;
   params?: Record<string, unknown>;
   headers?: Record<string, string | null | undefined>;
+  /** Replaces the client's timeout, in milliseconds. */
+  timeout?: number;
 }
 
 export const sendRequest: BaseQueryFn<RequestArguments, unknown, ApiError> = async (
-  { url, method, body, params, headers },
+  { url, method, body, params, headers, timeout },
   { dispatch, extra, getState, signal },
 ) => {
   const getToken = () => selectSession(getState() as SessionRootState)?.token;
@@ -28,6 +30,7 @@ export const sendRequest: BaseQueryFn<RequestArguments, unknown, ApiError> = asy
       method,
       params,
       signal,
+      timeout,
       data: body,
       headers: {
         ...headers,

@@ -9,9 +9,10 @@ import { createPhonePushService } from './push-service';
 import { phoneScreenBrightness } from './screen-brightness';
 import { phoneSecureStorage } from './secure-storage';
 import type { DeviceServices } from './services';
-import { phoneShareSheet } from './share-sheet';
+import { deleteSharedFiles, phoneShareSheet } from './share-sheet';
 
 export function createPhoneServices(): DeviceServices {
+  deleteSharedFiles();
   return {
     appearance: phoneAppearance,
     esimInstaller: phoneEsimInstaller,

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useCreateCompanionMutation,
+  useGetMeQuery,
+  useUpdateCompanionMutation,
+  type CompanionResponse,
+} from '@/lib/api';
+import { getErrorBody } from '@/lib/api/api-error';
+import { playSuccessHaptic } from '@/lib/haptics';
+import { createEmptyPhoneInput, parsePhoneInput, toInternationalNumber } from '@/lib/phone-number';
+
+import { useAsyncAction } from './use-async-action';
+
+type Field = 'name' | 'phone';
+
+const FIELDS_BY_ERROR_CODE: Record<string, Field> = {
+  invalid_companion_name: 'name',
+  invalid_phone: 'phone',
+  phone_cannot_receive_sms: 'phone',
+  companion_phone_is_own: 'phone',
+  companion_phone_locked: 'phone',
+  companion_already_exists: 'phone',
+};
+
+/** The state of the form that adds a companion, or edits `companion`. The server validates it. */
+export function useCompanionForm(
+  companion: CompanionResponse | undefined,
+  onSaved: (companion: CompanionResponse) => void,
+) {
+  const { t } = useTranslation();
+  const [createCompanion] = useCreateCompanionMutation();
+  const [updateCompanion] = useUpdateCompanionMutation();
+  const emptyPhone = createEmptyPhoneInput(useGetMeQuery().data?.homeCountry);
+  const initialValues = {
+    name: companion?.name ?? '',
+    phone: companion ? parsePhoneInput(companion.phone, emptyPhone.country) : emptyPhone,
+  };
+  const [edits, setEdits] = useState<Partial<typeof initialValues>>({});
+  const [emptyField, setEmptyField] = useState<Field>();
+  const values = { ...initialValues, ...edits };
+
+  const save = useAsyncAction(async () => {
+    if (values.name.trim() === '' || values.phone.number === '') {
+      setEmptyField(values.name.trim() === '' ? 'name' : 'phone');
+      return;
+    }
+    const companionRequest = { name: values.name, phone: toInternationalNumber(values.phone) };
+    const request = companion
+      ? updateCompanion({ companionId: companion.id, companionRequest })
+      : createCompanion({ companionRequest });
+    const savedCompanion = await request.unwrap();
+    playSuccessHaptic();
+    setEdits({});
+    onSaved(savedCompanion);
+  });
+
+  function changeValues(changes: typeof edits): void {
+    setEdits({ ...edits, ...changes });
+    setEmptyField(undefined);
+    save.clearError();
+  }
+
+  const errorField =
+    emptyField ?? FIELDS_BY_ERROR_CODE[getErrorBody(save.error)?.code ?? ''] ?? 'form';
+  const errors: Partial<Record<Field | 'form', string>> = {
+    [errorField]: emptyField ? t(`companions.form.${emptyField}Missing`) : save.errorMessage,
+  };
+  return { values, errors, changeValues, save };
+}
