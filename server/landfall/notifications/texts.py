@@ -71,9 +71,18 @@ TEMPLATES = {
 }
 
 
+COMPANION_ESIM_READY_TEMPLATE = NotificationText(
+    N_("The eSIM for {name} is ready"), N_("Share the link so that they can install it.")
+)
+
+
 def render_notification(row: NotificationRow, locale: str) -> NotificationText:
     """Render a row of `SELECT_NOTIFICATIONS`."""
     values = format_values(row, locale)
+    if row.companion_name and row.kind == NotificationKind.ESIM_READY:
+        return NotificationText(
+            *(translate(text, locale, **values) for text in COMPANION_ESIM_READY_TEMPLATE)
+        )
     title = translate(TEMPLATES[row.kind].title, locale, **values)
     if row.companion_name and row.kind != NotificationKind.COMPANION_CLAIMED:
         title = translate("For {name}: {title}", locale, name=row.companion_name, title=title)
@@ -86,7 +95,7 @@ def select_sentences(row: NotificationRow) -> list[str]:
     if row.credit_cents:
         sentences.append(N_("{credit} is back in your credit."))
     if row.has_next_plan is True:
-        sentences.append(N_("Your next plan starts when this one ends."))
+        sentences.append(N_("Your next plan takes over automatically."))
     if row.has_next_plan is False:
         sentences.append(N_("Add more data to stay online."))
     return sentences

@@ -42,10 +42,12 @@ def has_reached(plan: PlanSnapshot, threshold: int) -> bool:
 
 
 def has_next_plan(esim: EsimSnapshot, plan: PlanSnapshot, now: datetime) -> bool:
-    """Return whether a queued plan takes over from `plan` where the traveller is."""
-    queued_plans = [
-        other for other in esim.plans.values() if other.get_state(now) == PlanState.QUEUED
+    """Return whether another plan takes over from `plan` where the traveller is."""
+    usable_plans = [
+        other
+        for other in esim.plans.values()
+        if other.id != plan.id and other.get_state(now) in (PlanState.QUEUED, PlanState.ACTIVE)
     ]
     if esim.last_attach_country is None:
-        return any(other.destination_id == plan.destination_id for other in queued_plans)
-    return any(esim.last_attach_country in other.countries for other in queued_plans)
+        return any(other.destination_id == plan.destination_id for other in usable_plans)
+    return any(esim.last_attach_country in other.countries for other in usable_plans)

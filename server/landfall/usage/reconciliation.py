@@ -1,6 +1,6 @@
 """Reads usage from the supplier for active plans whose events have stopped arriving."""
 
-from datetime import UTC, timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select, update
@@ -17,8 +17,10 @@ from landfall.usage.service import apply_and_save_events
 from landfall.usage.snapshots import lock_snapshots
 
 STALE_USAGE_AGE = timedelta(hours=1)
-# One run a minute stays below the lowest rate limit known among suppliers, 8 requests a second.
-MAX_PLANS_PER_RUN = 300
+# Suppliers allow as few as 8 requests a second, and deliveries need their share.
+READS_PER_SECOND = 5
+RUN_INTERVAL = timedelta(minutes=1)
+MAX_PLANS_PER_RUN = READS_PER_SECOND * RUN_INTERVAL.seconds
 # A reading says nothing about which profile is installed, so its event matches no ICCID.
 NO_PROFILE = "none"
 
@@ -27,6 +29,8 @@ class ReconcileUsage(JobPayload, frozen=True):
     job_name = "usage.reconcile_usage"
 
     esim_id: UUID
+    # By then a later run has replaced this job, so an outage leaves no backlog for agents.
+    expires_at: datetime
 
 
 def enqueue_stale_esims(session: Session) -> None:
@@ -49,7 +53,11 @@ def enqueue_stale_esims(session: Session) -> None:
         .where(is_active, PlanInstance.esim_id.in_(esim_ids))
         .values(usage_checked_at=now)
     )
-    enqueue_jobs(session, (ReconcileUsage(esim_id=esim_id) for esim_id in esim_ids))
+    jobs = [
+        ReconcileUsage(esim_id=esim_id, expires_at=now + STALE_USAGE_AGE) for esim_id in esim_ids
+    ]
+    for second, start in enumerate(range(0, len(jobs), READS_PER_SECOND)):
+        enqueue_jobs(session, jobs[start : start + READS_PER_SECOND], timedelta(seconds=second))
 
 
 def reconcile_esim(context: AppContext, esim_id: UUID) -> None:

@@ -56,22 +56,23 @@ def draft_alerts(
 ) -> list[NotificationDraft]:
     if esim.owner_user_id is None:
         return []
-    return [
-        NotificationDraft(
+    drafts = []
+    for alert in alerts:
+        plan = alert.plan
+        draft = NotificationDraft(
             user_id=esim.owner_user_id,
             kind=alert.kind,
             esim_id=esim.id,
-            plan_instance_id=alert.plan.id,
-            destination_id=alert.plan.destination_id,
+            plan_instance_id=plan.id,
+            destination_id=plan.destination_id,
             companion_name=esim.companion_name,
             threshold=alert.threshold,
-            remaining_mb=calculate_remaining_mb(alert.plan.data_mb, alert.plan.used_mb),
-            validity_days=alert.plan.validity_days,
-            has_next_plan=(
-                None
-                if alert.kind == NotificationKind.PLAN_STARTED
-                else has_next_plan(snapshot, alert.plan, now_utc())
-            ),
         )
-        for alert in alerts
-    ]
+        if alert.kind == NotificationKind.PLAN_STARTED:
+            draft["remaining_mb"] = plan.data_mb
+            draft["validity_days"] = plan.validity_days
+        else:
+            draft["remaining_mb"] = calculate_remaining_mb(plan.data_mb, plan.used_mb)
+            draft["has_next_plan"] = has_next_plan(snapshot, plan, now_utc())
+        drafts.append(draft)
+    return drafts

@@ -9,7 +9,12 @@ from landfall.jobs.registry import handle_job, run_periodically
 from landfall.models import now_utc
 from landfall.usage.expiry import expire_due_plans, remind_due_plans
 from landfall.usage.models import AppliedEvent, RejectedEvent
-from landfall.usage.reconciliation import ReconcileUsage, enqueue_stale_esims, reconcile_esim
+from landfall.usage.reconciliation import (
+    RUN_INTERVAL,
+    ReconcileUsage,
+    enqueue_stale_esims,
+    reconcile_esim,
+)
 
 # A repeat that arrives after its id is pruned is applied again, which changes nothing.
 EVENT_RETENTION = timedelta(days=30)
@@ -32,7 +37,7 @@ def send_expiry_reminders(context: AppContext) -> None:
     run_batches(context, remind_due_plans)
 
 
-@run_periodically(timedelta(minutes=1))
+@run_periodically(RUN_INTERVAL)
 def find_stale_usage(context: AppContext) -> None:
     with context.database.begin() as session:
         enqueue_stale_esims(session)
@@ -40,7 +45,8 @@ def find_stale_usage(context: AppContext) -> None:
 
 @handle_job(ReconcileUsage)
 def reconcile_usage(context: AppContext, job: ReconcileUsage) -> None:
-    reconcile_esim(context, job.esim_id)
+    if now_utc() < job.expires_at:
+        reconcile_esim(context, job.esim_id)
 
 
 @run_periodically(timedelta(hours=1))

@@ -8,6 +8,7 @@ from tests.helpers.esims import (
     get_only_esim,
     list_companions,
     list_esims,
+    list_notification_titles,
     post_claim,
     post_companion,
     post_installation,
@@ -78,6 +79,10 @@ def test_assigned_plan_waits_for_its_claim(client, user, companion_plan):
     assert (companion["claimStatus"], companion["esimId"]) == ("waiting", companion_plan.esim_id)
     assert companion["claimUrl"].startswith("https://landfall.example/claim/")
     assert [plan["orderId"] for plan in companion["plans"]] == [companion_plan.order["id"]]
+
+
+def test_buyer_is_told_that_the_companions_esim_is_ready(client, user, companion_plan):
+    assert list_notification_titles(client, user) == ["The eSIM for Mia is ready"]
 
 
 def test_new_name_shows_on_the_esim_and_keeps_the_link(client, user, companion_plan):

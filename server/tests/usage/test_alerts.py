@@ -84,7 +84,20 @@ def test_alert_says_that_a_queued_plan_starts_next(fakes, deliver_plan, report_u
 
     report_usage(800)
 
-    assert fakes.list_pushes()[-1].body == "200 MB left. Your next plan starts when this one ends."
+    assert fakes.list_pushes()[-1].body == "200 MB left. Your next plan takes over automatically."
+
+
+def test_depletion_does_not_ask_for_more_data_once_the_next_plan_has_started(
+    client, fakes, deliver_plan, user, active_plan
+):
+    top_up = deliver_plan(user)
+    depletion = active_plan.build_usage(1000)
+    fakes.send_events(top_up.build_usage(5))
+
+    fakes.send_events(depletion)
+
+    body = get_notification_page(client, user)["items"][0]["body"]
+    assert body == "This plan has no data left. Your next plan takes over automatically."
 
 
 def test_refunded_plan_does_not_alert(

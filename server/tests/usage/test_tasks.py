@@ -3,6 +3,7 @@ from sqlalchemy import func, select
 
 from dev.fakes.network import build_event
 from landfall.esims.models import PlanInstance
+from landfall.jobs.models import Job
 from landfall.usage.models import AppliedEvent
 from landfall.usage.tasks import (
     expire_plans,
@@ -114,6 +115,21 @@ def test_reconciled_usage_does_not_reinstall_a_deleted_esim(
     run_jobs()
 
     assert get_only_esim(client, user)["status"] == "ready"
+
+
+def test_supplier_outage_leaves_no_reconciliation_job_for_an_agent(
+    context, fakes, run_jobs, advance_clock, active_plan
+):
+    fakes.add_fault("supplier", "fail")
+    advance_clock(hours=1)
+    find_stale_usage(context)
+    run_jobs()
+
+    advance_clock(days=1)
+    run_jobs()
+
+    with context.database.begin() as session:
+        assert set(session.scalars(select(Job.status))) == {"done"}
 
 
 @pytest.mark.parametrize(("days", "expected_count"), [(29, 1), (31, 0)])
