@@ -10,7 +10,6 @@ from landfall.broker import get_redis_prefix
 from landfall.context import create_context
 from landfall.jobs.errors import JobNeedsAgent, JobPending
 from landfall.jobs.runner import claim_due_job, run_job
-from landfall.metadata import metadata
 from landfall.models import now_utc
 from landfall.providers.errors import ProviderError
 from tests.helpers.database import create_alembic_config, create_temporary_database, delete_all_rows
@@ -26,11 +25,8 @@ structlog.configure([structlog.processors.format_exc_info, structlog.processors.
 @pytest.fixture(scope="session")
 def test_engine():
     with create_temporary_database() as database_url:
+        command.upgrade(create_alembic_config(database_url), "head")
         engine = create_engine(database_url)
-        metadata.create_all(engine)
-        config = create_alembic_config(database_url)
-        command.stamp(config, "0001")
-        command.upgrade(config, "head")
         yield engine
         engine.dispose()
 
