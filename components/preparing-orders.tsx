@@ -6,14 +6,13 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { usePreparingOrders } from '@/hooks/use-preparing-orders';
 import type { Order } from '@/lib/api';
+import { isDeliveryDelayed } from '@/lib/delivery-delay';
 
 import { DestinationIcon } from './destination-icon';
 import { Badge } from './ui/badge';
 import { Button } from './ui/button';
 import { Card } from './ui/card';
 import { Text } from './ui/text';
-
-const DELAY_THRESHOLD_MS = 5 * 60_000;
 
 /** A card for each paid order that is not delivered yet. Renders nothing without one. */
 export function PreparingOrders() {
@@ -26,7 +25,7 @@ function PreparingOrderCard({ order }: { order: Order }) {
   const { formatPlanTitle, formatTimeAgo } = useFormatters();
   const now = useNow(5000);
   const paidAt = order.paidAt ?? order.createdAt;
-  const isDelayed = now - Date.parse(paidAt) >= DELAY_THRESHOLD_MS;
+  const isDelayed = isDeliveryDelayed(order, now);
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">

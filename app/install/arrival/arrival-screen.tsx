@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ShareInvitation } from '@/components/share-invitation';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
@@ -61,6 +62,7 @@ export function ArrivalScreen({ route, navigation }: ScreenProps<'Arrival'>) {
               onPress={() => navigation.navigate('InstallGuide', { esimId })}
             />
           </ListGroup>
+          <ShareInvitation />
         </Screen>
       )}
     </EsimLoader>

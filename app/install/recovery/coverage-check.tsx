@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,9 +7,9 @@ import { Flag } from '@/components/flag';
 import { Notice } from '@/components/ui/notice';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
+import { useCountrySearch } from '@/hooks/use-country-search';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { PlanInstanceResponse } from '@/lib/api';
-import { normalizeSearchText } from '@/lib/text-input';
 
 import { PlanList } from './plan-list';
 
@@ -26,16 +26,12 @@ export function CoverageCheck({ esimId, plans }: CoverageCheckProps) {
   const navigation = useNavigation();
   const { getCountryName } = useFormatters();
   const [query, setQuery] = useState('');
-  const countries = [...new Set(plans.flatMap((plan) => plan.countryCodes))]
-    .map((isoCode) => ({ isoCode, name: getCountryName(isoCode) }))
-    .sort((first, second) => first.name.localeCompare(second.name));
-  const matches = countries.filter(({ name }) =>
-    normalizeSearchText(name).includes(normalizeSearchText(query)),
-  );
+  const isoCodes = useMemo(() => [...new Set(plans.flatMap((plan) => plan.countryCodes))], [plans]);
+  const matches = useCountrySearch(isoCodes, query);
   const hiddenCount = matches.length - MAX_VISIBLE_COUNTRIES;
   return (
     <>
-      {countries.length > MAX_VISIBLE_COUNTRIES && (
+      {isoCodes.length > MAX_VISIBLE_COUNTRIES && (
         <SearchField
           label={t('install.troubleshooter.coverage.search')}
           value={query}
@@ -43,14 +39,14 @@ export function CoverageCheck({ esimId, plans }: CoverageCheckProps) {
         />
       )}
       <View className="flex-row flex-wrap items-center gap-2">
-        {matches.slice(0, MAX_VISIBLE_COUNTRIES).map(({ isoCode, name }) => (
+        {matches.slice(0, MAX_VISIBLE_COUNTRIES).map((isoCode) => (
           <View
             key={isoCode}
             className="max-w-full flex-row items-center gap-2 rounded-full border border-border bg-surface py-1.5 pe-3.5 ps-1.5"
           >
             <Flag isoCode={isoCode} size={24} />
             <Text variant="caption" weight="bold" className="shrink">
-              {name}
+              {getCountryName(isoCode)}
             </Text>
           </View>
         ))}

@@ -7,6 +7,9 @@ export type Problem =
   | { kind: 'replacing' | 'notInstalled' | 'noPlan' }
   | { kind: 'depleted' | 'expired'; plan: PlanInstanceResponse };
 
+// A plan that expired longer ago than this belongs to an earlier trip.
+const TRIP_GAP_MS = 3 * 24 * 60 * 60_000;
+
 const CONNECTION_STEPS = ['enableLine', 'selectData', 'enableRoaming', 'restart'] as const;
 
 export type ConnectionStep = (typeof CONNECTION_STEPS)[number] | 'setApn' | 'selectNetwork';
@@ -25,6 +28,10 @@ function findInstallationProblem(esim: EsimResponse): Problem | undefined {
   return esim.installedAt ? undefined : { kind: 'notInstalled' };
 }
 
+function isFromEarlierTrip({ expiresAt }: PlanInstanceResponse, now: number): boolean {
+  return expiresAt !== null && now - Date.parse(expiresAt) > TRIP_GAP_MS;
+}
+
 function findPlanProblem(esim: EsimResponse, now: number): Problem | undefined {
   const country = esim.lastAttachCountry;
   const usablePlans = listUsablePlans(esim, now);
@@ -37,7 +44,7 @@ function findPlanProblem(esim: EsimResponse, now: number): Problem | undefined {
   // A plan that waits for another country does not help where the eSIM last connected.
   const endedLocalPlan = usablePlans.some(coversCountry)
     ? undefined
-    : endedPlans.find(coversCountry);
+    : endedPlans.find((plan) => coversCountry(plan) && !isFromEarlierTrip(plan, now));
   const plan = endedLocalPlan ?? (usablePlans.length === 0 ? endedPlans[0] : undefined);
   if (plan) {
     return { kind: hasExpired(plan, now) ? 'expired' : 'depleted', plan };
