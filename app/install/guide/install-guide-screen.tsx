@@ -92,7 +92,7 @@ function InstallGuide({ esim, activationString }: InstallGuideProps) {
       }
       footer={
         <Button
-          variant={method === 'oneTap' ? 'secondary' : 'primary'}
+          variant={method === 'manual' ? 'primary' : 'secondary'}
           label={t(isInstalled ? 'install.guide.seeArrival' : 'install.guide.markInstalled')}
           onPress={completeInstallation}
         />
@@ -127,7 +127,7 @@ function InstallGuide({ esim, activationString }: InstallGuideProps) {
       )}
       {!isMethodUnavailable && (
         <>
-          <ConfirmationCode esim={esim} />
+          {method !== 'manual' && <ConfirmationCode esim={esim} />}
           <PhoneFamilyPicker family={family} onChange={setFamily} />
           <StepList family={family} steps={METHOD_STEPS[method]} />
         </>

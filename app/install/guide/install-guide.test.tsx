@@ -9,7 +9,7 @@ import { buildAndroidPhone, buildIphone } from '@/dev/fixtures/phones';
 import { advanceTime, flushUpdates, press, renderApp } from '@/test/render-app';
 import { expectHeading, renderEsimScreen } from '@/test/render-esim-screen';
 
-jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({
+jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
   __esModule: true,
   default: {
     toDataURL: (_handle: unknown, _options: unknown, callback: (data: string) => void) =>

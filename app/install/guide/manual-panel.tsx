@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { SectionLabel } from '@/components/ui/section-label';
 import { useDevice } from '@/hooks/use-device';
 import type { EsimResponse } from '@/lib/api';
 
 import { DetailRow } from '../detail-row';
 import type { PhoneFamily } from '../steps/phone-family';
+import { ConfirmationCode } from './confirmation-code';
 import { SimSettingsButton } from './sim-settings-button';
 
 interface ManualPanelProps {
@@ -19,27 +21,43 @@ interface ManualPanelProps {
 export function ManualPanel({ esim, activationString, family }: ManualPanelProps) {
   const { t } = useTranslation();
   const { phone } = useDevice().esimInstaller;
-  const canOpenSettings = phone.platform === 'android' && family !== 'iphone' && !esim.companion;
+  if (family === 'iphone') {
+    return (
+      <>
+        <SeparateFields esim={esim} />
+        <ConfirmationCode esim={esim} />
+      </>
+    );
+  }
   return (
     <>
       <ListGroup>
-        {family !== 'iphone' && (
-          <DetailRow name={t('install.details.activationString')} value={activationString} />
-        )}
-        <DetailRow name={t('install.details.smdpAddress')} value={esim.smdpAddress} />
-        {esim.activationCode === '' ? (
-          <ListRow
-            title={t('install.details.activationCode')}
-            subtitle={t('install.details.noActivationCode')}
-          />
-        ) : (
-          <DetailRow name={t('install.details.activationCode')} value={esim.activationCode} />
-        )}
-        {esim.apn && <DetailRow name={t('install.details.apn')} value={esim.apn} />}
+        <DetailRow name={t('install.details.activationString')} value={activationString} />
       </ListGroup>
-      {canOpenSettings && (
+      {phone.platform === 'android' && !esim.companion && (
         <SimSettingsButton variant="secondary" activationString={activationString} />
       )}
+      <ConfirmationCode esim={esim} />
+      <SectionLabel>{t('install.manual.separateFields')}</SectionLabel>
+      <SeparateFields esim={esim} />
     </>
+  );
+}
+
+function SeparateFields({ esim }: { esim: EsimResponse }) {
+  const { t } = useTranslation();
+  return (
+    <ListGroup>
+      <DetailRow name={t('install.details.smdpAddress')} value={esim.smdpAddress} />
+      {esim.activationCode === '' ? (
+        <ListRow
+          title={t('install.details.activationCode')}
+          subtitle={t('install.details.noActivationCode')}
+        />
+      ) : (
+        <DetailRow name={t('install.details.activationCode')} value={esim.activationCode} />
+      )}
+      {esim.apn && <DetailRow name={t('install.details.apn')} value={esim.apn} />}
+    </ListGroup>
   );
 }
