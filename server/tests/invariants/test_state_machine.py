@@ -44,6 +44,7 @@ FAULTS = (
 )
 
 user_indexes = st.integers(0, USER_COUNT - 1)
+payment_results = st.sampled_from(["failed", "paid", "cancelled"])
 prices = st.sampled_from(PRICES_CENTS)
 
 
@@ -66,21 +67,32 @@ class Shop(RuleBasedStateMachine):
         self.users = [create_signed_in_user(self.context) for _ in range(USER_COUNT)]
         self.plan_ids = {price: add_plan(self.context, price_cents=price) for price in PRICES_CENTS}
 
-    @initialize(target=paid_purchases, price=prices)
-    def earn_first_reward(self, price):
-        """Start with credit to spend, which few random sequences would reach on their own."""
+    @initialize(target=paid_purchases, is_spent=st.booleans(), price=prices)
+    def earn_first_reward(self, is_spent, price):
+        """Start with a reward, which few random sequences would reach on their own."""
         self.apply_referral_code(referee_index=1, referrer_index=0)
-        return self.complete_purchase(1, price)
+        buyer_indexes = [1, 0] if is_spent else [1]
+        return multiple(*(self.complete_purchase(index, price) for index in buyer_indexes))
 
     @rule(referee_index=user_indexes, referrer_index=user_indexes)
     def apply_referral_code(self, referee_index, referrer_index):
         apply_code(self.client, self.users[referee_index], self.users[referrer_index].referral_code)
 
-    @rule(target=started_purchases, index=user_indexes, price=prices, use_credit=st.booleans())
-    def start_purchase(self, index, price, use_credit):
+    @rule(
+        target=started_purchases,
+        index=user_indexes,
+        price=prices,
+        use_credit=st.booleans(),
+        results=st.lists(payment_results, max_size=3),
+    )
+    def start_purchase(self, index, price, use_credit, results):
         user = self.users[index]
         order = start_order(self.client, user, self.plan_ids[price], useCredit=use_credit)
-        return (user, order) if order["paymentRef"] else multiple()
+        if order["paymentRef"] is None:
+            return multiple()
+        for result in results:
+            self.fakes.resolve_payment(order["paymentRef"], result)
+        return user, order
 
     @rule(target=paid_purchases, index=user_indexes, price=prices)
     def complete_purchase(self, index, price):
@@ -89,7 +101,7 @@ class Shop(RuleBasedStateMachine):
 
     @rule(
         purchase=started_purchases,
-        result=st.sampled_from(["paid", "failed", "cancelled"]),
+        result=payment_results,
         webhook_count=st.integers(1, 2),
     )
     def send_payment_result(self, purchase, result, webhook_count):
