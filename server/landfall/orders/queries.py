@@ -4,7 +4,7 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Connection, Row, Select, bindparam, select
+from sqlalchemy import Connection, Row, Select, and_, bindparam, select
 
 from landfall.catalog.models import Destination
 from landfall.catalog.summaries import DESTINATION_COLUMNS, build_destination_summary
@@ -37,14 +37,15 @@ ORDERS_STATEMENT = (
     .outerjoin(PlanInstance, PlanInstance.order_id == Order.id)
     .outerjoin(Esim, Esim.id == PlanInstance.esim_id)
     .outerjoin(Payout, Payout.order_id == Order.id)
-    .where(Order.user_id == bindparam("user_id"), Order.created_at >= bindparam("signed_up_at"))
 )
-ORDER_STATEMENT = ORDERS_STATEMENT.where(Order.id == bindparam("order_id"))
-# The first two terms match the partial index on undelivered plan instances.
-IS_AWAITING_DELIVERY = (
-    (PlanInstance.buyer_user_id == bindparam("user_id"))
-    & PlanInstance.delivered_at.is_(None)
-    & PlanInstance.refunded_at.is_(None)
+IS_VISIBLE_TO_USER = and_(
+    Order.user_id == bindparam("user_id"), Order.created_at >= bindparam("signed_up_at")
+)
+ORDER_STATEMENT = ORDERS_STATEMENT.where(IS_VISIBLE_TO_USER, Order.id == bindparam("order_id"))
+UNDELIVERED_ORDER_IDS = select(PlanInstance.order_id).where(
+    PlanInstance.buyer_user_id == bindparam("user_id"),
+    PlanInstance.delivered_at.is_(None),
+    PlanInstance.refunded_at.is_(None),
 )
 
 
@@ -107,12 +108,16 @@ def load_order(
 def build_list_statement(
     page: PageRequest, status: OrderStatus | None, awaiting_delivery: bool
 ) -> Select[*tuple[Any, ...]]:
-    statement = ORDERS_STATEMENT
+    """Page the ids first. Otherwise PostgreSQL's cached plan joins all of a user's orders."""
+    order_ids = select(Order.id).where(IS_VISIBLE_TO_USER)
     if status:
-        statement = statement.where(Order.status == status)
+        order_ids = order_ids.where(Order.status == status)
     if awaiting_delivery:
-        statement = statement.where(IS_AWAITING_DELIVERY)
-    return apply_page(statement, page, Order.created_at, Order.id)
+        order_ids = order_ids.where(Order.id.in_(UNDELIVERED_ORDER_IDS))
+    page_ids = apply_page(order_ids, page, Order.created_at, Order.id).subquery()
+    return ORDERS_STATEMENT.join(page_ids, page_ids.c.id == Order.id).order_by(
+        Order.created_at.desc(), Order.id.desc()
+    )
 
 
 def load_orders(
