@@ -1,5 +1,7 @@
 import type { RouteDefinition } from '@/lib/navigation';
 
+import { DeleteAccountScreen } from './deletion/delete-account-screen';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -8,4 +10,6 @@ declare global {
   }
 }
 
-export const accountRoutes: RouteDefinition[] = [];
+export const accountRoutes: RouteDefinition[] = [
+  { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'delete-account' },
+];
