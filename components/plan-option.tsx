@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Plan } from '@/lib/api';
@@ -11,6 +11,9 @@ import { Badge } from './ui/badge';
 import { SelectionMark } from './ui/selection-mark';
 import { Text } from './ui/text';
 import { Touchable } from './ui/touchable';
+
+// On a narrower screen the badges need a whole line.
+const MIN_WIDTH_FOR_PRICE_BESIDE_BADGES = 375;
 
 interface PlanOptionProps {
   plan: Plan;
@@ -36,6 +39,12 @@ export function PlanOption({ plan, isSelected, onSelect, badge }: PlanOptionProp
       : formatNetworks(plan.networks);
   const hotspot = t('shop.plan.hotspot');
   const topUp = t(plan.topUpAllowed ? 'shop.plan.topUp' : 'shop.plan.noTopUp');
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_PRICE_BESIDE_BADGES;
+  const unitPriceText = (
+    <Text variant="caption" color="muted">
+      {unitPrice}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -77,14 +86,13 @@ export function PlanOption({ plan, isSelected, onSelect, badge }: PlanOptionProp
               label={topUp}
             />
           </View>
-          <Text variant="caption" color="muted" className="pt-[3px]">
-            {unitPrice}
-          </Text>
+          {isWide && <View className="pt-[3px]">{unitPriceText}</View>}
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
           <Text variant="caption" color="muted" className="shrink">
             {coverage}
           </Text>
+          {!isWide && unitPriceText}
           {badge ? <Badge tone="accent" label={badge} /> : null}
         </View>
       </View>

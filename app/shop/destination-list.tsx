@@ -72,8 +72,8 @@ export function DestinationList({
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item, index }) =>
       item.type === 'title' ? (
-        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 pe-1">
-          <View className="shrink pb-2 pt-1">
+        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 pe-1 pt-0.5">
+          <View className={index === 0 ? 'shrink pb-2' : 'shrink pb-2.5 pt-3'}>
             <SectionLabel>{item.title}</SectionLabel>
           </View>
           {index === 0 && <Button variant="link" label={t('shop.tripLink')} onPress={onOpenTrip} />}

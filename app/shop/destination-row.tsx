@@ -46,7 +46,7 @@ export const DestinationRow = memo(function DestinationRow({
   const summary =
     destination.type === 'country'
       ? t('shop.row.plans', { count: destination.planCount, technology })
-      : t('shop.row.countries', { count: destination.isoCodes.length, technology });
+      : t('shop.row.countries', { count: destination.isoCodes.length });
   const price = formatMoney(destination.lowestPriceCents);
   return (
     <ListRow

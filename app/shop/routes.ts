@@ -2,13 +2,13 @@ import type { RouteDefinition } from '@/lib/navigation';
 
 import { DestinationScreen } from './destination/destination-screen';
 import { TripScreen } from './trip/trip-screen';
+import type { PurchaseTarget } from './use-purchase-target';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      /** `esimId` is the eSIM that the purchase started from. */
-      Destination: { destinationId: string; esimId?: string };
-      Trip: { esimId?: string } | undefined;
+      Destination: { destinationId: string } & PurchaseTarget;
+      Trip: PurchaseTarget | undefined;
     }
   }
 }

@@ -8,6 +8,8 @@ import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { Wordmark } from '@/components/wordmark';
 
+import { useIsShortScreen } from './use-is-short-screen';
+
 interface ShopHeroProps {
   searchText: string;
   onChangeSearchText: (text: string) => void;
@@ -18,17 +20,21 @@ export function ShopHero({ searchText, onChangeSearchText }: ShopHeroProps) {
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   // Only the field stays during a search, so that the results fit above the keyboard.
   const isCollapsed = isKeyboardVisible || searchText !== '';
+  const isShortScreen = useIsShortScreen();
+  const title = (
+    <Text role="heading" variant="title" color="white" className="shrink">
+      {t('shop.title')}
+    </Text>
+  );
   return (
     <Hero>
       {!isCollapsed && (
         <View className="gap-1.5">
-          <View className="min-h-11 flex-row items-center justify-between">
-            <Wordmark />
+          <View className="min-h-11 flex-row items-center justify-between gap-3">
+            {isShortScreen ? title : <Wordmark />}
             <NotificationBell variant="translucent" />
           </View>
-          <Text role="heading" variant="title" color="white">
-            {t('shop.title')}
-          </Text>
+          {!isShortScreen && title}
         </View>
       )}
       <SearchField

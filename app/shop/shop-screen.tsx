@@ -5,43 +5,44 @@ import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryContent } from '@/components/query-content';
-import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import type { DestinationType } from '@/lib/api';
 
 import { DestinationList } from './destination-list';
 import { FirstOrderBanner } from './first-order-banner';
+import { PurchaseTargetNotice } from './purchase-target-notice';
 import { EmptySegment, NoSearchResults } from './shop-empty-states';
 import { ShopHero } from './shop-hero';
 import { useDestinations } from './use-destinations';
+import { usePurchaseTarget } from './use-purchase-target';
 import { useShopSections } from './use-shop-sections';
-import { useTargetEsimId } from './use-target-esim-id';
 
 const SEGMENTS = ['country', 'regional', 'global'] as const;
 
 export function ShopScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const esimId = useTargetEsimId();
+  const target = usePurchaseTarget();
   const catalog = useDestinations();
   const [segment, setSegment] = useState<DestinationType>('country');
   const [searchText, setSearchText] = useState('');
   // The field shows a keystroke before the list renders its results.
   const query = useDeferredValue(searchText.trim());
   const { sections, countryName } = useShopSections(catalog.data?.items, segment, query);
+  const hasFailed = catalog.isError && catalog.data === undefined;
 
   const openDestination = useCallback(
-    (destinationId: string) => navigation.navigate('Destination', { destinationId, esimId }),
-    [esimId, navigation],
+    (destinationId: string) => navigation.navigate('Destination', { destinationId, ...target }),
+    [navigation, target],
   );
-  const openTrip = useCallback(() => navigation.navigate('Trip', { esimId }), [esimId, navigation]);
+  const openTrip = useCallback(() => navigation.navigate('Trip', target), [navigation, target]);
 
   const header = (
     <View className="gap-3">
       <OfflineBanner />
-      {esimId !== undefined && <Notice icon="add-circle" message={t('shop.addingToEsim')} />}
-      {query === '' && (
+      <PurchaseTargetNotice {...target} />
+      {query === '' && !hasFailed && (
         <>
           <FirstOrderBanner />
           <SegmentedControl

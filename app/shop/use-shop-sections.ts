@@ -46,13 +46,15 @@ export function useShopSections(
     if (query === '') {
       const inSegment = sortedDestinations.filter(({ type }) => type === segment);
       const featured = listFeatured(inSegment);
-      // The list of countries is long enough to be incomplete without the featured ones.
-      const rest =
-        segment === 'country' ? inSegment : inSegment.filter((item) => !featured.includes(item));
+      const title = t(`shop.sections.${segment}`);
+      if (segment !== 'country') {
+        const featuredFirst = [...new Set([...featured, ...inSegment])];
+        return { sections: [{ id: segment, title, destinations: featuredFirst }] };
+      }
       return {
         sections: [
           { id: 'featured', title: t('shop.sections.featured'), destinations: featured },
-          { id: segment, title: t(`shop.sections.${segment}`), destinations: rest },
+          { id: segment, title, destinations: inSegment },
         ],
       };
     }

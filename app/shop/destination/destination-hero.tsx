@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DestinationIcon } from '@/components/destination-icon';
 import { Hero } from '@/components/ui/hero';
@@ -8,14 +8,15 @@ import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Destination } from '@/lib/api';
 
-const MIN_SCREEN_HEIGHT_FOR_TALL_HERO = 700;
+import { useIsShortScreen } from '../use-is-short-screen';
+
 const MAX_NAME_LENGTH_FOR_TITLE = 11;
 
 /** `destination` is undefined while the catalog loads, and when it has no such destination. */
 export function DestinationHero({ destination }: { destination: Destination | undefined }) {
   const { t } = useTranslation();
   const { getDestinationName } = useFormatters();
-  const isTall = useWindowDimensions().height >= MIN_SCREEN_HEIGHT_FOR_TALL_HERO;
+  const isTall = !useIsShortScreen();
   const name = destination ? getDestinationName(destination) : t('shop.destination.fallbackTitle');
   return (
     <Hero map={destination ?? 'world'}>

@@ -19,7 +19,7 @@ import { PlanFacts } from './plan-facts';
 import { PlanPicker, PlanPickerSkeleton } from './plan-picker';
 
 export function DestinationScreen({ navigation, route }: ScreenProps<'Destination'>) {
-  const { destinationId, esimId } = route.params;
+  const { destinationId, ...target } = route.params;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
@@ -61,7 +61,7 @@ export function DestinationScreen({ navigation, route }: ScreenProps<'Destinatio
               >
                 <Button
                   label={t('shop.browseAll')}
-                  onPress={() => navigation.popTo('Tabs', { screen: 'Shop', params: { esimId } })}
+                  onPress={() => navigation.popTo('Tabs', { screen: 'Shop', params: target })}
                 />
               </EmptyState>
             )
@@ -74,7 +74,7 @@ export function DestinationScreen({ navigation, route }: ScreenProps<'Destinatio
             label={t('shop.destination.continue', { price: formatMoney(selectedPlan.priceCents) })}
             disabled={!isOnline}
             onPress={() =>
-              navigation.navigate('Review', { destinationId, planId: selectedPlan.id, esimId })
+              navigation.navigate('Review', { destinationId, planId: selectedPlan.id, ...target })
             }
           />
         </ScreenFooter>

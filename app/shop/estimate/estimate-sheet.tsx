@@ -1,11 +1,13 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
 import { Divider } from '@/components/ui/divider';
 import type { IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { OptionRow } from '@/components/ui/option-row';
+import { SectionLabel } from '@/components/ui/section-label';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -16,10 +18,11 @@ import { storedHabits, storedTripDays } from '../stored-trip';
 import { toggleItem } from '../toggle-item';
 import { TripDaysStepper } from '../trip-days-stepper';
 import {
-  estimateData,
+  BACKGROUND_DAILY_MB,
+  DAILY_MB_BY_HABIT,
+  estimateDataMB,
   HABIT_IDS,
   SAFETY_MARGIN_PERCENT,
-  type DataEstimate,
   type HabitId,
 } from './data-estimate';
 
@@ -42,59 +45,51 @@ interface EstimateSheetProps {
 
 export function EstimateSheet({ isOpen, onClose, renderAction }: EstimateSheetProps) {
   const { t } = useTranslation();
+  const { formatData } = useFormatters();
   const [days] = useStoredValue(storedTripDays);
   const [habitIds, setHabitIds] = useStoredValue(storedHabits);
-  const estimate = estimateData(days, habitIds);
+  const dataMB = estimateDataMB(days, habitIds);
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('shop.estimate.title')}>
-      <TripDaysStepper />
-      <Text weight="semibold">{t('shop.estimate.habitsLabel')}</Text>
-      <View className="flex-row flex-wrap gap-2">
+    <Sheet isFullHeight isOpen={isOpen} onClose={onClose} title={t('shop.estimate.title')}>
+      <BottomSheetScrollView>
+        <TripDaysStepper />
+        <Divider />
+        <View className="-mx-1 pb-1 pt-2">
+          <SectionLabel>{t('shop.estimate.habitsLabel')}</SectionLabel>
+        </View>
         {HABIT_IDS.map((id) => (
-          <Chip
+          <OptionRow
             key={id}
-            role="checkbox"
-            icon={HABIT_ICONS[id]}
-            label={t(`shop.estimate.habits.${id}`)}
+            type="checkbox"
+            title={t(`shop.estimate.habits.${id}`)}
+            subtitle={t(`shop.estimate.assumptions.${id}`, {
+              data: formatData(DAILY_MB_BY_HABIT[id]),
+            })}
+            leading={
+              <IconTile
+                icon={HABIT_ICONS[id]}
+                tone={habitIds.includes(id) ? 'accent' : 'neutral'}
+              />
+            }
             isSelected={habitIds.includes(id)}
             onPress={() => setHabitIds(toggleItem(habitIds, id))}
-            className="grow px-3"
           />
         ))}
-      </View>
-      <EstimateCard estimate={estimate} days={days} />
-      {renderAction({ dataMB: estimate.dataMB, days })}
-    </Sheet>
-  );
-}
-
-function EstimateCard({ estimate, days }: { estimate: DataEstimate; days: number }) {
-  const { t } = useTranslation();
-  const { formatData } = useFormatters();
-  return (
-    <Card className="gap-2 bg-background">
-      <View accessible aria-live="polite">
-        <Text variant="title">
-          {t('shop.estimate.total', { data: formatData(estimate.dataMB) })}
-        </Text>
-        <Text variant="caption" color="muted">
-          {t('shop.estimate.margin', { count: days, percent: SAFETY_MARGIN_PERCENT })}
-        </Text>
-      </View>
-      <Divider />
-      <Text variant="caption" weight="bold">
-        {t('shop.estimate.assumptionsLabel')}
-      </Text>
-      {estimate.assumptions.map(({ id, dailyMB }) => (
-        <View key={id} accessible className="flex-row gap-3">
-          <Text variant="caption" color="muted" className="flex-1">
-            {t(`shop.estimate.assumptions.${id}`)}
+      </BottomSheetScrollView>
+      <View className="-mx-5 -mt-3 gap-3 border-t border-border px-5 py-3">
+        <View accessible aria-live="polite">
+          <Text variant="title" maxFontSizeMultiplier={1.2}>
+            {t('shop.estimate.total', { data: formatData(dataMB) })}
           </Text>
-          <Text variant="caption" weight="semibold">
-            {formatData(dailyMB)}
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+            {t('shop.estimate.included', {
+              data: formatData(BACKGROUND_DAILY_MB),
+              percent: SAFETY_MARGIN_PERCENT,
+            })}
           </Text>
         </View>
-      ))}
-    </Card>
+        {renderAction({ dataMB, days })}
+      </View>
+    </Sheet>
   );
 }

@@ -26,44 +26,50 @@ interface ChoiceProps {
 interface TripResultsProps extends ChoiceProps {
   trip: Trip;
   destinations: Destination[];
+  onRemoveCountry: (isoCode: string) => void;
 }
 
-export function TripResults({ trip, destinations, onChoose }: TripResultsProps) {
+export function TripResults({ trip, destinations, onChoose, onRemoveCountry }: TripResultsProps) {
   const { t } = useTranslation();
   const { getCountryName } = useFormatters();
   const query = useTripComparison(trip, destinations);
   return (
     <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>
-      {({ singlePlans, separatePlans, rejectedRegions, uncoveredIsoCodes }) => (
-        <>
-          {uncoveredIsoCodes.map((isoCode) => (
+      {({ singlePlans, separatePlans, rejectedRegions, uncoveredIsoCodes }) =>
+        uncoveredIsoCodes.length > 0 ? (
+          uncoveredIsoCodes.map((isoCode) => (
             <Notice
               key={isoCode}
               tone="warning"
               title={t('shop.trip.uncovered.title', { country: getCountryName(isoCode) })}
-              message={t('shop.trip.uncovered.message')}
+              message={t('shop.search.notCovered.message')}
+              action={{
+                label: t('shop.trip.uncovered.remove'),
+                onPress: () => onRemoveCountry(isoCode),
+              }}
             />
-          ))}
-          {uncoveredIsoCodes.length === 0 && (
+          ))
+        ) : (
+          <>
             <PriceSummary
               singleCents={singlePlans[0]?.plan.priceCents}
               separateCents={separatePlans.totalCents}
             />
-          )}
-          {singlePlans.length > 0 && (
-            <>
-              <SectionLabel>{t('shop.trip.singleSection')}</SectionLabel>
-              <ListGroup>
-                {singlePlans.map((offer) => (
-                  <OfferRow key={offer.plan.id} offer={offer} onChoose={onChoose} />
-                ))}
-              </ListGroup>
-            </>
-          )}
-          <SeparatePlanList separatePlans={separatePlans} onChoose={onChoose} />
-          {uncoveredIsoCodes.length === 0 && <RejectedRegionList regions={rejectedRegions} />}
-        </>
-      )}
+            {singlePlans.length > 0 && (
+              <>
+                <SectionLabel>{t('shop.trip.singleSection')}</SectionLabel>
+                <ListGroup>
+                  {singlePlans.map((offer) => (
+                    <OfferRow key={offer.plan.id} offer={offer} onChoose={onChoose} />
+                  ))}
+                </ListGroup>
+              </>
+            )}
+            <SeparatePlanList separatePlans={separatePlans} onChoose={onChoose} />
+            <RejectedRegionList regions={rejectedRegions} />
+          </>
+        )
+      }
     </QueryContent>
   );
 }

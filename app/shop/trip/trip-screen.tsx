@@ -11,6 +11,7 @@ import type { Plan } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation';
 
 import { storedTripCountries, storedTripDataMB, storedTripDays } from '../stored-trip';
+import { toggleItem } from '../toggle-item';
 import { useDestinations } from '../use-destinations';
 import { MIN_TRIP_COUNTRY_COUNT } from './trip-comparison';
 import { TripCountries } from './trip-countries';
@@ -25,7 +26,7 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>) {
   const [days] = useStoredValue(storedTripDays);
 
   function openReview({ id, destinationId }: Plan): void {
-    navigation.navigate('Review', { destinationId, planId: id, esimId: route.params?.esimId });
+    navigation.navigate('Review', { destinationId, planId: id, ...route.params });
   }
 
   return (
@@ -47,6 +48,7 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>) {
               trip={{ isoCodes, dataMB, days }}
               destinations={items}
               onChoose={openReview}
+              onRemoveCountry={(isoCode) => setIsoCodes(toggleItem(isoCodes, isoCode))}
             />
           )}
         </QueryContent>

@@ -44,6 +44,14 @@ test('says when no plan covers a country', async () => {
   expect(screen.getByText('No plan covers North Korea')).toBeOnTheScreen();
 });
 
+test('compares the rest of the trip without the country that no plan covers', async () => {
+  await renderTrip('Turkey', 'Greece', 'North Korea');
+
+  await press('Compare without it');
+
+  expect(screen.getByText('Saves €4.00')).toBeOnTheScreen();
+});
+
 test('compares again without a removed country', async () => {
   await renderTrip('Turkey', 'Greece', 'France');
 
