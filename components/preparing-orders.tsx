@@ -6,7 +6,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { usePreparingOrders } from '@/hooks/use-preparing-orders';
 import type { Order } from '@/lib/api';
-import { isDeliveryDelayed } from '@/lib/delivery-delay';
+import { isDeliveryDelayed } from '@/lib/delivery';
 
 import { DestinationIcon } from './destination-icon';
 import { Badge } from './ui/badge';

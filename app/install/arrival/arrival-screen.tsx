@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { HomeCountryNotice } from '@/components/home-country-notice';
 import { ShareInvitation } from '@/components/share-invitation';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -16,7 +17,6 @@ import type { ScreenProps } from '@/lib/navigation';
 import { CardHeading } from '../card-heading';
 import { EsimLoader } from '../esim-loader';
 import { MyEsimsButton } from '../my-esims-button';
-import { HomeCountryNotice } from '../notices';
 import { listUsablePlans } from '../plans';
 import { ProgressSteps } from '../progress-steps';
 import { ArrivalChecklist } from './arrival-checklist';

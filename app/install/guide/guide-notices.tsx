@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { HomeCountryNotice } from '@/components/home-country-notice';
 import { Notice } from '@/components/ui/notice';
+import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
+import { useAppSelector } from '@/hooks/use-store';
 import type { EsimResponse } from '@/lib/api';
+import { selectNetworkType } from '@/lib/store/connection';
 
-import { HomeCountryNotice, InstallBeforeTravelNotice, WifiNotice } from '../notices';
 import { listUsablePlans } from '../plans';
 
 /** What to know before installing `esim`. No notice blocks the installation. */
@@ -33,5 +36,46 @@ export function GuideNotices({ esim }: { esim: EsimResponse }) {
       {!esim.companion && <WifiNotice />}
       <HomeCountryNotice esim={esim} />
     </>
+  );
+}
+
+/** Asks for Wi-Fi. Renders nothing on Wi-Fi. */
+function WifiNotice() {
+  const { t } = useTranslation();
+  const networkType = useAppSelector(selectNetworkType);
+  if (networkType === 'wifi') {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon={networkType === 'none' ? 'cloud-offline' : 'wifi'}
+      message={t(`install.notices.${networkType}`)}
+    />
+  );
+}
+
+/** Renders nothing unless a waiting plan covers a country that blocks eSIM downloads. */
+function InstallBeforeTravelNotice({ esim }: { esim: EsimResponse }) {
+  const { t } = useTranslation();
+  const { getDestinationName } = useFormatters();
+  const plan = esim.planInstances.find(
+    ({ state, installBeforeTravel }) => state === 'queued' && installBeforeTravel,
+  );
+  if (!plan) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="danger"
+      icon="airplane"
+      title={t('install.notices.beforeTravel.title')}
+      message={t(
+        plan.destination.type === 'country'
+          ? 'install.notices.beforeTravel.country'
+          : 'install.notices.beforeTravel.region',
+        { destination: getDestinationName(plan.destination) },
+      )}
+    />
   );
 }

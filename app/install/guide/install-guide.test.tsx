@@ -149,7 +149,7 @@ describe('notices', () => {
   test('a plan that covers the home country says to keep the line off', async () => {
     await renderGuide(buildEsim({ planInstances: [buildPlanInstance({ destination: EUROPE })] }));
 
-    expect(screen.getByText(/also covers Germany/)).toBeOnTheScreen();
+    expect(screen.getByText(/Europe plan covers Germany/)).toBeOnTheScreen();
   });
 
   test('a required confirmation code that is missing leads to support', async () => {
@@ -174,7 +174,6 @@ describe("the eSIM's state", () => {
     await press('Mark as installed');
 
     await press(/^Install details/);
-    await press('Manual', 'tab');
 
     expect(screen.getByText('K2-4HQ7XW-9TB31M')).toBeOnTheScreen();
   });

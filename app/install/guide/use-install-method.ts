@@ -14,7 +14,10 @@ const COMPANION_METHODS: InstallMethod[] = ['qr', 'manual'];
 export function useInstallMethod(esim: EsimResponse) {
   const { phone } = useDevice().esimInstaller;
   const support = useEsimSupport();
-  const [chosenMethod, setMethod] = useState<InstallMethod>();
+  // Whoever opens the guide for an installed eSIM has come for its details.
+  const [chosenMethod, setMethod] = useState<InstallMethod | undefined>(
+    esim.installedAt ? 'manual' : undefined,
+  );
   if (esim.companion) {
     return { methods: COMPANION_METHODS, method: chosenMethod ?? 'qr', setMethod };
   }

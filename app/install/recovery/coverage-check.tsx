@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { useCountrySearch } from '@/hooks/use-country-search';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useOpenShop } from '@/hooks/use-open-shop';
 import type { PlanInstanceResponse } from '@/lib/api';
 
 import { PlanList } from './plan-list';
@@ -23,7 +23,7 @@ interface CoverageCheckProps {
 /** The countries in which `plans` give data, searchable when there are many. */
 export function CoverageCheck({ esimId, plans }: CoverageCheckProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openShop = useOpenShop(esimId);
   const { getCountryName } = useFormatters();
   const [query, setQuery] = useState('');
   const isoCodes = useMemo(() => [...new Set(plans.flatMap((plan) => plan.countryCodes))], [plans]);
@@ -65,8 +65,7 @@ export function CoverageCheck({ esimId, plans }: CoverageCheckProps) {
         )}
         action={{
           label: t('install.troubleshooter.coverage.addDestination'),
-          onPress: () =>
-            navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shop', params: { esimId } })),
+          onPress: openShop,
         }}
       />
       <PlanList plans={plans} />

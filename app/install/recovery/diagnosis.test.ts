@@ -5,12 +5,13 @@ import {
   buildEsim,
   buildPlanInstance,
 } from '@/dev/fixtures/esims';
+import { createId } from '@/dev/fixtures/ids';
 import { NOW, offsetNow } from '@/dev/fixtures/time';
 import type { EsimResponse, PlanInstanceResponse } from '@/lib/api';
 
 import { listChecks } from './diagnosis';
 
-const depletedPlan = buildActivePlanInstance({ state: 'depleted' });
+const depletedPlan = buildActivePlanInstance({ id: createId(201), state: 'depleted' });
 
 function buildEsimInJapan(...planInstances: PlanInstanceResponse[]) {
   return buildActiveEsim({ planInstances });

@@ -1,14 +1,12 @@
 import type { EsimResponse, PlanInstanceResponse } from '@/lib/api';
+import { applyClockToEsim, findCurrentPlan } from '@/lib/plan-usage';
 
-import { hasExpired, listUsablePlans } from '../plans';
+import { listUsablePlans } from '../plans';
 
 /** A cause of a missing connection that the eSIM's own data shows. */
 export type Problem =
   | { kind: 'replacing' | 'notInstalled' | 'noPlan' }
   | { kind: 'depleted' | 'expired'; plan: PlanInstanceResponse };
-
-// A plan that expired longer ago than this belongs to an earlier trip.
-const TRIP_GAP_MS = 3 * 24 * 60 * 60_000;
 
 const CONNECTION_STEPS = ['enableLine', 'selectData', 'enableRoaming', 'restart'] as const;
 
@@ -28,28 +26,14 @@ function findInstallationProblem(esim: EsimResponse): Problem | undefined {
   return esim.installedAt ? undefined : { kind: 'notInstalled' };
 }
 
-function isFromEarlierTrip({ expiresAt }: PlanInstanceResponse, now: number): boolean {
-  return expiresAt !== null && now - Date.parse(expiresAt) > TRIP_GAP_MS;
-}
-
 function findPlanProblem(esim: EsimResponse, now: number): Problem | undefined {
-  const country = esim.lastAttachCountry;
-  const usablePlans = listUsablePlans(esim, now);
-  const endedPlans = esim.planInstances.filter(
-    (plan) => plan.state !== 'refunded' && !usablePlans.includes(plan),
-  );
-  const coversCountry = (plan: PlanInstanceResponse) =>
-    country !== null && plan.countryCodes.includes(country);
-
-  // A plan that waits for another country does not help where the eSIM last connected.
-  const endedLocalPlan = usablePlans.some(coversCountry)
-    ? undefined
-    : endedPlans.find((plan) => coversCountry(plan) && !isFromEarlierTrip(plan, now));
-  const plan = endedLocalPlan ?? (usablePlans.length === 0 ? endedPlans[0] : undefined);
-  if (plan) {
-    return { kind: hasExpired(plan, now) ? 'expired' : 'depleted', plan };
+  const plan = findCurrentPlan(applyClockToEsim(esim, now));
+  if (!plan || plan.state === 'refunded') {
+    return { kind: 'noPlan' };
   }
-  return usablePlans.length === 0 ? { kind: 'noPlan' } : undefined;
+  return plan.state === 'depleted' || plan.state === 'expired'
+    ? { kind: plan.state, plan }
+    : undefined;
 }
 
 function listEsimChecks(esim: EsimResponse, now: number): Check[] {

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -7,6 +7,7 @@ import { Emblem } from '@/components/ui/emblem';
 import { Notice } from '@/components/ui/notice';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useOpenShop } from '@/hooks/use-open-shop';
 
 import { CardHeading } from '../card-heading';
 import type { Problem } from './diagnosis';
@@ -23,6 +24,7 @@ const PROBLEM_ICONS = {
 export function ProblemCheck({ esimId, problem }: { esimId: string; problem: Problem }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openShop = useOpenShop(esimId);
   const isOnline = useIsOnline();
   const { getDestinationName } = useFormatters();
   const { kind } = problem;
@@ -32,7 +34,7 @@ export function ProblemCheck({ esimId, problem }: { esimId: string; problem: Pro
     if ('plan' in problem) {
       navigation.navigate('TopUp', { planInstanceId: problem.plan.id });
     } else if (kind === 'noPlan') {
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shop', params: { esimId } }));
+      openShop();
     } else {
       navigation.navigate('InstallGuide', { esimId });
     }
