@@ -17,7 +17,7 @@ const SETUP_STEPS = {
 } as const;
 
 // Two buttons share a row while their labels fit, and stack otherwise.
-const BUTTON_PROPS = { size: 'small', className: 'min-w-[46%] grow px-2.5' } as const;
+const BUTTON_PROPS = { size: 'small', className: 'min-w-[40%] grow px-2.5' } as const;
 
 interface EsimCardActionsProps {
   status: CardStatus;

@@ -19,6 +19,9 @@ import { UsageBar } from './usage-bar';
 import { USAGE_LEVEL_COLORS } from './usage-level';
 import { useUsageLevel } from './use-usage-level';
 
+// A longer name would not fit beside the map on a small phone.
+const MAX_LARGE_NAME_LENGTH = 10;
+
 const STATUS_STYLES: Record<CardStatus, { icon: IconName; color: ColorToken }> = {
   replacing: { icon: 'sync', color: 'gold' },
   ready: { icon: 'arrow-down-circle', color: 'gold' },
@@ -72,14 +75,19 @@ export function EsimCard({ esim, plan, now }: EsimCardProps) {
         onPress={() => navigation.navigate('EsimDetail', { esimId: esim.id })}
         className="gap-2"
       >
-        <View className="min-h-[62px] w-[62%] flex-row items-start gap-2.5">
-          <DestinationIcon destination={plan.destination} size={36} />
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-[5px]">
-            <Text variant="heading" color="white" maxFontSizeMultiplier={1.1} className="shrink">
+        <View className="min-h-[66px] w-[62%] flex-row flex-wrap content-start items-center gap-x-2 gap-y-1.5">
+          <View className="max-w-full flex-row items-center gap-2.5">
+            <DestinationIcon destination={plan.destination} size={36} />
+            <Text
+              variant={name.length > MAX_LARGE_NAME_LENGTH ? 'subheading' : 'heading'}
+              color="white"
+              maxFontSizeMultiplier={1.1}
+              className="shrink"
+            >
               {name}
             </Text>
-            <StatusBadge status={status} />
           </View>
+          <StatusBadge status={status} />
         </View>
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text variant="display" color={hasEnded ? 'mist' : 'white'}>

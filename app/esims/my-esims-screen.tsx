@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/screen';
 import { ListSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useEsims } from '@/hooks/use-esims';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { usePreparingOrders } from '@/hooks/use-preparing-orders';
 import type { EsimResponse } from '@/lib/api';
 
@@ -52,6 +53,8 @@ export function MyEsimsScreen() {
 function EsimList({ esims }: { esims: EsimResponse[] }) {
   const isPreparing = usePreparingOrders().length > 0;
   const ownEsims = esims.filter(({ companion }) => !companion);
+  const isGoodMomentToShare =
+    useIsOnline() && ownEsims.some(({ status }) => status === 'active' || status === 'installed');
   const hasPurchase = ownEsims.length > 0 || isPreparing;
   return (
     <>
@@ -61,7 +64,7 @@ function EsimList({ esims }: { esims: EsimResponse[] }) {
         <EsimSection key={esim.id} esim={esim} hasLabel={ownEsims.length > 1} />
       ))}
       {hasPurchase ? <PushPermissionPrompt /> : <NoEsims />}
-      <ShareInvitation />
+      {isGoodMomentToShare && <ShareInvitation />}
     </>
   );
 }
