@@ -1,13 +1,25 @@
 import type { RouteDefinition } from '@/lib/navigation';
 
+import { ClaimScreen } from './claim-screen';
+import { CompanionDetailScreen } from './companion-detail-screen';
+import { CompanionsScreen } from './companions-screen';
+import { HandoverScreen } from './handover-screen';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Companions: undefined;
       CompanionDetail: { companionId: string };
       CompanionHandover: { orderId: string };
+      /** Claims by a link's `token`, or by the id of a claim that waits for the user's number. */
+      Claim: { token: string } | { claimId: string };
     }
   }
 }
 
-export const companionRoutes: RouteDefinition[] = [];
+export const companionRoutes: RouteDefinition[] = [
+  { name: 'Companions', component: CompanionsScreen, path: 'companions' },
+  { name: 'CompanionDetail', component: CompanionDetailScreen, path: 'companions/:companionId' },
+  { name: 'CompanionHandover', component: HandoverScreen, path: 'handovers/:orderId' },
+  { name: 'Claim', component: ClaimScreen, path: 'claims' },
+];

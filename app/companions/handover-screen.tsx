@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DestinationIcon } from '@/components/destination-icon';
+import { QueryContent } from '@/components/query-content';
+import { Button } from '@/components/ui/button';
+import { Emblem } from '@/components/ui/emblem';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { ListSkeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useOrder } from '@/hooks/use-order';
+import { useListCompanionsQuery } from '@/lib/api';
+import type { ScreenProps } from '@/lib/navigation';
+
+import { ClaimLinkCard } from './claim-link-card';
+
+/** Follows the payment of a plan for a companion. */
+export function HandoverScreen({ route, navigation }: ScreenProps<'CompanionHandover'>) {
+  const { t } = useTranslation();
+  const { formatPlanTitle } = useFormatters();
+  const query = useOrder(route.params.orderId);
+  const companions = useListCompanionsQuery().data?.items;
+  const companion = companions?.find(({ id }) => id === query.currentData?.assigneeId);
+  return (
+    <Screen
+      header={<ScreenHeader title={t('companions.handover.header')} />}
+      footer={
+        <Button
+          variant="secondary"
+          label={t('companions.handover.done')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'MyEsims' })}
+        />
+      }
+    >
+      <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>
+        {(order) => (
+          <>
+            <View className="gap-2 px-2 py-2">
+              <Emblem icon="gift" tone="success" size={112} />
+              <Text role="heading" variant="title" className="text-center">
+                {t('companions.handover.title', { name: order.assigneeName })}
+              </Text>
+              <Text color="muted" className="text-center">
+                {t(
+                  order.esimClaimed
+                    ? 'companions.handover.addedMessage'
+                    : 'companions.handover.sendMessage',
+                )}
+              </Text>
+            </View>
+            {companion && !order.esimClaimed && (
+              <ClaimLinkCard companion={companion} isFirstShare />
+            )}
+            <ListGroup>
+              <ListRow
+                leading={<DestinationIcon destination={order.destination} size={40} />}
+                title={t('companions.handover.buyAgain')}
+                subtitle={formatPlanTitle(order)}
+                onPress={() =>
+                  navigation.navigate('Review', {
+                    destinationId: order.destination.id,
+                    planId: order.planId,
+                  })
+                }
+              />
+            </ListGroup>
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
