@@ -61,6 +61,7 @@ export function PlanOption({ plan, isSelected, onSelect, badge }: PlanOptionProp
       className={mergeClassNames(
         'flex-row gap-3 rounded-2xl bg-surface',
         isSelected ? 'border-2 border-primary p-[14px]' : 'border border-border p-[15px]',
+        badge && 'mt-2',
       )}
     >
       <View className="pt-0.5">
@@ -93,9 +94,13 @@ export function PlanOption({ plan, isSelected, onSelect, badge }: PlanOptionProp
             {coverage}
           </Text>
           {!isWide && unitPriceText}
-          {badge ? <Badge tone="accent" label={badge} /> : null}
         </View>
       </View>
+      {badge ? (
+        <View className="absolute -top-3.5 end-3.5">
+          <Badge tone="accent" label={badge} />
+        </View>
+      ) : null}
     </Touchable>
   );
 }

@@ -73,6 +73,11 @@ captureScreen('shop/destination', {
   act: ({ page }) => page.getByRole('radio').nth(1).click(),
 });
 
+captureScreen('shop/destination-best-value', {
+  path: '/destinations/jp',
+  act: ({ page }) => page.getByRole('radio').last().click(),
+});
+
 captureScreen('shop/destination-long-name', { path: '/destinations/vc' });
 
 captureScreen('shop/destination-region', { path: '/destinations/europe' });
