@@ -11,6 +11,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useTheme } from '@/hooks/use-theme';
 import { useGetDailyUsageQuery, type DayUsage, type PlanInstanceResponse } from '@/lib/api';
 import { mergeClassNames } from '@/lib/class-names';
 import { playSelectionHaptic } from '@/lib/haptics';
@@ -77,6 +78,7 @@ function DailyBars({ days }: { days: ReturnType<typeof fillWeek> }) {
   const { t } = useTranslation();
   const { formatData, formatDate, formatDatePattern } = useFormatters();
   const [selectedIndex, setSelectedIndex] = useState(days.length - 1);
+  const barClassName = useTheme().scheme === 'dark' ? 'bg-outline' : 'bg-navy/85';
   const maxUsedMB = Math.max(...days.map(({ usedMB }) => usedMB), 1);
   const labels = days.map(({ timestamp, usedMB }) =>
     t('esims.chart.day', {
@@ -102,10 +104,7 @@ function DailyBars({ days }: { days: ReturnType<typeof fillWeek> }) {
             >
               <View className="justify-end" style={{ height: MAX_BAR_HEIGHT }}>
                 <View
-                  className={mergeClassNames(
-                    'rounded-lg',
-                    isSelected ? 'bg-primary' : 'bg-outline opacity-50',
-                  )}
+                  className={mergeClassNames('rounded-lg', isSelected ? 'bg-gold' : barClassName)}
                   style={{
                     height: Math.max((MAX_BAR_HEIGHT * usedMB) / maxUsedMB, MIN_BAR_HEIGHT),
                   }}

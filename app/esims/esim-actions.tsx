@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useOpenShop } from '@/hooks/use-open-shop';
 import type { EsimResponse } from '@/lib/api';
 
 import { TroubleshooterRow } from './troubleshooter-row';
-import { useOpenShop } from './use-open-shop';
 
 export function EsimActions({ esim }: { esim: EsimResponse }) {
   const { t } = useTranslation();

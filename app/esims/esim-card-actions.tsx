@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useOpenShop } from '@/hooks/use-open-shop';
 import type { PlanInstanceResponse } from '@/lib/api';
 
 import { AddDataButton } from './add-data-button';
 import type { CardStatus } from './card-status';
-import { useOpenShop } from './use-open-shop';
 
 const SETUP_STEPS = {
   replacing: { route: 'InstallGuide', icon: 'sync', labelKey: 'esims.actions.progress' },

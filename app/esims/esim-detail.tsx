@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { HomeCountryNotice } from '@/components/home-country-notice';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
@@ -9,7 +10,6 @@ import { findCurrentPlan, isUsable } from '@/lib/plan-usage';
 
 import { AddDataButton } from './add-data-button';
 import { EsimActions } from './esim-actions';
-import { HomeCountryNotice } from './home-country-notice';
 import { PlanSection } from './plan-section';
 import { PlanUsageCard } from './plan-usage-card';
 import { RefundEntry } from './refund-entry';
@@ -29,7 +29,7 @@ export function EsimDetail({ esim, now }: { esim: EsimResponse; now: number }) {
   return (
     <>
       {esim.replacementPending && <Notice icon="sync" message={t('esims.detail.replacing')} />}
-      <HomeCountryNotice esim={esim} />
+      {esim.installedAt && <HomeCountryNotice esim={esim} />}
       {leadPlan?.state === 'depleted' && <UsageBanner esim={esim} plan={leadPlan} now={now} />}
       {leadPlan ? (
         <PlanUsageCard plan={leadPlan} now={now} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HomeCountryNotice } from '@/components/home-country-notice';
 import { ListGroup } from '@/components/ui/list-group';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -10,7 +11,6 @@ import type { EsimResponse } from '@/lib/api';
 import { applyClockToEsim, findCurrentPlan } from '@/lib/plan-usage';
 
 import { EsimCard } from './esim-card';
-import { HomeCountryNotice } from './home-country-notice';
 import { PlanSection } from './plan-section';
 import { TroubleshooterRow } from './troubleshooter-row';
 import { UsageBanner } from './usage-banner';
@@ -49,7 +49,7 @@ export const EsimSection = memo(function EsimSection(props: EsimSectionProps) {
         </SectionLabel>
       )}
       <UsageBanner esim={esim} plan={currentPlan} now={now} />
-      <HomeCountryNotice esim={esim} />
+      {esim.installedAt && <HomeCountryNotice esim={esim} />}
       <EsimCard esim={esim} plan={currentPlan} now={now} />
       {!isOnline && (
         <ListGroup>

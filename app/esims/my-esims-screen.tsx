@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ClaimOffers, CompanionPlans } from '@/components/companion-plans';
 import { NotificationBell } from '@/components/notification-bell';
 import { OfflineBanner } from '@/components/offline-banner';
 import { PreparingOrders } from '@/components/preparing-orders';
@@ -15,12 +16,12 @@ import { ListSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton'
 import { Text } from '@/components/ui/text';
 import { useEsims } from '@/hooks/use-esims';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useOpenShop } from '@/hooks/use-open-shop';
 import { usePreparingOrders } from '@/hooks/use-preparing-orders';
 import type { EsimResponse } from '@/lib/api';
 
 import { EsimSection } from './esim-section';
 import { LastUpdated } from './last-updated';
-import { useOpenShop } from './use-open-shop';
 import { useRefreshEsims } from './use-refresh-esims';
 
 export function MyEsimsScreen() {
@@ -55,15 +56,17 @@ function EsimList({ esims }: { esims: EsimResponse[] }) {
   const ownEsims = esims.filter(({ companion }) => !companion);
   const isGoodMomentToShare =
     useIsOnline() && ownEsims.some(({ status }) => status === 'active' || status === 'installed');
-  const hasPurchase = ownEsims.length > 0 || isPreparing;
   return (
     <>
       <OfflineBanner />
+      <ClaimOffers />
       <PreparingOrders />
+      {(esims.length > 0 || isPreparing) && <PushPermissionPrompt />}
       {ownEsims.map((esim) => (
         <EsimSection key={esim.id} esim={esim} hasLabel={ownEsims.length > 1} />
       ))}
-      {hasPurchase ? <PushPermissionPrompt /> : <NoEsims />}
+      <CompanionPlans />
+      {ownEsims.length === 0 && !isPreparing && <NoEsims />}
       {isGoodMomentToShare && <ShareInvitation />}
     </>
   );

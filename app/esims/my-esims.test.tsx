@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { EUROPE, SOUTH_KOREA } from '@/dev/fixtures/catalog';
+import { buildWaitingCompanion } from '@/dev/fixtures/companions';
 import {
   buildActiveEsim,
   buildActivePlanInstance,
@@ -18,7 +19,7 @@ import {
   createPlanIds,
 } from '@/dev/fixtures/usage';
 import type { EsimResponse, PlanInstanceResponse } from '@/lib/api';
-import { advanceTime, flushUpdates, press, renderApp } from '@/test/render-app';
+import { advanceTime, press, renderApp } from '@/test/render-app';
 
 function renderEsims(...items: EsimResponse[]) {
   return renderApp({ path: '/esims', responses: { listEsims: { items } } });
@@ -108,9 +109,16 @@ describe('the card', () => {
     expect(screen.getByLabelText('Europe, 9.6 GB left · 12 days left, Active')).toBeOnTheScreen();
   });
 
-  test("leaves out a companion's eSIM", async () => {
-    await renderEsims(buildEsim({ companion: { id: COMPANION_ID, name: 'Mia' } }));
+  test("a companion's eSIM is listed under their name, not as a card", async () => {
+    await renderApp({
+      path: '/esims',
+      responses: {
+        listEsims: { items: [buildEsim({ companion: { id: COMPANION_ID, name: 'Mia' } })] },
+        listCompanions: { items: [buildWaitingCompanion()] },
+      },
+    });
 
+    expect(screen.getByText('Mia · Japan')).toBeOnTheScreen();
     expect(screen.queryByHintText("Opens this eSIM's plans and usage")).toBeNull();
   });
 
@@ -169,7 +177,7 @@ describe('the banner', () => {
 
     await renderEsims(buildInstalledEsim({ planInstances }));
 
-    expect(screen.getByText(/also covers Germany. Keep the line off/)).toBeOnTheScreen();
+    expect(screen.getByText('Keep the line off until you leave')).toBeOnTheScreen();
   });
 });
 
@@ -264,7 +272,6 @@ test('an order that is being prepared replaces the empty state', async () => {
     path: '/esims',
     responses: { listOrders: { items: [buildPreparingOrder()], nextCursor: null } },
   });
-  await flushUpdates();
 
   expect(screen.getByText('Preparing your eSIM')).toBeOnTheScreen();
   expect(screen.queryByText('Your first trip starts here')).toBeNull();

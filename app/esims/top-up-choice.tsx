@@ -6,9 +6,8 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useOpenShop } from '@/hooks/use-open-shop';
 import type { Plan, TopUpOptions } from '@/lib/api';
-
-import { useOpenShop } from './use-open-shop';
 
 interface TopUpChoiceProps {
   options: TopUpOptions;
