@@ -1,3 +1,5 @@
+import { TextInput } from 'react-native';
+
 import type { PaymentBrowser } from '@/lib/device/payment-browser';
 import type { SecureStorage } from '@/lib/device/secure-storage';
 import type { DeviceServices } from '@/lib/device/services';
@@ -54,6 +56,8 @@ function createBrowserShareSheet(recorder: ShareSheet): ShareSheet {
 
 /** The fakes, connected to what a browser can offer in place of a phone. */
 export function createPreviewServices(): DeviceServices {
+  // The bottom sheet's input calls this on blur, and react-native-web has only its former name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
   const services = createFakeServices();
   services.links.initialUrl = window.location.href;
   followBrowserConnection(services.network);
