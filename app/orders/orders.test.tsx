@@ -1,0 +1,180 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { TURKEY } from '@/dev/fixtures/catalog';
+import { createId, ORDER_ID } from '@/dev/fixtures/ids';
+import { buildClosedOrder, buildDeliveredOrder, buildPendingOrder } from '@/dev/fixtures/orders';
+import type { ApiRequest } from '@/dev/in-memory-api';
+import type { Order } from '@/lib/api';
+import { flushUpdates, press, renderApp } from '@/test/render-app';
+
+const EMPTY_PAGE = { items: [], nextCursor: null };
+const TURKEY_ORDER = buildDeliveredOrder({ id: createId(301), destination: TURKEY });
+
+/** Answers the unfiltered list with `items`, and other screens' filtered lists with nothing. */
+function respondWithOrders(items: Order[], nextCursor: string | null = null) {
+  return ({ params }: ApiRequest) =>
+    params.status || params.awaitingDelivery ? EMPTY_PAGE : { items, nextCursor };
+}
+
+function renderOrders(...orders: Order[]) {
+  return renderApp({ path: '/orders', responses: { listOrders: respondWithOrders(orders) } });
+}
+
+function renderOrder(order: Order) {
+  return renderApp({ path: `/orders/${ORDER_ID}`, responses: { getOrder: order } });
+}
+
+async function scrollToEnd() {
+  fireEvent(screen.getByText('April'), 'endReached');
+  await flushUpdates();
+}
+
+describe('the list', () => {
+  test('shows the recipient, date, total and status of an order', async () => {
+    await renderOrders(buildDeliveredOrder({ assigneeName: 'Mia' }));
+
+    const name = 'Japan · 10 GB, For Mia · 2 Apr, €18.00, Paid';
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('has one heading per month, with the year for an earlier one', async () => {
+    const dates = ['2027-03-31', '2027-03-01', '2026-03-15'];
+
+    await renderOrders(
+      ...dates.map((date, index) =>
+        buildDeliveredOrder({ id: createId(301 + index), createdAt: `${date}T12:00:00Z` }),
+      ),
+    );
+
+    expect(screen.getAllByRole('heading', { name: 'March' })).toHaveLength(1);
+    expect(screen.getAllByRole('heading', { name: 'March 2026' })).toHaveLength(1);
+  });
+
+  test('leads to the shop when it is empty', async () => {
+    await renderOrders();
+
+    await press('Find a destination');
+
+    expect(screen.getByRole('tab', { name: 'Shop', selected: true })).toBeOnTheScreen();
+  });
+
+  test('loads the next page at its end', async () => {
+    const firstPage = respondWithOrders([buildDeliveredOrder()], 'page-2');
+    const secondPage = { items: [TURKEY_ORDER], nextCursor: null };
+    await renderApp({
+      path: '/orders',
+      responses: {
+        listOrders: (request) => (request.params.cursor ? secondPage : firstPage(request)),
+      },
+    });
+
+    await scrollToEnd();
+
+    expect(screen.getByText('Japan · 10 GB')).toBeOnTheScreen();
+    expect(screen.getByText(/^T.* · 10 GB/)).toBeOnTheScreen();
+  });
+
+  test('keeps its rows and offers a retry when the next page fails', async () => {
+    const firstPage = respondWithOrders([buildDeliveredOrder()], 'page-2');
+    const { api } = await renderApp({ path: '/orders', responses: { listOrders: firstPage } });
+    api.refuse('listOrders', 500, { code: 'internal_error', message: 'Something went wrong.' });
+
+    await scrollToEnd();
+
+    expect(screen.getByText('Japan · 10 GB')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+});
+
+describe('the detail', () => {
+  test('shows a listed order before its own request is answered', async () => {
+    const { api } = await renderOrders(buildDeliveredOrder());
+    api.delay('getOrder');
+
+    await press(/Japan · 10 GB/);
+
+    expect(screen.getByText('Payment received')).toBeOnTheScreen();
+  });
+
+  test('prefers the list when it is more recent than the saved order', async () => {
+    const { api, announceChange } = await renderOrder(buildPendingOrder());
+    api.delay('getOrder');
+    api.respond({ listOrders: respondWithOrders([buildDeliveredOrder()]) });
+
+    await announceChange('orders');
+
+    expect(screen.getByText('Paid')).toBeOnTheScreen();
+  });
+
+  test('shows the breakdown', async () => {
+    await renderOrder(buildDeliveredOrder({ creditUsedCents: 300, totalCents: 1500 }));
+
+    for (const amount of ['€20.00', /.€2\.00/, /.€3\.00/, '€15.00']) {
+      expect(screen.getByText(amount)).toBeOnTheScreen();
+    }
+  });
+
+  test('opens the receipt with a fresh link', async () => {
+    const { api, device } = await renderOrder(buildDeliveredOrder());
+    const receiptUrl = 'https://api.landfall.example/receipts/fresh-token';
+    api.respond({ getOrder: buildDeliveredOrder({ receiptUrl }) });
+
+    await press(/Open receipt/);
+
+    expect(device.links.openedUrls).toEqual([receiptUrl]);
+  });
+
+  test('shows the error, not the earlier receipt link, when no fresh one arrives', async () => {
+    const { api, device } = await renderOrder(buildDeliveredOrder());
+    api.refuse('getOrder', 500, { code: 'internal_error', message: 'Something went wrong.' });
+
+    await press(/Open receipt/);
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Something went wrong.');
+    expect(device.links.openedUrls).toEqual([]);
+  });
+
+  test('says that the credit of a failed order was returned', async () => {
+    await renderOrder({ ...buildClosedOrder('failed'), creditUsedCents: 300 });
+
+    expect(screen.getByText(/€3.00 of credit went back to your balance/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [false, 1],
+    [true, 0],
+  ])('with esimClaimed %s, there are %i links to the eSIM', async (esimClaimed, expectedCount) => {
+    await renderOrder(buildDeliveredOrder({ esimClaimed }));
+
+    expect(screen.queryAllByRole('button', { name: 'View eSIM' })).toHaveLength(expectedCount);
+  });
+});
+
+describe('a pending order', () => {
+  async function cancelOrder(result: Order) {
+    const { api } = await renderOrder(buildPendingOrder());
+    api.respond({ cancelOrder: result, getOrder: result });
+    await press('Cancel order');
+    await press('Yes, cancel it');
+  }
+
+  test('is cancelled after a confirmation', async () => {
+    await cancelOrder(buildClosedOrder('cancelled'));
+
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  });
+
+  test('says so when the payment came before the cancellation', async () => {
+    await cancelOrder(buildDeliveredOrder());
+
+    expect(screen.getByText(/Your payment came through first/)).toBeOnTheScreen();
+  });
+
+  test('cannot be continued offline', async () => {
+    const { setOnline } = await renderOrder(buildPendingOrder());
+
+    await setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Continue to payment' })).toBeDisabled();
+  });
+});
