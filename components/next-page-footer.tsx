@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from '@/hooks/use-theme';
 import { getErrorMessage } from '@/lib/api/api-error';
 
+import { Button } from './ui/button';
 import { Notice } from './ui/notice';
 
 /** The result of an infinite query hook. */
@@ -23,7 +24,7 @@ export function loadNextPage(query: PagedQuery): void {
   }
 }
 
-/** The end of a paged list: a spinner while the next page loads, or its failure with a retry. */
+/** The end of a paged list: the next page's spinner, its failure, or a button that loads it. */
 export function NextPageFooter({ query }: { query: PagedQuery }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -45,5 +46,14 @@ export function NextPageFooter({ query }: { query: PagedQuery }) {
       </View>
     );
   }
-  return null;
+  // The end can be reached during a refresh, when `loadNextPage` has to skip the request.
+  return query.hasNextPage ? (
+    <Button
+      variant="link"
+      label={t('orders.showMore')}
+      disabled={query.isFetching}
+      onPress={query.fetchNextPage}
+      className="mt-2"
+    />
+  ) : null;
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DestinationIcon } from '@/components/destination-icon';
-import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Order } from '@/lib/api';
 
@@ -19,19 +19,28 @@ export function OrderRow({ order }: { order: Order }) {
   const subtitle = [...listOrderLabels(order, t), formatDate(order.createdAt)].join(' · ');
   const total = formatMoney(order.totalCents);
   return (
-    <ListRow
-      leading={<DestinationIcon destination={order.destination} size={38} />}
-      title={title}
-      subtitle={subtitle}
-      trailing={
-        <View className="max-w-[42%] items-end gap-0.5">
-          <Text weight="bold">{total}</Text>
-          <OrderStatusBadge status={order.status} />
-        </View>
-      }
+    <Touchable
+      label={[title, subtitle, total, t(`orders.status.${order.status}`)].join(', ')}
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
-      hasChevron={false}
-      accessibilityLabel={[title, subtitle, total, t(`orders.status.${order.status}`)].join(', ')}
-    />
+      className="flex-row items-center gap-3 py-3"
+    >
+      <DestinationIcon destination={order.destination} size={38} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row gap-3">
+          <Text weight="bold" className="flex-1">
+            {title}
+          </Text>
+          <Text weight="bold">{total}</Text>
+        </View>
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <Text variant="caption" color="muted" className="shrink">
+            {subtitle}
+          </Text>
+          <View className="ms-auto">
+            <OrderStatusBadge status={order.status} />
+          </View>
+        </View>
+      </View>
+    </Touchable>
   );
 }

@@ -1,10 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildActivePlanInstance, buildInstalledEsim } from '@/dev/fixtures/esims';
-import { ORDER_ID } from '@/dev/fixtures/ids';
+import { ESIM_ID, ORDER_ID } from '@/dev/fixtures/ids';
 import { buildClosedOrder, buildDeliveredOrder } from '@/dev/fixtures/orders';
 import { offsetNow } from '@/dev/fixtures/time';
-import type { Responses } from '@/dev/in-memory-api';
 import type { Order } from '@/lib/api';
 import { flushUpdates, press, renderApp } from '@/test/render-app';
 
@@ -21,15 +20,15 @@ const REFUNDED_ORDER: Order = {
   refundedAt: offsetNow(),
 };
 
-function renderOrder(order: Order, responses: Responses = {}) {
+function renderOrder(order: Order) {
   return renderApp({
     path: `/orders/${ORDER_ID}`,
-    responses: { getOrder: order, requestRefund: REQUESTED_ORDER, ...responses },
+    responses: { getOrder: order, requestRefund: REQUESTED_ORDER },
   });
 }
 
-async function openRefundSheet(order = PAID_ORDER, responses: Responses = {}) {
-  const app = await renderOrder(order, responses);
+async function openRefundSheet(order = PAID_ORDER) {
+  const app = await renderOrder(order);
   await press('Request refund');
   return app;
 }
@@ -45,9 +44,15 @@ async function confirmRefund() {
 
 test('acceptance 8: the order of a depleted plan moves to requested, then is refunded in full', async () => {
   const planInstances = [buildActivePlanInstance({ state: 'depleted', usedMB: 10_000 })];
-  const { api, announceChange } = await openRefundSheet(PAID_ORDER, {
-    listEsims: { items: [buildInstalledEsim({ status: 'depleted', planInstances })] },
+  const { api, announceChange } = await renderApp({
+    path: `/esims/${ESIM_ID}`,
+    responses: {
+      getOrder: PAID_ORDER,
+      requestRefund: REQUESTED_ORDER,
+      listEsims: { items: [buildInstalledEsim({ status: 'depleted', planInstances })] },
+    },
   });
+  await press(/^Request refund/);
 
   await confirmRefund();
   expect(api.getRequests('requestRefund')).toMatchObject([{ params: { order_id: ORDER_ID } }]);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { createId, ORDER_ID } from '@/dev/fixtures/ids';
@@ -6,7 +6,7 @@ import { buildDeliveredOrder } from '@/dev/fixtures/orders';
 import { buildFriendEntry, buildOrderEntry, buildReferralSummary } from '@/dev/fixtures/referrals';
 import type { Responses } from '@/dev/in-memory-api';
 import type { CreditHistoryItem } from '@/lib/api';
-import { flushUpdates, press, renderApp } from '@/test/render-app';
+import { press, renderApp } from '@/test/render-app';
 
 const SERVER_ERROR = { code: 'internal_error', message: 'Something went wrong on our side.' };
 const SECOND_PAGE = {
@@ -20,11 +20,6 @@ function renderRefer(responses: Responses = {}) {
 
 function renderHistory(item: CreditHistoryItem, responses: Responses = {}) {
   return renderRefer({ listCreditHistory: { items: [item], nextCursor: null }, ...responses });
-}
-
-async function scrollToEnd() {
-  fireEvent(screen.getByText('History'), 'endReached');
-  await flushUpdates();
 }
 
 test('shows the balance and the counts of friends', async () => {
@@ -109,13 +104,13 @@ test.each([
   [
     buildOrderEntry({ kind: 'released', amountCents: 280 }),
     'Back from Japan · 10 GB',
-    "The order wasn't paid · 30 Mar",
+    'Order not paid · 30 Mar',
     '+€2.80',
   ],
   [
     buildOrderEntry({ kind: 'refunded', amountCents: 300 }),
     'Back from Japan · 10 GB',
-    'The order was refunded · 30 Mar',
+    'Order refunded · 30 Mar',
     '+€3.00',
   ],
 ])('explains history entry %#', async (item, title, detail, amount) => {
@@ -140,13 +135,11 @@ test('explains a balance that is owed after a reversal', async () => {
   expect(screen.getByText(/The next €3.00 of credit evens that out/)).toBeOnTheScreen();
 });
 
-test('loads the next page at the end of the history', async () => {
+test('loads the next page when the end of the history is in view', async () => {
   await renderRefer({
     listCreditHistory: ({ params }) =>
       params.cursor ? SECOND_PAGE : { items: [buildFriendEntry()], nextCursor: 'page-2' },
   });
-
-  await scrollToEnd();
 
   expect(screen.getByText('Friend ···· 1180 ordered')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useReferralOffer } from '@/hooks/use-referral-offer';
 import { useGetReferralSummaryQuery } from '@/lib/api';
 
-import { CreditBalance } from './credit-balance';
+import { CreditBalance, CreditBalanceSkeleton } from './credit-balance';
 import { CreditHistoryList } from './credit-history-list';
 import { ReferralOverview, ReferralOverviewSkeleton } from './referral-overview';
 import { ReferralSteps } from './referral-steps';
@@ -20,18 +20,22 @@ import { ReferralSteps } from './referral-steps';
 const MIN_SCALED_HEIGHT_FOR_FIXED_BALANCE = 660;
 
 export function ReferScreen() {
+  const { t } = useTranslation();
+  const offer = useReferralOffer();
   const { height, fontScale } = useWindowDimensions();
   const query = useGetReferralSummaryQuery();
   const summary = query.currentData;
   const isBalanceFixed = height / fontScale >= MIN_SCALED_HEIGHT_FOR_FIXED_BALANCE;
-  const balance = <CreditBalance summary={summary} isLoading={query.isFetching} />;
+  const offerText = offer && t('referrals.offer', offer);
   return (
     <View className="flex-1 bg-background">
       <Hero>
         <View className="gap-0.5">
           <ReferTitle />
-          {isBalanceFixed && balance}
+          {isBalanceFixed && offerText && <Text color="mist">{offerText}</Text>}
         </View>
+        {isBalanceFixed && summary && <CreditBalance summary={summary} />}
+        {isBalanceFixed && !summary && query.isFetching && <CreditBalanceSkeleton />}
       </Hero>
       {summary ? (
         <CreditHistoryList
@@ -39,10 +43,17 @@ export function ReferScreen() {
           header={
             <>
               {!isBalanceFixed && (
-                <View className="overflow-hidden rounded-2xl p-4">
-                  <NavyGradient />
-                  {balance}
-                </View>
+                <>
+                  <View className="overflow-hidden rounded-2xl">
+                    <NavyGradient />
+                    <CreditBalance summary={summary} />
+                  </View>
+                  {offerText && (
+                    <Text variant="caption" color="muted" className="px-1">
+                      {offerText}
+                    </Text>
+                  )}
+                </>
               )}
               <ReferralOverview summary={summary} fetchedAt={query.fulfilledTimeStamp} />
             </>

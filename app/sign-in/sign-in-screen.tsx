@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PendingClaimNotice } from '@/components/pending-claim-notice';
 import { PhoneField } from '@/components/phone-field';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -51,6 +52,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     >
       <SignInHero />
       <View className="gap-3 px-5 pt-1">
+        <PendingClaimNotice />
         <PhoneField
           label={t('signIn.phoneLabel')}
           autoComplete="tel"
