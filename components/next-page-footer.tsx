@@ -4,7 +4,6 @@ import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from '@/hooks/use-theme';
 import { getErrorMessage } from '@/lib/api/api-error';
 
-import { Button } from './ui/button';
 import { Notice } from './ui/notice';
 
 /** The result of an infinite query hook. */
@@ -15,16 +14,23 @@ interface PagedQuery {
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: () => unknown;
+  refetch: () => Promise<unknown>;
 }
 
 /** For a list's `onEndReached`. After a failure, only the footer's action requests the page again. */
 export function loadNextPage(query: PagedQuery): void {
-  if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+  if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) {
+    return;
+  }
+  if (query.isFetching) {
+    // RTK Query drops a page request during a refresh. `refetch` resolves when that one ends.
+    void query.refetch().then(() => query.fetchNextPage());
+  } else {
     query.fetchNextPage();
   }
 }
 
-/** The end of a paged list: the next page's spinner, its failure, or a button that loads it. */
+/** The end of a paged list: a spinner while the next page loads, or its failure with a retry. */
 export function NextPageFooter({ query }: { query: PagedQuery }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -46,14 +52,5 @@ export function NextPageFooter({ query }: { query: PagedQuery }) {
       </View>
     );
   }
-  // The end can be reached during a refresh, when `loadNextPage` has to skip the request.
-  return query.hasNextPage ? (
-    <Button
-      variant="link"
-      label={t('orders.showMore')}
-      disabled={query.isFetching}
-      onPress={query.fetchNextPage}
-      className="mt-2"
-    />
-  ) : null;
+  return null;
 }

@@ -54,6 +54,7 @@ test('acceptance 8: the order of a depleted plan moves to requested, then is ref
   });
   await press(/^Request refund/);
 
+  api.respond({ getOrder: REQUESTED_ORDER });
   await confirmRefund();
   expect(api.getRequests('requestRefund')).toMatchObject([{ params: { order_id: ORDER_ID } }]);
   expect(screen.getByRole('heading', { name: 'Refund requested' })).toBeOnTheScreen();
@@ -88,6 +89,16 @@ test.each([
   await openRefundSheet({ ...PAID_ORDER, assigneeName });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('shows the request as made although the refresh after it fails', async () => {
+  const { api } = await openRefundSheet();
+  api.refuse('getOrder', 500, { code: 'internal_error', message: 'Something went wrong.' });
+  api.refuse('listOrders', 500, { code: 'internal_error', message: 'Something went wrong.' });
+
+  await confirmRefund();
+
+  expect(screen.getByRole('heading', { name: 'Refund requested' })).toBeOnTheScreen();
 });
 
 test('keeping the plan sends no request', async () => {
