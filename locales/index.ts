@@ -1,3 +1,5 @@
 import { en } from './en';
 
-export const resources = { en: { translation: en } };
+export const resources = {
+  en: { translation: en },
+};
