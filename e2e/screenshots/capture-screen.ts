@@ -14,10 +14,18 @@ const LANGUAGE = process.env.SCREENSHOT_LANGUAGE ?? 'en';
 const OUTPUT_DIRECTORY = `${__dirname}/../../screenshots/${LANGUAGE}`;
 const ANIMATION_DURATION_MS = 500;
 
-const PHONES = [
-  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
-] as const;
+const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+
+const VARIANTS = [LARGE_PHONE, SMALL_PHONE]
+  .flatMap((phone) =>
+    (['light', 'dark'] as const).map((colorScheme) => ({
+      ...phone,
+      colorScheme,
+      suffix: `${colorScheme}-${phone.viewport.width}`,
+    })),
+  )
+  .filter(({ suffix }) => suffix.match(process.env.SCREENSHOT_VARIANTS ?? ''));
 
 interface ScreenOptions {
   path: string;
@@ -79,21 +87,18 @@ export function captureScreen(name: string, options: ScreenOptions): void {
       if (${isSignedIn}) localStorage.setItem('secure/v1.session', '${JSON.stringify(SESSION)}');
       window.configureFakeServices = ${configureDevice?.toString()};
     `);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONES[0].insets });
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: LARGE_PHONE.insets });
     await page.goto(path);
     await page.getByRole('heading').first().waitFor();
     await act?.({ page, t, api });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
 
-    for (const { insets, ...viewport } of PHONES) {
+    for (const { viewport, insets, colorScheme, suffix } of VARIANTS) {
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.setViewportSize(viewport);
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(ANIMATION_DURATION_MS);
-        const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
-        await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}` });
-      }
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${suffix}.png` });
     }
     expect(await findSeriousViolations(page)).toEqual([]);
   });
