@@ -1,4 +1,3 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,11 +6,10 @@ import { useFormatters } from '@/hooks/use-formatters';
 import type { Plan } from '@/lib/api';
 import { formatNetworks } from '@/lib/plans';
 
+import { CountrySearchList } from './country-search-list';
 import { Flag } from './flag';
-import { Divider } from './ui/divider';
 import { ListGroup } from './ui/list-group';
 import { ListRow } from './ui/list-row';
-import { SearchField } from './ui/search-field';
 import { Sheet } from './ui/sheet';
 import { Text } from './ui/text';
 
@@ -61,22 +59,14 @@ function SearchableCountries({ plan }: { plan: Coverage }) {
   const [query, setQuery] = useState('');
   const isoCodes = useCountrySearch(plan.countryCodes, query);
   return (
-    <>
-      <SearchField label={t('shop.coverage.search')} value={query} onChangeText={setQuery} />
-      <BottomSheetFlatList
-        data={isoCodes}
-        keyExtractor={(isoCode) => isoCode}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <Text color="muted" className="py-8 text-center">
-            {t('shop.coverage.noMatch', { query: query.trim() })}
-          </Text>
-        }
-        renderItem={({ item }) => <CountryRow isoCode={item} plan={plan} />}
-      />
-    </>
+    <CountrySearchList
+      searchLabel={t('shop.coverage.search')}
+      query={query}
+      onChangeQuery={setQuery}
+      isoCodes={isoCodes}
+      emptyMessage={t('shop.coverage.noMatch', { query: query.trim() })}
+      renderCountry={(isoCode) => <CountryRow isoCode={isoCode} plan={plan} />}
+    />
   );
 }
 

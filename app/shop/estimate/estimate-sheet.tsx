@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Divider } from '@/components/ui/divider';
 import type { IconName } from '@/components/ui/icon';
@@ -26,6 +26,9 @@ import {
   type HabitId,
 } from './data-estimate';
 
+// With larger text, a pinned result would leave no room for the habits.
+const MAX_FONT_SCALE_FOR_PINNED_RESULT = 1.3;
+
 const HABIT_ICONS: Record<HabitId, IconName> = {
   maps: 'navigate',
   browsing: 'globe-outline',
@@ -49,6 +52,23 @@ export function EstimateSheet({ isOpen, onClose, renderAction }: EstimateSheetPr
   const [days] = useStoredValue(storedTripDays);
   const [habitIds, setHabitIds] = useStoredValue(storedHabits);
   const dataMB = estimateDataMB(days, habitIds);
+  const isResultPinned = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_PINNED_RESULT;
+
+  const result = (
+    <View className="gap-3 py-3">
+      <View accessible aria-live="polite">
+        <Text variant="title">{t('shop.estimate.total', { data: formatData(dataMB) })}</Text>
+        <Text variant="caption" color="muted">
+          {t('shop.estimate.included', {
+            data: formatData(BACKGROUND_DAILY_MB),
+            percent: SAFETY_MARGIN_PERCENT,
+          })}
+        </Text>
+      </View>
+      {renderAction({ dataMB, days })}
+    </View>
+  );
+
   return (
     <Sheet isFullHeight isOpen={isOpen} onClose={onClose} title={t('shop.estimate.title')}>
       <BottomSheetScrollView>
@@ -75,21 +95,9 @@ export function EstimateSheet({ isOpen, onClose, renderAction }: EstimateSheetPr
             onPress={() => setHabitIds(toggleItem(habitIds, id))}
           />
         ))}
+        {!isResultPinned && result}
       </BottomSheetScrollView>
-      <View className="-mx-5 -mt-3 gap-3 border-t border-border px-5 py-3">
-        <View accessible aria-live="polite">
-          <Text variant="title" maxFontSizeMultiplier={1.2}>
-            {t('shop.estimate.total', { data: formatData(dataMB) })}
-          </Text>
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
-            {t('shop.estimate.included', {
-              data: formatData(BACKGROUND_DAILY_MB),
-              percent: SAFETY_MARGIN_PERCENT,
-            })}
-          </Text>
-        </View>
-        {renderAction({ dataMB, days })}
-      </View>
+      {isResultPinned && <View className="-mx-5 -mt-3 border-t border-border px-5">{result}</View>}
     </Sheet>
   );
 }

@@ -1,15 +1,12 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CountrySearchList } from '@/components/country-search-list';
 import { Flag } from '@/components/flag';
 import { Button } from '@/components/ui/button';
-import { Divider } from '@/components/ui/divider';
 import { OptionRow } from '@/components/ui/option-row';
-import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { useCountrySearch } from '@/hooks/use-country-search';
 import { useFormatters } from '@/hooks/use-formatters';
 
@@ -54,25 +51,19 @@ function CountryPicker({ selectedIsoCodes, onToggle, onClose }: CountryPickerPro
 
   return (
     <>
-      <SearchField label={t('shop.trip.searchCountry')} value={query} onChangeText={setQuery} />
-      <BottomSheetFlatList
-        data={isoCodes}
-        keyExtractor={(isoCode) => isoCode}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <Text color="muted" className="py-8 text-center">
-            {t('shop.trip.noCountry')}
-          </Text>
-        }
-        renderItem={({ item }) => (
+      <CountrySearchList
+        searchLabel={t('shop.trip.searchCountry')}
+        query={query}
+        onChangeQuery={setQuery}
+        isoCodes={isoCodes}
+        emptyMessage={t('shop.trip.noCountry')}
+        renderCountry={(isoCode) => (
           <OptionRow
             type="checkbox"
-            title={getCountryName(item)}
-            leading={<Flag isoCode={item} size={28} />}
-            isSelected={selectedIsoCodes.includes(item)}
-            onPress={() => toggleCountry(item)}
+            title={getCountryName(isoCode)}
+            leading={<Flag isoCode={isoCode} size={28} />}
+            isSelected={selectedIsoCodes.includes(isoCode)}
+            onPress={() => toggleCountry(isoCode)}
           />
         )}
       />
