@@ -4,9 +4,14 @@ textarea {
   outline: none;
 }
 
-/* A phone lays out all text in the app's direction. A browser guesses it from the first letter. */
+/* A phone orders a paragraph by its first letter, but positions and aligns it by the layout. */
 [dir='rtl'] div[dir='auto'] {
-  direction: rtl;
+  direction: inherit;
+  unicode-bidi: plaintext;
+}
+
+[dir='rtl'] div[dir='auto']:not(.text-center, .text-right) {
+  text-align: -webkit-match-parent;
 }
 
 * {

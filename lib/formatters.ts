@@ -12,16 +12,18 @@ import type { TFunction } from 'i18next';
 import countryNames from '@/assets/data/country-names.json';
 import type { DestinationSummary } from '@/lib/api';
 
+import { isolateLeftToRight } from './bidi';
 import type { Language } from './languages';
 import { MEGABYTES_PER_GIGABYTE } from './plans';
 
-// Arabic uses Western digits here, as the phones' own mobile data settings do.
+// Arabic uses Western digits, as the phones' own mobile data settings do. Its numbers take the
+// English format, because the digits of an Arabic `Intl` locale depend on the phone's region.
 const LOCALES: Record<Language, { numbers: string; dates: Locale; dayPattern: string }> = {
   en: { numbers: 'en-IE', dates: enGB, dayPattern: 'd MMM' },
   de: { numbers: 'de-DE', dates: de, dayPattern: 'd. MMM' },
   fr: { numbers: 'fr-FR', dates: fr, dayPattern: 'd MMM' },
   es: { numbers: 'es-ES', dates: es, dayPattern: 'd MMM' },
-  ar: { numbers: 'ar-u-nu-latn', dates: ar, dayPattern: 'd MMMM' },
+  ar: { numbers: 'en-IE', dates: ar, dayPattern: 'd MMMM' },
 };
 
 /** An ISO 8601 string or milliseconds since the epoch. */
@@ -38,7 +40,8 @@ export function createFormatters(language: Language, t: TFunction) {
 
   /** `€18.00`, or `−€2.00` with a true minus sign. */
   function formatMoney(cents: number): string {
-    return moneyFormat.format(cents / 100).replace('-', '−');
+    const text = moneyFormat.format(cents / 100).replace('-', '−');
+    return language === 'ar' ? isolateLeftToRight(text) : text;
   }
 
   /** `1.8 GB`, or `450 MB` below a gigabyte. Rounds down, so it never promises too much. */
@@ -68,7 +71,8 @@ export function createFormatters(language: Language, t: TFunction) {
 
   /** `14 Apr, 18:20` */
   function formatDateTime(timestamp: Timestamp): string {
-    return `${formatDate(timestamp)}, ${formatDatePattern(timestamp, 'HH:mm')}`;
+    const comma = language === 'ar' ? '،' : ',';
+    return `${formatDate(timestamp)}${comma} ${formatDatePattern(timestamp, 'HH:mm')}`;
   }
 
   /** `2 hours ago`, or `just now` within a minute. */

@@ -10,6 +10,7 @@ import metadata from 'libphonenumber-js/min/metadata';
 import mobileExamples from 'libphonenumber-js/mobile/examples';
 import { formatWithMask } from 'react-native-mask-input';
 
+import { isolateLeftToRight } from './bidi';
 import { extractDigits, normalizeDigits } from './text-input';
 
 // E.164 allows 15 digits. A longer number stays visible, so that it is refused rather than cut.
@@ -82,8 +83,8 @@ export function toInternationalNumber({ country, number }: PhoneInput): string {
   return parsedNumber ?? `+${getCountryCallingCode(country)}${number}`;
 }
 
-/** Formats an E.164 number for display. The isolate marks keep it left to right in Arabic text. */
+/** Formats an E.164 number for display. */
 export function formatPhoneNumber(phone: string): string {
   const text = parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
-  return `\u2066${text.replace(/ /g, '\u00a0')}\u2069`;
+  return isolateLeftToRight(text.replace(/ /g, '\u00a0'));
 }
