@@ -25,16 +25,15 @@ const SUPPORT_EMBLEMS = {
   unknown: { icon: 'help', tone: 'neutral' },
 } as const;
 
-const CHECKS = [
-  { step: 'checkLock', icon: 'lock-open' },
-  { step: 'findEid', icon: 'hardware-chip' },
-] as const;
+const LOCK_CHECK = { step: 'checkLock', icon: 'lock-open' } as const;
+const EID_CHECK = { step: 'findEid', icon: 'hardware-chip' } as const;
 
 export function CompatibilityScreen({ navigation }: ScreenProps<'Compatibility'>) {
   const { t } = useTranslation();
   const { phone } = useDevice().esimInstaller;
   const support = useEsimSupport();
   const [family, setFamily] = usePhoneFamily();
+  const checks = support === 'yes' ? [LOCK_CHECK, EID_CHECK] : [EID_CHECK, LOCK_CHECK];
   return (
     <Screen
       header={<ScreenHeader title={t('install.compatibility.title')} />}
@@ -50,7 +49,7 @@ export function CompatibilityScreen({ navigation }: ScreenProps<'Compatibility'>
       </Card>
       <PhoneFamilyPicker family={family} onChange={setFamily} />
       <ListGroup>
-        {CHECKS.map(({ step, icon }) => (
+        {checks.map(({ step, icon }) => (
           <View key={step} className="pb-4">
             <ListRow
               icon={icon}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Emblem } from '@/components/ui/emblem';
+import { Emblem, type EmblemProps } from '@/components/ui/emblem';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDevice } from '@/hooks/use-device';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -16,7 +16,13 @@ import { buildInstallLink } from './activation-code';
 import { selectBestMethod, type InstallMethod, type OneTapRestriction } from './install-methods';
 import { SimSettingsButton } from './sim-settings-button';
 
-const EMBLEM_SIZE = 104;
+const SHORT_SCREEN_HEIGHT = 700;
+
+/** Shrinks on a short screen, so that the panel's main button shows without scrolling. */
+function PanelEmblem(props: EmblemProps) {
+  const { height } = useWindowDimensions();
+  return <Emblem {...props} size={height < SHORT_SCREEN_HEIGHT ? 56 : 104} />;
+}
 
 interface OneTapPanelProps {
   esim: EsimResponse;
@@ -57,7 +63,7 @@ export function OneTapPanel({
   if (attempt === 'opened') {
     return (
       <Card className="gap-3">
-        <Emblem icon="help" size={EMBLEM_SIZE} />
+        <PanelEmblem icon="help" />
         <CardHeading
           title={t('install.oneTap.opened.title')}
           message={t('install.oneTap.opened.message')}
@@ -78,7 +84,7 @@ export function OneTapPanel({
   if (attempt === 'failed') {
     return (
       <Card className="gap-3">
-        <Emblem icon="construct" tone="warning" size={EMBLEM_SIZE} />
+        <PanelEmblem icon="construct" tone="warning" />
         <CardHeading
           title={t('install.oneTap.failed.title')}
           message={t(`install.oneTap.failed.${platform}`)}
@@ -105,7 +111,7 @@ export function OneTapPanel({
 
   return (
     <Card className="gap-3">
-      <Emblem size={EMBLEM_SIZE} />
+      <PanelEmblem />
       <CardHeading
         title={t(`install.oneTap.title.${platform}`)}
         message={
@@ -136,7 +142,7 @@ export function OneTapUnavailable({ restriction, onSelectMethod }: OneTapUnavail
   const method = selectBestMethod(restriction);
   return (
     <Card className="gap-3">
-      <Emblem icon="flash-off" size={EMBLEM_SIZE} />
+      <PanelEmblem icon="flash-off" />
       <CardHeading
         title={t('install.oneTap.unavailable')}
         message={t(`install.oneTap.restrictions.${restriction}`)}

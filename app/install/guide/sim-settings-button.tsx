@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { showErrorToast } from '@/components/ui/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCopy } from '@/hooks/use-copy';
 import { useDevice } from '@/hooks/use-device';
@@ -17,23 +17,20 @@ export function SimSettingsButton({ activationString, variant, onPress }: SimSet
   const { esimInstaller } = useDevice();
   const { copyText } = useCopy(activationString);
   const open = useAsyncAction(async () => {
+    onPress?.();
     await copyText();
-    await esimInstaller.openSimSettings();
+    // A toast, because `onPress` may have unmounted this button.
+    await esimInstaller
+      .openSimSettings()
+      .catch(() => showErrorToast(t('install.manual.settingsFailed')));
   });
+
   return (
-    <>
-      <Button
-        variant={variant}
-        icon="settings-outline"
-        label={t('install.manual.openSettings')}
-        onPress={() => {
-          void open.run();
-          onPress?.();
-        }}
-      />
-      {open.error !== undefined && (
-        <Notice tone="danger" message={t('install.manual.settingsFailed')} />
-      )}
-    </>
+    <Button
+      variant={variant}
+      icon="settings-outline"
+      label={t('install.manual.openSettings')}
+      onPress={open.run}
+    />
   );
 }

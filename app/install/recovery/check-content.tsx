@@ -102,7 +102,7 @@ export function CheckContent({ check, esim, family, onFamilyChange }: CheckConte
   }
 }
 
-function CheckHeading({ title, message }: { title: string; message: string }) {
+export function CheckHeading({ title, message }: { title: string; message: string }) {
   return (
     <View className="gap-1 px-1 py-1">
       <Text role="heading" variant="heading">

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
+import { DestinationIcon } from '@/components/destination-icon';
 import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { SectionLabel } from '@/components/ui/section-label';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { showSuccessToast } from '@/components/ui/toast';
@@ -19,7 +19,7 @@ import { mergeClassNames } from '@/lib/class-names';
 import type { ScreenProps } from '@/lib/navigation';
 
 import { usePhoneFamily } from '../steps/phone-family';
-import { CheckContent } from './check-content';
+import { CheckContent, CheckHeading } from './check-content';
 import { listChecks } from './diagnosis';
 
 /** Without an eSIM, such as before sign-in, it runs the checks that need none. */
@@ -41,12 +41,15 @@ export function TroubleshooterScreen({ route, navigation }: ScreenProps<'Trouble
   if (candidates.length > 1) {
     return (
       <Screen header={header}>
-        <SectionLabel>{t('install.troubleshooter.chooseEsim')}</SectionLabel>
+        <CheckHeading
+          title={t('install.troubleshooter.chooseEsim')}
+          message={t('install.troubleshooter.chooseEsimHint')}
+        />
         <ListGroup>
           {candidates.map(({ id, companion, planInstances: [plan] }) => (
             <ListRow
               key={id}
-              icon={companion ? 'people' : 'person'}
+              leading={plan && <DestinationIcon destination={plan.destination} size={40} />}
               title={companion?.name ?? t('install.troubleshooter.ownEsim')}
               subtitle={plan && formatPlanTitle(plan)}
               onPress={() => navigation.setParams({ esimId: id })}
