@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HomeCountryNotice } from '@/components/home-country-notice';
 import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import type { EsimResponse } from '@/lib/api';
@@ -34,7 +35,7 @@ export function EsimDetail({ esim, now }: { esim: EsimResponse; now: number }) {
       {leadPlan ? (
         <PlanUsageCard plan={leadPlan} now={now} />
       ) : (
-        <Notice icon="earth" message={t('esims.detail.noPlan')} />
+        <EmptyState size={96} title={t('esims.detail.noPlan')} message={t('esims.card.reusable')} />
       )}
       {otherPlans
         .filter(({ state }) => state === 'active')

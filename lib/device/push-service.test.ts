@@ -54,6 +54,11 @@ function emitNotifeeEvent(source: 'onForegroundEvent' | 'onBackgroundEvent', typ
   void handler?.({ type, detail: { notification: { data: DATA } } });
 }
 
+// Notifee's mock always resolves to a notification, and not in the shape of its own type.
+beforeEach(() => {
+  jest.mocked(notifee.getInitialNotification).mockReset().mockResolvedValue(null);
+});
+
 test("registers the phone's own token and platform", async () => {
   const registration = await createPhonePushService().register();
 
@@ -160,7 +165,7 @@ describe('a press', () => {
   test("is read from Notifee's initial notification only on Android", async () => {
     const listener = jest.fn();
     jest
-      .spyOn(notifee, 'getInitialNotification')
+      .mocked(notifee.getInitialNotification)
       .mockResolvedValueOnce({ notification: { data: DATA }, pressAction: { id: 'default' } });
 
     createPhonePushService().onPress(listener);
