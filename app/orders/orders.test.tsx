@@ -137,6 +137,15 @@ describe('the detail', () => {
     expect(device.links.openedUrls).toEqual([]);
   });
 
+  test('contacts support with the order filled in', async () => {
+    const { device } = await renderOrder(buildDeliveredOrder());
+
+    await press('Get help with this order');
+    await press(/^Chat with us/);
+
+    expect(device.links.openedUrls).toEqual([expect.stringContaining(ORDER_ID)]);
+  });
+
   test('says that the credit of a failed order was returned', async () => {
     await renderOrder({ ...buildClosedOrder('failed'), creditUsedCents: 300 });
 

@@ -43,6 +43,10 @@ function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name }).click();
 }
 
+function waitForSheet({ page }: { page: Page }) {
+  return page.getByRole('dialog').waitFor();
+}
+
 async function enterInviteCode(page: Page, t: TFunction, text: string) {
   await pressButton(page, t('referrals.code.open'));
   await page.getByLabel(t('referrals.code.label')).fill(text);
@@ -112,14 +116,17 @@ captureScreen('referrals/malformed-code', {
 captureScreen('referrals/applied', {
   path: linkPath,
   responses: { applyReferralCode: { result: 'applied' } },
+  act: waitForSheet,
 });
 
 captureScreen('referrals/unknown-code', {
   path: linkPath,
   responses: { applyReferralCode: { result: 'unknown' } },
+  act: waitForSheet,
 });
 
 captureScreen('referrals/already-ordered', {
   path: linkPath,
   responses: { getMe: buildReturningUser(), applyReferralCode: { result: 'alreadyOrdered' } },
+  act: waitForSheet,
 });
