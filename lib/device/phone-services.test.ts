@@ -74,6 +74,23 @@ test('the current layout direction does not reload the app', async () => {
   expect(reloadAppAsync).not.toHaveBeenCalled();
 });
 
+test('a layout direction that the reload did not apply causes no second reload', async () => {
+  await phoneLayoutDirection.setRightToLeft(true);
+
+  await phoneLayoutDirection.setRightToLeft(true);
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a layout direction reloads the app again after a launch in the other direction', async () => {
+  await phoneLayoutDirection.setRightToLeft(true);
+  await phoneLayoutDirection.setRightToLeft(false);
+
+  await phoneLayoutDirection.setRightToLeft(true);
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(2);
+});
+
 test("following the system clears the app's own colour scheme", () => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
 
