@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildCompanion } from '@/dev/fixtures/companions';
 import { buildUser } from '@/dev/fixtures/user';
 import { press, renderApp } from '@/test/render-app';
 
@@ -31,6 +32,15 @@ test('loads the profile again after a failure', async () => {
   await press('Try again');
 
   expect(screen.getByText('€6.00 credit')).toBeOnTheScreen();
+});
+
+test('counts the companions', async () => {
+  await renderApp({
+    path: '/account',
+    responses: { listCompanions: { items: [buildCompanion()] } },
+  });
+
+  expect(screen.getByRole('button', { name: 'Companions, 1' })).toBeOnTheScreen();
 });
 
 test.each([

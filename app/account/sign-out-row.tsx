@@ -7,8 +7,8 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useSignOut } from '@/hooks/use-sign-out';
 import { useAppDispatch } from '@/hooks/use-store';
-import { useDeleteCurrentSessionMutation } from '@/lib/api';
 import { endSession } from '@/lib/store/session';
 
 export function SignOutRow() {
@@ -38,11 +38,7 @@ export function SignOutRow() {
 function SignOutConfirmation({ onCancel }: { onCancel: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [deleteCurrentSession] = useDeleteCurrentSessionMutation();
-  const signOut = useAsyncAction(async () => {
-    await deleteCurrentSession().unwrap();
-    dispatch(endSession());
-  });
+  const signOut = useAsyncAction(useSignOut());
   const isUnconfirmed = signOut.error !== undefined;
   return (
     <>

@@ -1,12 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { SESSION_KEY } from '@/lib/persistence/storage-keys';
 import { flushUpdates, press, renderApp } from '@/test/render-app';
 
 async function signOut() {
   await press('Sign out');
-  // The row and the sheet's button have the same name.
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' })[1]);
+  const sheet = within(screen.getByLabelText('Sign out?'));
+  fireEvent.press(sheet.getByRole('button', { name: 'Sign out' }));
   await flushUpdates();
 }
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buildCountry, EUROPE, JAPAN } from '@/dev/fixtures/catalog';
+import { buildCompanion } from '@/dev/fixtures/companions';
 import { createId, ORDER_ID } from '@/dev/fixtures/ids';
 import { buildUser } from '@/dev/fixtures/user';
 import type { DeletionPreview, PlanLostByDeletion } from '@/lib/api';
@@ -24,11 +25,17 @@ const preview: DeletionPreview = {
   hasOpenOrders: false,
 };
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).last().click();
+function pressButton(page: Page, namePrefix: string) {
+  return page
+    .getByRole('button', { name: new RegExp(`^${namePrefix}`) })
+    .last()
+    .click();
 }
 
-captureScreen('account/account', { path: '/account', responses: { getMe } });
+captureScreen('account/account', {
+  path: '/account',
+  responses: { getMe, listCompanions: { items: [buildCompanion()] } },
+});
 
 captureScreen('account/account-end', {
   path: '/account',
