@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import type { IconName } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
 import { OptionRow } from '@/components/ui/option-row';
 import { Sheet } from '@/components/ui/sheet';
+
+import { SettingRow } from './setting-row';
 
 interface ChoiceRowProps<Value> {
   icon: IconName;
@@ -32,7 +33,7 @@ export function ChoiceRow<Value extends string>({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow icon={icon} title={title} value={summary} onPress={() => setIsOpen(true)} />
+      <SettingRow icon={icon} title={title} summary={summary} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
         {children}
         <View role="radiogroup" aria-label={title}>

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/list-row';
 import { api } from '@/lib/api';
+
+import { SettingRow } from './setting-row';
 
 export function NotificationsRow() {
   const { t } = useTranslation();
@@ -12,10 +13,10 @@ export function NotificationsRow() {
     .map((percent) => t('account.notifications.threshold', { percent }))
     .join(', ');
   return (
-    <ListRow
+    <SettingRow
       icon="notifications"
       title={t('account.notifications.title')}
-      value={settings?.pushEnabled === false ? t('account.notifications.pushOff') : thresholds}
+      summary={settings?.pushEnabled === false ? t('account.notifications.pushOff') : thresholds}
       onPress={() => navigation.navigate('AlertSettings')}
     />
   );
