@@ -1,18 +1,17 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { getCountries, getCountryCallingCode, type CountryCode } from 'libphonenumber-js/min';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCountrySearch } from '@/hooks/use-country-search';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useLanguage } from '@/hooks/use-language';
-import { normalizeSearchText } from '@/lib/text-input';
+import { extractDigits, normalizeDigits } from '@/lib/text-input';
 
+import { CountrySearchList } from './country-search-list';
 import { Flag } from './flag';
-import { Divider } from './ui/divider';
 import { ListRow } from './ui/list-row';
-import { SearchField } from './ui/search-field';
 import { Sheet } from './ui/sheet';
-import { Text } from './ui/text';
+
+const COUNTRIES = getCountries();
 
 interface CallingCodeSheetProps {
   isOpen: boolean;
@@ -31,46 +30,28 @@ export function CallingCodeSheet({ isOpen, onClose, onSelect }: CallingCodeSheet
 
 function CallingCodeList({ onSelect }: Pick<CallingCodeSheetProps, 'onSelect'>) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { getCountryName } = useFormatters();
   const [query, setQuery] = useState('');
-  const options = useMemo(() => {
-    const collator = new Intl.Collator(language);
-    return getCountries()
-      .map((country) => {
-        const name = getCountryName(country);
-        const callingCode = `+${getCountryCallingCode(country)}`;
-        const searchText = normalizeSearchText(`${name} ${country} ${callingCode}`);
-        return { country, name, callingCode, searchText };
-      })
-      .sort((first, second) => collator.compare(first.name, second.name));
-  }, [getCountryName, language]);
-  const searchText = normalizeSearchText(query).replace(/^00/, '+');
-
+  const callingCodeQuery = extractDigits(query).replace(/^0+/, '');
+  const countries = useCountrySearch(COUNTRIES, normalizeDigits(query).replace(/[+\d]/g, ''));
   return (
-    <>
-      <SearchField label={t('common.phone.searchCountry')} value={query} onChangeText={setQuery} />
-      <BottomSheetFlatList
-        data={options.filter((option) => option.searchText.includes(searchText))}
-        keyExtractor={(option) => option.country}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <Text color="muted" className="py-8 text-center">
-            {t('common.phone.noCountry')}
-          </Text>
-        }
-        renderItem={({ item }) => (
-          <ListRow
-            title={item.name}
-            value={`\u200e${item.callingCode}`}
-            leading={<Flag isoCode={item.country} size={28} />}
-            hasChevron={false}
-            onPress={() => onSelect(item.country)}
-          />
-        )}
-      />
-    </>
+    <CountrySearchList
+      searchLabel={t('common.phone.searchCountry')}
+      query={query}
+      onChangeQuery={setQuery}
+      isoCodes={countries.filter((country) =>
+        getCountryCallingCode(country).startsWith(callingCodeQuery),
+      )}
+      emptyMessage={t('common.phone.noCountry')}
+      renderCountry={(country) => (
+        <ListRow
+          title={getCountryName(country)}
+          value={`\u200e+${getCountryCallingCode(country)}`}
+          leading={<Flag isoCode={country} size={28} />}
+          hasChevron={false}
+          onPress={() => onSelect(country)}
+        />
+      )}
+    />
   );
 }

@@ -7,7 +7,10 @@ import { useFormatters } from './use-formatters';
 import { useLanguage } from './use-language';
 
 /** Returns the `isoCodes` that match `query`, best first. An empty query returns all, A to Z. */
-export function useCountrySearch(isoCodes: readonly string[], query: string): string[] {
+export function useCountrySearch<IsoCode extends string>(
+  isoCodes: readonly IsoCode[],
+  query: string,
+): IsoCode[] {
   const language = useLanguage();
   const { getCountryName } = useFormatters();
   const index = useMemo(() => {

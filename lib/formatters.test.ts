@@ -17,11 +17,11 @@ test.each([
 });
 
 test.each([
-  [0, '0 MB'],
-  [999, '999 MB'],
-  [1000, '1 GB'],
-  [1899, '1.8 GB'],
-  [10_000, '10 GB'],
+  [0, '0\u00a0MB'],
+  [999, '999\u00a0MB'],
+  [1000, '1\u00a0GB'],
+  [1899, '1.8\u00a0GB'],
+  [10_000, '10\u00a0GB'],
 ])('%i megabytes are %s', (megabytes, expected) => {
   expect(formatters.formatData(megabytes)).toBe(expected);
 });

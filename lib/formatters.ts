@@ -16,6 +16,8 @@ import { isolateLeftToRight } from './bidi';
 import type { Language } from './languages';
 import { MEGABYTES_PER_GIGABYTE } from './plans';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 // Arabic uses Western digits, as the phones' own mobile data settings do. Its numbers take the
 // English format, because the digits of an Arabic `Intl` locale depend on the phone's region.
 const LOCALES: Record<Language, { numbers: string; dates: Locale; dayPattern: string }> = {
@@ -46,11 +48,12 @@ export function createFormatters(language: Language, t: TFunction) {
 
   /** `1.8 GB`, or `450 MB` below a gigabyte. Rounds down, so it never promises too much. */
   function formatData(megabytes: number): string {
-    if (megabytes < MEGABYTES_PER_GIGABYTE) {
-      return t('common.units.megabytes', { amount: numberFormat.format(Math.floor(megabytes)) });
-    }
-    const tenths = Math.floor((megabytes * 10) / MEGABYTES_PER_GIGABYTE);
-    return t('common.units.gigabytes', { amount: numberFormat.format(tenths / 10) });
+    const gigabytes = Math.floor((megabytes * 10) / MEGABYTES_PER_GIGABYTE) / 10;
+    const text =
+      gigabytes < 1
+        ? t('common.units.megabytes', { amount: numberFormat.format(Math.floor(megabytes)) })
+        : t('common.units.gigabytes', { amount: numberFormat.format(gigabytes) });
+    return text.replace(' ', NO_BREAK_SPACE);
   }
 
   /** `30 days` */

@@ -1,8 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View, type ListRenderItem } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ListGroupSlice } from '@/components/ui/list-group';
@@ -14,8 +13,7 @@ import { DestinationRow } from './destination-row';
 import type { ShopSection } from './use-shop-sections';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };
-// FlashList's default follows a row that a new search moves, instead of staying at the top.
-const NO_SCROLL_ANCHORING = { disabled: true };
+const INITIAL_ROW_COUNT = 16;
 
 type ListItem =
   | { type: 'title'; key: string; title: string }
@@ -37,7 +35,6 @@ function flattenSections(sections: ShopSection[]): ListItem[] {
 }
 
 const getItemKey = (item: ListItem) => item.key;
-const getItemType = (item: ListItem) => item.type;
 
 interface DestinationListProps {
   sections: ShopSection[];
@@ -60,7 +57,7 @@ export function DestinationList({
   onRefresh,
 }: DestinationListProps) {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const listRef = useRef<FlatList<ListItem>>(null);
   const refreshControl = useRefreshControl(onRefresh);
   const items = useMemo(() => flattenSections(sections), [sections]);
 
@@ -87,17 +84,18 @@ export function DestinationList({
   );
 
   return (
-    <FlashList
+    // FlashList throws when a row's layout event arrives after a search has shortened the list.
+    <FlatList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      getItemType={getItemType}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={7}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       refreshControl={refreshControl}
       contentContainerStyle={CONTENT_STYLE}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

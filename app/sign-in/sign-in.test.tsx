@@ -30,16 +30,19 @@ test("presets the country from the phone's region", async () => {
   expect(screen.getByRole('button', { name: 'Country code: Germany +49' })).toBeOnTheScreen();
 });
 
-test('sends the number with the country chosen in the picker', async () => {
-  const { api } = await renderSignIn();
+test.each(['united king', 'UK', '+44'])(
+  'sends the number with the country found by %s',
+  async (query) => {
+    const { api } = await renderSignIn();
 
-  await press(/Country code/);
-  await enterText('Search a country or code', 'united king');
-  await press(/United Kingdom/);
-  await requestCode('07400 123456');
+    await press(/Country code/);
+    await enterText('Search a country or code', query);
+    await press(/United Kingdom/);
+    await requestCode('07400 123456');
 
-  expect(api.getRequests('requestSignInCode')[0]?.body).toEqual({ phone: '+447400123456' });
-});
+    expect(api.getRequests('requestSignInCode')[0]?.body).toEqual({ phone: '+447400123456' });
+  },
+);
 
 test('asks for the number when the field is empty', async () => {
   await renderSignIn();
