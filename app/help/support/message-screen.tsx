@@ -23,6 +23,9 @@ export function MessageScreen({ navigation, route }: ScreenProps<'SupportMessage
   );
   const header = <ScreenHeader title={t('help.form.title')} />;
 
+  // With the keyboard open, the footer's error would leave no room for the fields.
+  const fieldProps = { onFocus: submission.clearError, readOnly: submission.isRunning };
+
   function submitForm(): void {
     // The keyboard would cover an error.
     Keyboard.dismiss();
@@ -66,7 +69,7 @@ export function MessageScreen({ navigation, route }: ScreenProps<'SupportMessage
         value={draft.replyAddress}
         onChangeText={(replyAddress) => updateDraft({ replyAddress })}
         error={errors?.replyAddress && t(`help.form.errors.${errors.replyAddress}`)}
-        readOnly={submission.isRunning}
+        {...fieldProps}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -81,7 +84,7 @@ export function MessageScreen({ navigation, route }: ScreenProps<'SupportMessage
         error={
           errors?.message && t(`help.form.errors.${errors.message}`, { limit: MAX_MESSAGE_LENGTH })
         }
-        readOnly={submission.isRunning}
+        {...fieldProps}
         multiline
       />
       <ScreenshotField screenshot={screenshot} disabled={submission.isRunning} />
