@@ -1,5 +1,6 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
+import permissionPrompts from './locales/permission-prompts.json';
 import { brandColors } from './theme.config';
 
 const APPLICATION_ID = 'app.landfall.mobile';
@@ -18,6 +19,7 @@ export default function createAppConfig({ config }: ConfigContext): ExpoConfig {
     userInterfaceStyle: 'automatic',
     icon: './assets/images/icon.png',
     extra: { apiUrl },
+    locales: permissionPrompts,
     ios: {
       bundleIdentifier: APPLICATION_ID,
       associatedDomains: [`applinks:${linkHost}`],

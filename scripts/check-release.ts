@@ -16,7 +16,14 @@ import path from 'node:path';
 const API_HOST = 'api.landfall.example';
 const APPLICATION_ID = 'app.landfall.mobile';
 const MAX_BYTECODE_BYTES = 7_500_000;
-const PREBUILD_INPUTS = ['app.config.ts', 'app.json', 'assets', 'package.json', 'theme.config.js'];
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'app.json',
+  'assets',
+  'locales',
+  'package.json',
+  'theme.config.js',
+];
 const ANDROID_PERMISSIONS = ['android.permission.INTERNET', 'android.permission.VIBRATE'];
 
 function runExpo(args: string[], cwd: string): void {
@@ -74,12 +81,17 @@ function checkIosProject(projectDirectory: string): void {
   assert(entitlements.includes(`applinks:${API_HOST}`));
   assert(readFile('Landfall.xcodeproj/project.pbxproj').includes(APPLICATION_ID));
   assert(readFile('Landfall/Images.xcassets/AppIcon.appiconset/Contents.json').includes('.png'));
-  assert.deepEqual(readFile('Landfall/Info.plist').match(/NS\w+UsageDescription/g)?.sort(), [
-    // The development client's build phase removes this one from release builds.
-    'NSLocalNetworkUsageDescription',
-    'NSPhotoLibraryAddUsageDescription',
-    'NSPhotoLibraryUsageDescription',
-  ]);
+  assert.deepEqual(
+    readFile('Landfall/Info.plist')
+      .match(/NS\w+UsageDescription/g)
+      ?.sort(),
+    [
+      // The development client's build phase removes this one from release builds.
+      'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ],
+  );
 }
 
 const directory = mkdtempSync(path.join(tmpdir(), 'landfall-release-'));
