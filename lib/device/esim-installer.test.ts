@@ -11,7 +11,10 @@ jest.mock('expo-device', () => ({
   hasPlatformFeatureAsync: async (name: string) => name === 'android.hardware.telephony.euicc',
 }));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: {
+    MANAGE_ALL_SIM_PROFILES_SETTINGS: 'android.settings.MANAGE_ALL_SIM_PROFILES_SETTINGS',
+    WIRELESS_SETTINGS: 'android.settings.WIRELESS_SETTINGS',
+  },
   startActivityAsync: jest.fn(),
 }));
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DetailRow } from '@/components/detail-row';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
 import { OptionRow } from '@/components/ui/option-row';
 import type { EsimResponse } from '@/lib/api';
 
-import { DetailRow } from '../detail-row';
 import { usePhoneFamily } from '../steps/phone-family';
 import { PhoneFamilyPicker } from '../steps/phone-family-picker';
 import { StepInstruction } from '../steps/step-list';

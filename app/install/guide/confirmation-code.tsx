@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { DetailRow } from '@/components/detail-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
 import type { EsimResponse } from '@/lib/api';
-
-import { DetailRow } from '../detail-row';
 
 /** The code that the phone asks for during any install method. Most eSIMs have none. */
 export function ConfirmationCode({ esim }: { esim: EsimResponse }) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { DetailRow } from '@/components/detail-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useDevice } from '@/hooks/use-device';
 import type { EsimResponse } from '@/lib/api';
 
-import { DetailRow } from '../detail-row';
 import type { PhoneFamily } from '../steps/phone-family';
 import { ConfirmationCode } from './confirmation-code';
 import { SimSettingsButton } from './sim-settings-button';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DetailRow } from '@/components/detail-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
@@ -12,7 +13,6 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import type { EsimResponse } from '@/lib/api';
 
 import { CardHeading } from '../card-heading';
-import { DetailRow } from '../detail-row';
 import type { PhoneFamily } from '../steps/phone-family';
 import { PhoneFamilyPicker } from '../steps/phone-family-picker';
 import { StepInstruction } from '../steps/step-list';

@@ -1,7 +1,7 @@
 import { Platform, View } from 'react-native';
 
-import { CopyButton } from '@/components/copy-button';
-import { Text } from '@/components/ui/text';
+import { CopyButton } from './copy-button';
+import { Text } from './ui/text';
 
 const CODE_STYLE = {
   fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
@@ -10,7 +10,7 @@ const CODE_STYLE = {
   writingDirection: 'ltr',
 } as const;
 
-/** A value to enter in the phone's settings, with its copy button. */
+/** A code or identifier, with its copy button. */
 export function DetailRow({ name, value }: { name: string; value: string }) {
   return (
     <View className="flex-row items-center gap-3 py-3">
