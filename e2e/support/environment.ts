@@ -11,7 +11,7 @@ const ports = {
 
 export const API_URL = `http://127.0.0.1:${ports.API_PORT}`;
 export const PROVIDERS_URL = `http://127.0.0.1:${ports.PROVIDERS_PORT}`;
-export const PREVIEW_URL = `http://127.0.0.1:${ports.EXPO_PORT}`;
+const PREVIEW_URL = `http://127.0.0.1:${ports.EXPO_PORT}`;
 
 const processOptions = {
   cwd: path.resolve(__dirname, '../..'),
