@@ -5,13 +5,13 @@ textarea {
 }
 
 /* A phone orders a paragraph by its first letter, but positions and aligns it by the layout. */
-[dir='rtl'] div[dir='auto'] {
+[dir='rtl'] [dir='auto']:not(input, textarea) {
   direction: inherit;
   unicode-bidi: plaintext;
 }
 
-[dir='rtl'] div[dir='auto']:not(.text-center, .text-right) {
-  text-align: -webkit-match-parent;
+[dir='rtl'] [dir='auto']:not(input, textarea, .text-center, [style*='direction: ltr'] *) {
+  text-align: right;
 }
 
 * {
