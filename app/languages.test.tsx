@@ -117,9 +117,9 @@ describe('a plan', () => {
     ['de', 30, '30 Tage'],
     ['ar', 1, 'يوم واحد'],
     ['ar', 2, 'يومان'],
-    ['ar', 7, '7 أيام'],
-    ['ar', 30, '30 يومًا'],
-    ['ar', 100, '100 يوم'],
+    ['ar', 7, '\u200f7 أيام'],
+    ['ar', 30, '\u200f30 يومًا'],
+    ['ar', 100, '\u200f100 يوم'],
   ])('in %s with a validity of %i shows "%s"', async (language, validityDays, expectedText) => {
     setPhoneLanguages(language);
 

@@ -9,11 +9,13 @@ from babel.units import format_unit
 MB_PER_GB = 1000
 # Babel takes longer than the query behind a list of notifications, whose amounts repeat.
 CACHE_SIZE = 4096
+# Arabic prices read left to right, as in the app. U+200E is the left-to-right mark.
+MONEY_PATTERNS = {"ar": "\u200e¤#,##0.00;\u200e-¤#,##0.00"}
 
 
 @lru_cache(CACHE_SIZE)
 def format_money(cents: int, locale: str) -> str:
-    return format_currency(Decimal(cents) / 100, "EUR", locale=locale)
+    return format_currency(Decimal(cents) / 100, "EUR", MONEY_PATTERNS.get(locale), locale=locale)
 
 
 @lru_cache(CACHE_SIZE)
