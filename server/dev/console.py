@@ -21,7 +21,7 @@ from landfall.esims.models import Esim
 from landfall.providers.supplier import CatalogPackage
 from landfall.users.models import User
 
-MAXIMUM_ROW_COUNT = 8
+MAX_ROW_COUNT = 8
 
 router = APIRouter(include_in_schema=False)
 
@@ -50,9 +50,9 @@ def show_console(state: State, context: ContextDep, phone: str = "") -> HTMLResp
     return render_development_page(
         "console.html",
         phone=phone,
-        messages=messages[::-1][:MAXIMUM_ROW_COUNT],
-        pushes=records.pushes[::-1][:MAXIMUM_ROW_COUNT],
-        mail=records.mail[::-1][:MAXIMUM_ROW_COUNT],
+        messages=messages[::-1][:MAX_ROW_COUNT],
+        pushes=records.pushes[::-1][:MAX_ROW_COUNT],
+        mail=records.mail[::-1][:MAX_ROW_COUNT],
         profile_rows=list_profile_rows(state, context, phone_digits),
         country_names=COUNTRY_NAMES,
         faults=[fault for fault in state.faults if fault.call_count != 0],
@@ -72,7 +72,7 @@ def list_profile_rows(state: FakeState, context: AppContext, phone_digits: str) 
             .join(User, User.id == Esim.owner_user_id)
             .where(User.phone.contains(phone_digits), Esim.iccid.is_not(None))
             .order_by(Esim.created_at.desc())
-            .limit(MAXIMUM_ROW_COUNT)
+            .limit(MAX_ROW_COUNT)
         ).all()
     with state.lock:
         return [

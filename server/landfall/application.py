@@ -27,12 +27,12 @@ from landfall.request_limits import RequestLimitMiddleware
 from landfall.schemas import ErrorResponse
 from landfall.support.router import SUPPORT_REQUESTS_PATH
 from landfall.support.router import router as support_router
-from landfall.support.screenshots import MAXIMUM_SCREENSHOT_BYTES
+from landfall.support.screenshots import MAX_SCREENSHOT_BYTES
 from landfall.usage.router import router as usage_router
 
 BODY_LIMITS_IN_BYTES = {
     # Twice the screenshot's limit, so that a large photo gets the error that names that limit.
-    SUPPORT_REQUESTS_PATH: 2 * MAXIMUM_SCREENSHOT_BYTES,
+    SUPPORT_REQUESTS_PATH: 2 * MAX_SCREENSHOT_BYTES,
     "/webhooks/": 1_000_000,
     "": 64_000,
 }

@@ -15,10 +15,10 @@ from landfall.settings import Settings
 
 RUN_DUE_JOBS_TASK = "jobs.run_due_jobs"
 REDIS_TIMEOUT_SECONDS = 2
-MAXIMUM_QUEUED_COMMITS = 1000
-MAXIMUM_TASKS_PER_COMMIT = 8
+MAX_QUEUED_COMMITS = 1000
+MAX_TASKS_PER_COMMIT = 8
 # A worker holds a countdown task in memory, so jobs with a longer delay are left to beat.
-MAXIMUM_COUNTDOWN = timedelta(seconds=30)
+MAX_COUNTDOWN = timedelta(seconds=30)
 
 logger = structlog.get_logger()
 
@@ -70,7 +70,7 @@ class CommitPublisher:
         self._celery.conf.broker_transport_options["max_retries"] = 0
         self._channel = get_change_channel(settings)
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="commit-publisher")
-        self._queue_slots = BoundedSemaphore(MAXIMUM_QUEUED_COMMITS)
+        self._queue_slots = BoundedSemaphore(MAX_QUEUED_COMMITS)
 
     def submit(self, effects: CommitEffects) -> None:
         if not effects.job_delays and not effects.topics_by_user:
@@ -88,8 +88,8 @@ class CommitPublisher:
         try:
             if effects.topics_by_user:
                 self._redis.publish(self._channel, to_json(effects.topics_by_user))
-            for delay in sorted(effects.job_delays)[:MAXIMUM_TASKS_PER_COMMIT]:
-                if delay <= MAXIMUM_COUNTDOWN:
+            for delay in sorted(effects.job_delays)[:MAX_TASKS_PER_COMMIT]:
+                if delay <= MAX_COUNTDOWN:
                     countdown = delay.total_seconds()
                     self._celery.send_task(RUN_DUE_JOBS_TASK, countdown=countdown, retry=False)
         except Exception:

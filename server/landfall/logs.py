@@ -10,7 +10,7 @@ from structlog.typing import EventDict, ExcInfo, Processor, WrappedLogger
 
 from landfall.settings import Settings
 
-MAXIMUM_DESCRIPTION_LENGTH = 300
+MAX_DESCRIPTION_LENGTH = 300
 # Phone numbers, ICCIDs, sign-in codes, activation strings and tokens. UUIDs are kept.
 SENSITIVE_TEXT_PATTERN = re.compile(
     r"(?P<uuid>\b[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}\b)"
@@ -27,7 +27,7 @@ def redact_text(text: str) -> str:
 def describe_exception(exception: BaseException) -> str:
     """Return the type and first line only: PostgreSQL and Pydantic quote values on later lines."""
     first_line = str(exception).partition("\n")[0]
-    return f"{type(exception).__name__}: {redact_text(first_line)}"[:MAXIMUM_DESCRIPTION_LENGTH]
+    return f"{type(exception).__name__}: {redact_text(first_line)}"[:MAX_DESCRIPTION_LENGTH]
 
 
 def format_exception(exc_info: ExcInfo) -> str:

@@ -15,7 +15,7 @@ def now_utc() -> datetime:
     return datetime.now(UTC)
 
 
-def string_enum(enum_class: type[enum.Enum]) -> Enum:
+def build_enum_type(enum_class: type[enum.Enum]) -> Enum:
     """Return a column type that stores members' values as text, so new ones need no migration."""
     return Enum(
         enum_class,
@@ -38,7 +38,7 @@ class Base(DeclarativeBase):
     type_annotation_map = {  # noqa: RUF012 (SQLAlchemy declares it as a ClassVar)
         str: Text,
         datetime: DateTime(timezone=True),
-        enum.Enum: string_enum(enum.Enum),
+        enum.Enum: build_enum_type(enum.Enum),
     }
 
 

@@ -15,7 +15,7 @@ from sqlalchemy import Row, Select, SQLColumnExpression, tuple_
 from landfall.errors import InvalidFieldError
 
 DEFAULT_PAGE_SIZE = 20
-MAXIMUM_PAGE_SIZE = 100
+MAX_PAGE_SIZE = 100
 
 SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 RowT = TypeVar("RowT", bound=Row[*tuple[Any, ...]])
@@ -31,7 +31,7 @@ class PageRequest:
 
 async def parse_page_request(
     cursor: Annotated[str | None, Query(max_length=200)] = None,
-    limit: Annotated[int, Query(ge=1, le=MAXIMUM_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> PageRequest:
     if not cursor:
         return PageRequest(limit)

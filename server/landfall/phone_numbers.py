@@ -11,7 +11,7 @@ from pydantic import AfterValidator, Field
 from landfall.errors import ApiError
 from landfall.i18n import N_
 
-MAXIMUM_PHONE_INPUT_LENGTH = 64
+MAX_PHONE_INPUT_LENGTH = 64
 COUNTRY_CACHE_SIZE = 10_000
 MOBILE_TYPES = (PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE)
 
@@ -94,5 +94,5 @@ def format_phone(phone: str) -> str:
 
 
 MobilePhone = Annotated[
-    str, Field(max_length=MAXIMUM_PHONE_INPUT_LENGTH), AfterValidator(normalize_mobile_phone)
+    str, Field(max_length=MAX_PHONE_INPUT_LENGTH), AfterValidator(normalize_mobile_phone)
 ]

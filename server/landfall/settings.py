@@ -15,16 +15,16 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-MINIMUM_SECRET_LENGTH = 32
-MINIMUM_SECRET_DISTINCT_CHARACTERS = 10
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 10
 
 
 def reject_weak_secret(secret: SecretStr) -> SecretStr:
     value = secret.get_secret_value()
-    if len(value) < MINIMUM_SECRET_LENGTH or len(set(value)) < MINIMUM_SECRET_DISTINCT_CHARACTERS:
+    if len(value) < MIN_SECRET_LENGTH or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS:
         raise ValueError(
-            f"must have at least {MINIMUM_SECRET_LENGTH} characters, "
-            f"{MINIMUM_SECRET_DISTINCT_CHARACTERS} of them distinct"
+            f"must have at least {MIN_SECRET_LENGTH} characters, "
+            f"{MIN_SECRET_DISTINCT_CHARACTERS} of them distinct"
         )
     return secret
 

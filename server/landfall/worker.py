@@ -23,7 +23,7 @@ from landfall.models import now_utc
 WORKER_THREAD_COUNT = 8
 OUTBOX_POLL_INTERVAL = timedelta(seconds=5)
 # Bounds how long a backlog can delay a graceful shutdown or a periodic task.
-MAXIMUM_TASK_DURATION = timedelta(seconds=5)
+MAX_TASK_DURATION = timedelta(seconds=5)
 
 
 def create_worker(context: AppContext) -> Celery:
@@ -38,7 +38,7 @@ def create_worker(context: AppContext) -> Celery:
     )
 
     def run_due_jobs(context: AppContext) -> None:
-        deadline = now_utc() + MAXIMUM_TASK_DURATION
+        deadline = now_utc() + MAX_TASK_DURATION
         while job := claim_due_job(context):
             run_job(context, job)
             if now_utc() >= deadline:

@@ -8,7 +8,7 @@ import landfall.worker  # noqa: F401 (registers the job handlers)
 from landfall.application import create_app
 from landfall.broker import get_redis_prefix
 from landfall.context import create_context
-from landfall.jobs.errors import JobNeedsAgent, JobPending
+from landfall.jobs.errors import JobNeedsAgentError, JobPendingError
 from landfall.jobs.runner import claim_due_job, run_job
 from landfall.models import now_utc
 from landfall.providers.errors import ProviderError
@@ -70,7 +70,9 @@ def run_jobs(context):
     def run_due_jobs():
         while job := claim_due_job(context):
             error = run_job(context, job)
-            if error and not isinstance(error, ProviderError | JobPending | JobNeedsAgent):
+            if error and not isinstance(
+                error, ProviderError | JobPendingError | JobNeedsAgentError
+            ):
                 raise error
 
     return run_due_jobs

@@ -23,8 +23,8 @@ class StaleFormError(ForbiddenError):
 
 
 @dataclass(frozen=True)
-class Visit:
-    """A signed-in agent's request."""
+class AgentContext:
+    """The signed-in agent of a request, and the CSRF token for the forms of its page."""
 
     agent: Agent
     csrf_token: str
@@ -46,12 +46,12 @@ def set_session_cookie(response: Response, settings: Settings, token: str) -> No
     )
 
 
-def require_agent(context: ContextDep, token: CookieToken = "") -> Visit:
+def require_agent(context: ContextDep, token: CookieToken = "") -> AgentContext:
     with context.database.begin() as session:
         agent = find_signed_in_agent(session, context.settings, token)
     if agent is None:
         raise InvalidSessionError
-    return Visit(agent, compute_csrf_token(context.settings, token))
+    return AgentContext(agent, compute_csrf_token(context.settings, token))
 
 
 async def require_csrf_token(
@@ -62,4 +62,4 @@ async def require_csrf_token(
         raise StaleFormError
 
 
-VisitDep = Annotated[Visit, Depends(require_agent)]
+AgentContextDep = Annotated[AgentContext, Depends(require_agent)]

@@ -15,7 +15,7 @@ from landfall.models import now_utc
 from landfall.rate_limits import consume_rate_limit, reset_rate_limit
 from landfall.settings import Settings
 
-MINIMUM_PASSWORD_LENGTH = 12
+MIN_PASSWORD_LENGTH = 12
 SESSION_LIFETIME = timedelta(hours=12)
 FAILED_SIGN_INS_PER_AGENT = 5
 FAILED_SIGN_IN_WINDOW = timedelta(minutes=15)
@@ -51,8 +51,8 @@ def disable_agent(session: Session, agent: Agent) -> None:
 
 def save_agent(session: Session, email: str, password: str) -> Agent:
     """Create the agent, or replace their password and end their sessions."""
-    if len(password) < MINIMUM_PASSWORD_LENGTH:
-        raise ValueError(f"password must have at least {MINIMUM_PASSWORD_LENGTH} characters")
+    if len(password) < MIN_PASSWORD_LENGTH:
+        raise ValueError(f"password must have at least {MIN_PASSWORD_LENGTH} characters")
     if agent := find_agent(session, email):
         disable_agent(session, agent)
     else:

@@ -24,7 +24,7 @@ from landfall.settings import Settings
 from landfall.users.models import User
 from landfall.users.service import hash_phone
 
-MAXIMUM_LIST_LENGTH = 100
+MAX_LIST_LENGTH = 100
 RECEIPT_NUMBER_PATTERN = re.compile(r"LF-?(\d{1,9})", re.IGNORECASE)
 ORDER_ID_PREFIX_PATTERN = re.compile(r"#?([0-9a-f]{8})", re.IGNORECASE)
 AWAITS_APPROVAL = (Order.status == OrderStatus.REFUND_REQUESTED) & Order.refund_approved_at.is_(
@@ -61,7 +61,7 @@ def select_orders(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
 
 def list_refund_queue(session: Session) -> Rows:
     statement = select_orders(AWAITS_APPROVAL).order_by(Order.refund_requested_at)
-    return session.execute(statement.limit(MAXIMUM_LIST_LENGTH)).all()
+    return session.execute(statement.limit(MAX_LIST_LENGTH)).all()
 
 
 def count_refund_queue(session: Session) -> int:
@@ -97,7 +97,7 @@ def list_customer_orders(
 
 def list_customer_esims(session: Session, user_id: UUID) -> Sequence[Esim]:
     statement = select(Esim).filter_by(owner_user_id=user_id).order_by(Esim.created_at.desc())
-    return session.scalars(statement.limit(MAXIMUM_LIST_LENGTH)).all()
+    return session.scalars(statement.limit(MAX_LIST_LENGTH)).all()
 
 
 def list_customer_companions(session: Session, user_id: UUID) -> Sequence[Companion]:
@@ -115,7 +115,7 @@ def list_audit_entries(
 
 def list_failed_jobs(session: Session, *conditions: ColumnElement[bool]) -> Sequence[Job]:
     statement = select(Job).where(Job.status == JobStatus.FAILED, *conditions)
-    return session.scalars(statement.order_by(Job.finished_at).limit(MAXIMUM_LIST_LENGTH)).all()
+    return session.scalars(statement.order_by(Job.finished_at).limit(MAX_LIST_LENGTH)).all()
 
 
 def find_order(session: Session, text: str) -> Order | None:

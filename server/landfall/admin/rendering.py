@@ -10,7 +10,7 @@ from fastapi.responses import RedirectResponse
 from fastapi.routing import APIRoute
 from pydantic import AfterValidator, StringConstraints
 
-from landfall.admin.access import Visit
+from landfall.admin.access import AgentContext
 from landfall.admin.models import AuditAction
 from landfall.error_handlers import DATABASE_OUTAGE_ERRORS, convert_exception
 from landfall.errors import ApiError, InvalidSessionError
@@ -64,7 +64,7 @@ class PageRoute(APIRoute):
 
 def render_admin_page(
     template_name: str,
-    visit: Visit | None,
+    agent_context: AgentContext | None,
     status_code: int = 200,
     /,
     **values: Any,  # noqa: ANN401 (template values)
@@ -73,7 +73,7 @@ def render_admin_page(
         "landfall.admin",
         template_name,
         status_code=status_code,
-        visit=visit,
+        agent_context=agent_context,
         now=now_utc(),
         action_labels=ACTION_LABELS,
         format_money=format_money,

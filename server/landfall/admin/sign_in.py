@@ -4,8 +4,8 @@ from fastapi import APIRouter, Depends, Form, Response
 
 from landfall.admin.access import (
     COOKIE_NAME,
+    AgentContextDep,
     CookieToken,
-    VisitDep,
     compute_csrf_token,
     require_agent,
     require_csrf_token,
@@ -61,10 +61,12 @@ def create_agent_session(
 
 
 @router.post("/sign-out", dependencies=[Depends(require_agent), Depends(require_csrf_token)])
-def delete_agent_session(visit: VisitDep, token: CookieToken, context: ContextDep) -> Response:
+def delete_agent_session(
+    agent_context: AgentContextDep, token: CookieToken, context: ContextDep
+) -> Response:
     with context.database.begin() as session:
         end_session(session, context.settings, token)
-        session.add(AuditEntry(agent_id=visit.agent.id, action=AuditAction.SIGN_OUT))
+        session.add(AuditEntry(agent_id=agent_context.agent.id, action=AuditAction.SIGN_OUT))
     response = redirect_to("/admin/sign-in")
     response.delete_cookie(COOKIE_NAME, path="/admin")
     return response

@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from landfall.admin import queries
-from landfall.admin.access import VisitDep
+from landfall.admin.access import AgentContextDep
 from landfall.admin.models import AuditAction, AuditEntry
 from landfall.admin.rendering import PageRoute, render_admin_page
 from landfall.delivery.back_office import list_stalled_deliveries
@@ -25,13 +25,13 @@ router = APIRouter(route_class=PageRoute)
 
 @router.get("")
 def show_refund_queue(
-    visit: VisitDep, context: ContextDep, done: AuditAction | None = None
+    agent_context: AgentContextDep, context: ContextDep, done: AuditAction | None = None
 ) -> Response:
     with context.database.begin() as session:
         rows = queries.list_refund_queue(session)
         return render_admin_page(
             "refunds.html",
-            visit,
+            agent_context,
             done=done,
             rows=rows,
             queue_length=queries.count_refund_queue(session),
@@ -41,12 +41,12 @@ def show_refund_queue(
 
 @router.get("/problems")
 def show_problems(
-    visit: VisitDep, context: ContextDep, done: AuditAction | None = None
+    agent_context: AgentContextDep, context: ContextDep, done: AuditAction | None = None
 ) -> Response:
     with context.database.begin() as session:
         return render_admin_page(
             "problems.html",
-            visit,
+            agent_context,
             done=done,
             deliveries=list_stalled_deliveries(session),
             jobs=queries.list_failed_jobs(session),
@@ -57,7 +57,7 @@ def show_problems(
 @router.get("/customers/{user_id}")
 def show_customer(
     user_id: UUID,
-    visit: VisitDep,
+    agent_context: AgentContextDep,
     context: ContextDep,
     page: PageDep,
     done: AuditAction | None = None,
@@ -69,7 +69,7 @@ def show_customer(
         )
         return render_admin_page(
             "customer.html",
-            visit,
+            agent_context,
             done=done,
             user=queries.get_or_404(session, User, user_id),
             history=queries.summarize_refunds(session, [user_id]).get(user_id),
@@ -83,7 +83,10 @@ def show_customer(
 
 @router.get("/orders/{order_id}")
 def show_order(
-    order_id: UUID, visit: VisitDep, context: ContextDep, done: AuditAction | None = None
+    order_id: UUID,
+    agent_context: AgentContextDep,
+    context: ContextDep,
+    done: AuditAction | None = None,
 ) -> Response:
     with context.database.begin() as session:
         row = session.execute(queries.select_orders(Order.id == order_id)).first()
@@ -91,7 +94,7 @@ def show_order(
             raise NotFoundError
         return render_admin_page(
             "order.html",
-            visit,
+            agent_context,
             done=done,
             row=row,
             history=queries.summarize_refunds(session, [row.User.id]).get(row.User.id),
@@ -103,7 +106,7 @@ def show_order(
 
 
 @router.get("/audit")
-def show_audit_log(visit: VisitDep, context: ContextDep, page: PageDep) -> Response:
+def show_audit_log(agent_context: AgentContextDep, context: ContextDep, page: PageDep) -> Response:
     with context.database.begin() as session:
         entries, next_cursor = queries.list_audit_entries(session, page)
-    return render_admin_page("audit.html", visit, entries=entries, next_cursor=next_cursor)
+    return render_admin_page("audit.html", agent_context, entries=entries, next_cursor=next_cursor)

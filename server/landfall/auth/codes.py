@@ -32,7 +32,7 @@ from landfall.users.service import hash_phone
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
 RESEND_DELAY = timedelta(seconds=30)
-MAXIMUM_ATTEMPTS = 5
+MAX_ATTEMPTS = 5
 
 # No work factor protects a million possible codes. The key of `compute_keyed_hash` does.
 code_hasher = CryptContext(["pbkdf2_sha256"], pbkdf2_sha256__default_rounds=1000)
@@ -107,11 +107,11 @@ def consume_code(context: AppContext, phone: str, code: str) -> None:
         stored = session.get(SignInCode, hash_phone(context.settings, phone), with_for_update=True)
         if stored is None or stored.expires_at <= now_utc():
             raise CodeExpiredError
-        if stored.attempt_count >= MAXIMUM_ATTEMPTS:
+        if stored.attempt_count >= MAX_ATTEMPTS:
             raise TooManyAttemptsError
         if code_hasher.verify(keyed_code, stored.code_hash):
             session.delete(stored)
             return
         stored.attempt_count += 1
     # Raised after the commit, so that the attempt stays counted.
-    raise WrongCodeError if stored.attempt_count < MAXIMUM_ATTEMPTS else TooManyAttemptsError
+    raise WrongCodeError if stored.attempt_count < MAX_ATTEMPTS else TooManyAttemptsError

@@ -23,7 +23,7 @@ FEATURED_DESTINATION_IDS = (
 FEATURED_RANKS = {slug: rank for rank, slug in enumerate(FEATURED_DESTINATION_IDS, start=1)}
 
 
-class DestinationNotFound(NotFoundError):
+class DestinationNotFoundError(NotFoundError):
     code = "destination_not_found"
     message = N_("We don't have plans for this destination.")
 
@@ -55,5 +55,5 @@ def load_plans(connection: Connection, destination_id: str) -> schemas.PlanList:
         .order_by(Plan.data_mb, Plan.validity_days, Plan.id)
     ).all()
     if not rows:
-        raise DestinationNotFound
+        raise DestinationNotFoundError
     return schemas.PlanList(items=[schemas.Plan.model_validate(row) for row in rows if row.active])

@@ -15,7 +15,7 @@ from landfall.providers.supplier import CatalogPackage, EsimSupplier, Technology
 # Countries that are reported to block travel eSIM stores or profile downloads.
 INSTALL_BEFORE_TRAVEL_COUNTRIES = frozenset({"AE", "CN", "OM", "TR"})
 # A supplier's own total is wrong too when its outage hides packages, so a large drop is suspect.
-MAXIMUM_REMOVED_FRACTION = 0.2
+MAX_REMOVED_FRACTION = 0.2
 
 
 class IncompleteCatalogError(Exception):
@@ -34,7 +34,7 @@ def sync_catalog(context: AppContext, *, allow_mass_removal: bool = False) -> Sy
         session.execute(select(func.pg_advisory_xact_lock(func.hashtext("catalog.sync"))))
         active_ids = set(session.scalars(select(Plan.id).where(Plan.active)))
         removed_ids = active_ids - {package.id for package in packages}
-        if len(removed_ids) > len(active_ids) * MAXIMUM_REMOVED_FRACTION and not allow_mass_removal:
+        if len(removed_ids) > len(active_ids) * MAX_REMOVED_FRACTION and not allow_mass_removal:
             raise IncompleteCatalogError(
                 f"the reply lacks {len(removed_ids)} of {len(active_ids)} active plans; "
                 "run sync-catalog --allow-mass-removal if that is intended"

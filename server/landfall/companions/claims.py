@@ -83,7 +83,9 @@ def list_offered_plans(details: CompanionDetails) -> list[OfferedPlan]:
 def claim_by_token(session: Session, settings: Settings, user_id: UUID, token: str) -> ClaimResult:
     user = lock_user(session, user_id)
     token_hash = hash_claim_token(settings, token)
-    return claim(session, user, lock_companion(session, Companion.claim_token_hash == token_hash))
+    return claim_locked_esim(
+        session, user, lock_companion(session, Companion.claim_token_hash == token_hash)
+    )
 
 
 def claim_by_id(session: Session, user_id: UUID, companion_id: UUID) -> ClaimResult:
@@ -91,10 +93,10 @@ def claim_by_id(session: Session, user_id: UUID, companion_id: UUID) -> ClaimRes
     locked = lock_companion(
         session, Companion.id == companion_id, Companion.phone_hash == user.phone_hash
     )
-    return claim(session, user, locked)
+    return claim_locked_esim(session, user, locked)
 
 
-def claim(session: Session, user: User, locked: LockedCompanion | None) -> ClaimResult:
+def claim_locked_esim(session: Session, user: User, locked: LockedCompanion | None) -> ClaimResult:
     if user.deleted_at is not None:
         raise InvalidSessionError
     if locked is None or locked.esim is None:

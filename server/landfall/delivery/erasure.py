@@ -10,7 +10,7 @@ from landfall.context import AppContext
 from landfall.delivery.jobs import RevokeEsim
 from landfall.esims.models import Esim, EsimProfile, PlanInstance, UsageReading
 from landfall.esims.service import lock_esim, lock_esims
-from landfall.jobs.errors import JobPending
+from landfall.jobs.errors import JobPendingError
 from landfall.jobs.outbox import enqueue_job
 from landfall.live.changes import publish_change
 from landfall.live.topics import Topic
@@ -58,7 +58,7 @@ def revoke_esim(context: AppContext, esim_id: UUID) -> None:
     with context.database.begin() as session:
         esim = lock_esim(session, Esim.id == esim_id)
         if esim.replacement_pending or session.scalar(select(has_open_delivery)):
-            raise JobPending("the supplier is still provisioning this eSIM")
+            raise JobPendingError("the supplier is still provisioning this eSIM")
     if esim.iccid is not None:
         context.providers.supplier.revoke_profile(
             esim.iccid, idempotency_key=f"{esim_id}:revoke-profile"

@@ -14,7 +14,7 @@ from landfall.esims.activation import (
 )
 from landfall.esims.models import Esim, EsimProfile
 from landfall.esims.service import lock_esim, publish_to_owner
-from landfall.jobs.errors import JobNeedsAgent, JobPending
+from landfall.jobs.errors import JobNeedsAgentError, JobPendingError
 from landfall.jobs.outbox import enqueue_job
 from landfall.live.topics import Topic
 from landfall.notifications.kinds import NotificationKind
@@ -34,10 +34,10 @@ def issue_profile(context: AppContext, esim: Esim, order_id: UUID) -> None:
         if esim.iccid is not None:
             return
         if esim.invalid_profile_count != attempt_index:
-            raise JobPending("another job has rejected this profile")
+            raise JobPendingError("another job has rejected this profile")
         problem = store_profile(session, context.settings, esim, profile, order_id)
     if problem:
-        raise JobNeedsAgent(problem)
+        raise JobNeedsAgentError(problem)
 
 
 def replace_profile(context: AppContext, esim_id: UUID) -> None:
@@ -60,7 +60,7 @@ def replace_profile(context: AppContext, esim_id: UUID) -> None:
             # The packages have moved to the unusable profile, so a retry must replace that one.
             register_iccid(session, esim, iccid)
     if problem:
-        raise JobNeedsAgent(problem)
+        raise JobNeedsAgentError(problem)
 
 
 def store_profile(

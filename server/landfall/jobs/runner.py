@@ -7,7 +7,7 @@ from sqlalchemy import literal, select, update
 
 from landfall.context import AppContext
 from landfall.database import get_commit_effects
-from landfall.jobs.errors import JobNeedsAgent, JobPending
+from landfall.jobs.errors import JobNeedsAgentError, JobPendingError
 from landfall.jobs.models import Job, JobStatus
 from landfall.jobs.registry import job_handlers
 from landfall.logs import describe_exception
@@ -16,11 +16,11 @@ from landfall.providers.errors import ProviderUnavailableError, ProvisioningPend
 
 LEASE_DURATION = timedelta(seconds=60)
 RETRY_PERIOD = timedelta(days=1)
-MINIMUM_RETRY_DELAY = timedelta(seconds=1)
-MAXIMUM_RETRY_DELAY = timedelta(minutes=15)
+MIN_RETRY_DELAY = timedelta(seconds=1)
+MAX_RETRY_DELAY = timedelta(minutes=15)
 POLL_DELAY_FRACTION = 0.1
-MAXIMUM_POLL_DELAY = timedelta(minutes=1)
-PENDING_ERRORS = (JobPending, ProvisioningPendingError)
+MAX_POLL_DELAY = timedelta(minutes=1)
+PENDING_ERRORS = (JobPendingError, ProvisioningPendingError)
 
 logger = structlog.get_logger()
 
@@ -48,12 +48,12 @@ def claim_due_job(context: AppContext) -> Job | None:
 def calculate_retry_delay(error: Exception, job_age: timedelta) -> timedelta:
     """Back off exponentially: a failed job waits as long again as it has already waited."""
     if isinstance(error, PENDING_ERRORS):
-        delay = min(job_age * POLL_DELAY_FRACTION, MAXIMUM_POLL_DELAY)
+        delay = min(job_age * POLL_DELAY_FRACTION, MAX_POLL_DELAY)
     else:
-        delay = min(job_age, MAXIMUM_RETRY_DELAY)
+        delay = min(job_age, MAX_RETRY_DELAY)
     if isinstance(error, ProviderUnavailableError) and error.retry_after_seconds:
         delay = max(delay, timedelta(seconds=error.retry_after_seconds))
-    return max(delay, MINIMUM_RETRY_DELAY)
+    return max(delay, MIN_RETRY_DELAY)
 
 
 def record_result(context: AppContext, job: Job, error: Exception | None) -> None:
@@ -66,7 +66,7 @@ def record_result(context: AppContext, job: Job, error: Exception | None) -> Non
             session.execute(statement.values(status=JobStatus.DONE, finished_at=now))
             return
         statement = statement.values(last_error=describe_exception(error))
-        if isinstance(error, JobNeedsAgent) or job_age >= RETRY_PERIOD:
+        if isinstance(error, JobNeedsAgentError) or job_age >= RETRY_PERIOD:
             logger.error("job_needs_agent")
             session.execute(statement.values(status=JobStatus.FAILED, finished_at=now))
         else:

@@ -9,7 +9,7 @@ from sqlalchemy import delete, or_, select, tuple_, update
 from sqlalchemy.orm import Session
 
 from landfall.context import AppContext
-from landfall.jobs.errors import JobPending
+from landfall.jobs.errors import JobPendingError
 from landfall.jobs.runner import LEASE_DURATION
 from landfall.models import now_utc
 from landfall.notifications.kinds import CHANNELS, NotificationKind
@@ -49,7 +49,7 @@ def send_pending_pushes(context: AppContext, push_token_ids: Sequence[UUID]) -> 
         raise ProviderUnavailableError(f"send_pushes failed for {failed_count} tokens")
     with context.database.begin() as session:
         if load_pending_pushes(session, list(set(push_token_ids) - set(leased_ids))):
-            raise JobPending("another worker holds the lease of a token")
+            raise JobPendingError("another worker holds the lease of a token")
 
 
 def lease_tokens(session: Session, push_token_ids: Sequence[UUID]) -> Sequence[UUID]:

@@ -17,7 +17,11 @@ from landfall.i18n import Locale
 from landfall.jobs.outbox import enqueue_job
 from landfall.live.changes import publish_change
 from landfall.live.topics import Topic
-from landfall.orders.errors import CheckoutInProgress, IdempotencyKeyReused, PriceChanged
+from landfall.orders.errors import (
+    CheckoutInProgressError,
+    IdempotencyKeyReusedError,
+    PriceChangedError,
+)
 from landfall.orders.jobs import ExpireOrder, PollPayment
 from landfall.orders.models import ORDER_TIMEOUT, Order, OrderKind, OrderStatus
 from landfall.orders.payments import cancel_pending_order, open_payment
@@ -27,7 +31,7 @@ from landfall.orders.transitions import mark_order_paid, move_order_credit
 from landfall.referrals.service import lock_buyer
 
 PAYMENT_POLL_INTERVAL = timedelta(seconds=10)
-MAXIMUM_RESERVATION_ATTEMPTS = 3
+MAX_RESERVATION_ATTEMPTS = 3
 
 
 def hash_request(request: OrderRequest) -> str:
@@ -44,7 +48,7 @@ def find_repeated_order(
         select(Order).where(Order.user_id == user_id, Order.idempotency_key == idempotency_key)
     )
     if order and order.request_hash != hash_request(request):
-        raise IdempotencyKeyReused
+        raise IdempotencyKeyReusedError
     return order
 
 
@@ -84,7 +88,7 @@ def reserve_order(
     context: AppContext, user_id: UUID, idempotency_key: str, request: OrderRequest, locale: Locale
 ) -> Order:
     """Return the order of `idempotency_key`, which is created once no other order is pending."""
-    for _ in range(MAXIMUM_RESERVATION_ATTEMPTS):
+    for _ in range(MAX_RESERVATION_ATTEMPTS):
         with context.database.begin() as session:
             if lock_buyer(session, user_id).deleted_at:
                 raise InvalidSessionError
@@ -92,7 +96,7 @@ def reserve_order(
                 return order
             purchase = prepare_purchase(session, context.settings, user_id, request)
             if purchase.quote.total_cents != request.expected_total_cents:
-                raise PriceChanged(details={"quote": purchase.quote})
+                raise PriceChangedError(details={"quote": purchase.quote})
             if purchase.pending_order_id is None:
                 order = build_order(
                     purchase,
@@ -105,7 +109,7 @@ def reserve_order(
                 return order
         # The earlier order may turn out to be paid, so the next attempt calculates the price anew.
         cancel_pending_order(context, purchase.pending_order_id)
-    raise CheckoutInProgress
+    raise CheckoutInProgressError
 
 
 def check_out(

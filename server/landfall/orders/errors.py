@@ -2,41 +2,41 @@ from landfall.errors import ConflictError, ForbiddenError, NotFoundError, Unavai
 from landfall.i18n import N_
 
 
-class OrderNotFound(NotFoundError):
+class OrderNotFoundError(NotFoundError):
     code = "order_not_found"
     message = N_("We couldn't find this order.")
 
 
-class PlanNotFound(NotFoundError):
+class PlanNotFoundError(NotFoundError):
     code = "plan_not_found"
     message = N_("We couldn't find this plan.")
 
 
-class PlanUnavailable(ConflictError):
+class PlanUnavailableError(ConflictError):
     code = "plan_unavailable"
     message = N_("This plan is no longer on sale. Please choose another.")
 
 
-class PriceChanged(ConflictError):
+class PriceChangedError(ConflictError):
     code = "price_changed"
     message = N_("The total has changed. Please check it and confirm again.")
 
 
-class IdempotencyKeyReused(ConflictError):
+class IdempotencyKeyReusedError(ConflictError):
     code = "idempotency_key_reused"
     message = N_("This checkout was started for a different order. Please go back and try again.")
 
 
-class CheckoutInProgress(ConflictError):
+class CheckoutInProgressError(ConflictError):
     code = "checkout_in_progress"
     message = N_("Another checkout is in progress on your account. Please try again.")
 
 
-class PurchasesSuspended(ForbiddenError):
+class PurchasesSuspendedError(ForbiddenError):
     code = "purchases_suspended"
     message = N_("Purchases are paused on your account. Please contact support.")
 
 
-class PaymentUnavailable(UnavailableError):
+class PaymentUnavailableError(UnavailableError):
     code = "payment_unavailable"
     message = N_("We can't reach our payment provider. Please try again in a moment.")

@@ -6,7 +6,7 @@ from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from landfall.context import AppContext
-from landfall.jobs.errors import JobPending
+from landfall.jobs.errors import JobPendingError
 from landfall.live.changes import publish_change
 from landfall.live.topics import Topic
 from landfall.models import now_utc
@@ -29,7 +29,7 @@ def refund_at_provider(context: AppContext, payment_ref: str, payout: Payout) ->
         idempotency_key=f"{payout.order_id}:refund:{payout.failure_count}",
     )
     if refund.status is RefundStatus.PENDING:
-        raise JobPending(f"refund {refund.refund_ref} is pending at the provider")
+        raise JobPendingError(f"refund {refund.refund_ref} is pending at the provider")
     if refund.status is RefundStatus.FAILED:
         with context.database.begin() as session:
             # Two workers that saw the same failure must move to the same next key.

@@ -12,7 +12,7 @@ from landfall.context import AppContext
 from landfall.esims.models import Esim, PlanInstance
 from landfall.models import now_utc
 from landfall.orders import schemas
-from landfall.orders.errors import OrderNotFound
+from landfall.orders.errors import OrderNotFoundError
 from landfall.orders.models import CLOSED_STATUSES, ORDER_TIMEOUT, Order, OrderStatus, Payout
 from landfall.orders.receipt_links import create_receipt_url, format_receipt_number
 from landfall.orders.schemas import DeliveryStatus
@@ -100,7 +100,7 @@ def load_order(
 ) -> schemas.Order:
     row = connection.execute(ORDER_STATEMENT, {**bind_user(user), "order_id": order_id}).first()
     if row is None:
-        raise OrderNotFound
+        raise OrderNotFoundError
     return describe_order(settings, row)
 
 
@@ -137,6 +137,6 @@ def load_orders(
 
 
 def read_order(context: AppContext, user: CurrentUser, order_id: UUID) -> schemas.Order:
-    """Load the order for a write route, or raise `OrderNotFound` if `user` is not its buyer."""
+    """Load the order for a write route. Raise `OrderNotFoundError` unless `user` bought it."""
     with context.database.connect() as connection:
         return load_order(connection, context.settings, user, order_id)

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from landfall.catalog.models import Plan
 from landfall.credit.service import calculate_spendable_cents
 from landfall.delivery.targets import PurchaseTarget, resolve_purchase_target
-from landfall.orders.errors import PlanNotFound, PlanUnavailable, PurchasesSuspended
+from landfall.orders.errors import PlanNotFoundError, PlanUnavailableError, PurchasesSuspendedError
 from landfall.orders.models import Order, OrderStatus
 from landfall.orders.pricing import FIRST_ORDER_DISCOUNT_PERCENT, calculate_price
 from landfall.orders.schemas import Quote, QuoteRequest
@@ -29,9 +29,9 @@ class Purchase:
 def get_plan_for_sale(session: Session, plan_id: str) -> Plan:
     plan = session.get(Plan, plan_id)
     if plan is None:
-        raise PlanNotFound
+        raise PlanNotFoundError
     if not plan.active:
-        raise PlanUnavailable
+        raise PlanUnavailableError
     return plan
 
 
@@ -51,7 +51,7 @@ def prepare_purchase(
         .where(User.id == user_id)
     ).one()
     if buyer.purchases_suspended_at:
-        raise PurchasesSuspended
+        raise PurchasesSuspendedError
 
     plan = get_plan_for_sale(session, request.plan_id)
     target = resolve_purchase_target(

@@ -11,7 +11,7 @@ from landfall.dependencies import ContextDep, LocaleDep
 from landfall.live.topics import Topic
 from landfall.orders import webhooks
 from landfall.orders.checkout import check_out
-from landfall.orders.errors import PaymentUnavailable
+from landfall.orders.errors import PaymentUnavailableError
 from landfall.orders.models import OrderStatus
 from landfall.orders.payments import cancel_pending_order
 from landfall.orders.queries import load_order, load_orders, read_order
@@ -43,7 +43,7 @@ def convert_provider_errors() -> Iterator[None]:
         yield
     except ProviderError as error:
         logger.warning("payment_provider_failed", error=str(error))
-        raise PaymentUnavailable from error
+        raise PaymentUnavailableError from error
 
 
 @router.post("/v1/quotes", tags=PURCHASE_TOPICS)

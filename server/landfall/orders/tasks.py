@@ -1,5 +1,5 @@
 from landfall.context import AppContext
-from landfall.jobs.errors import JobPending
+from landfall.jobs.errors import JobPendingError
 from landfall.jobs.outbox import enqueue_job
 from landfall.jobs.registry import handle_job
 from landfall.models import now_utc
@@ -27,7 +27,7 @@ def poll_payment(context: AppContext, job: PollPayment) -> None:
 def expire_order(context: AppContext, job: ExpireOrder) -> None:
     cancel_pending_order(context, job.order_id)
     if get_order(context, job.order_id).status is OrderStatus.PENDING:
-        raise JobPending("the provider still reports the payment as open")
+        raise JobPendingError("the provider still reports the payment as open")
 
 
 @handle_job(RecheckClosedPayment)

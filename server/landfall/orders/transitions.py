@@ -17,7 +17,7 @@ from landfall.jobs.outbox import enqueue_job
 from landfall.live.changes import publish_change
 from landfall.live.topics import Topic
 from landfall.models import now_utc
-from landfall.orders.errors import OrderNotFound
+from landfall.orders.errors import OrderNotFoundError
 from landfall.orders.jobs import RecheckClosedPayment
 from landfall.orders.models import Order, OrderStatus
 from landfall.referrals.service import credit_referral, lock_buyer
@@ -31,7 +31,7 @@ def lock_order(session: Session, order_id: UUID) -> Order:
     """Lock the order and the users whom it affects. Call this before any other lock."""
     user_id = session.scalar(select(Order.user_id).where(Order.id == order_id))
     if user_id is None:
-        raise OrderNotFound
+        raise OrderNotFoundError
     lock_buyer(session, user_id, order_id)
     return session.get_one(
         Order, order_id, with_for_update={"key_share": True}, populate_existing=True

@@ -6,7 +6,7 @@ from pydantic import ValidationError
 
 from landfall.dependencies import ContextDep, RawBodyDep
 from landfall.errors import InvalidRequestError
-from landfall.orders.errors import OrderNotFound
+from landfall.orders.errors import OrderNotFoundError
 from landfall.orders.payments import record_payment_state
 from landfall.providers.payment import PaymentEvent
 from landfall.webhooks import require_webhook_signature
@@ -19,7 +19,7 @@ def parse_order_id(text: str) -> UUID:
     try:
         return UUID(text)
     except ValueError:
-        raise OrderNotFound from None
+        raise OrderNotFoundError from None
 
 
 @router.post("/webhooks/payment", status_code=204)
@@ -31,6 +31,6 @@ def receive_payment_event(request: Request, body: RawBodyDep, context: ContextDe
         raise InvalidRequestError(details={"reason": "body is not a payment event"}) from None
     try:
         record_payment_state(context, parse_order_id(event.order_id), event)
-    except OrderNotFound:
+    except OrderNotFoundError:
         # An error status would only make the provider repeat the event.
         logger.error("payment_event_for_unknown_order", event_id=event.event_id)

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from landfall.catalog.schemas import DestinationSummary
-from landfall.referrals.codes import REFERRAL_INPUT_MAX_LENGTH
+from landfall.referrals.codes import MAX_REFERRAL_INPUT_LENGTH
 from landfall.schemas import RequestSchema, Schema
 
 
@@ -20,7 +20,7 @@ class ReferralResult(StrEnum):
 
 class ReferralCodeRequest(RequestSchema):
     code: str = Field(
-        max_length=REFERRAL_INPUT_MAX_LENGTH, description="A typed code or a pasted link."
+        max_length=MAX_REFERRAL_INPUT_LENGTH, description="A typed code or a pasted link."
     )
 
 

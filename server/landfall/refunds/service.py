@@ -20,17 +20,17 @@ from landfall.refunds.jobs import RefundOrder
 PAYOUT_JOB_NAMES = (RefundOrder.job_name, ReturnLatePayment.job_name)
 
 
-class OrderNotPaid(ConflictError):
+class OrderNotPaidError(ConflictError):
     code = "order_not_paid"
     message = N_("This order wasn't paid, so there is nothing to refund.")
 
 
-class RefundNotRequested(ConflictError):
+class RefundNotRequestedError(ConflictError):
     code = "refund_not_requested"
     message = "The buyer has not requested a refund of this order."
 
 
-class RefundNotStalled(ConflictError):
+class RefundNotStalledError(ConflictError):
     code = "refund_not_stalled"
     message = "This refund is finished, or is still being retried automatically."
 
@@ -39,7 +39,7 @@ def request_refund(session: Session, order_id: UUID) -> None:
     """Put a paid order in the agents' queue. A repeated request changes nothing."""
     order = lock_order(session, order_id)
     if order.paid_at is None:
-        raise OrderNotPaid
+        raise OrderNotPaidError
     if order.status is OrderStatus.PAID:
         order.status = OrderStatus.REFUND_REQUESTED
         order.refund_requested_at = now_utc()
@@ -50,7 +50,7 @@ def approve_refund(session: Session, order_id: UUID) -> bool:
     """Start the refund job. Return False if the refund was approved before."""
     order = lock_order(session, order_id)
     if order.refund_requested_at is None:
-        raise RefundNotRequested
+        raise RefundNotRequestedError
     if order.refund_approved_at:
         return False
     order.refund_approved_at = now_utc()
@@ -72,7 +72,7 @@ def retry_refund(session: Session, order_id: UUID) -> None:
         .with_for_update()
     )
     if job is None:
-        raise RefundNotStalled
+        raise RefundNotStalledError
     restart_job(session, job)
 
 

@@ -8,7 +8,7 @@ from landfall.errors import ApiError
 from landfall.i18n import N_
 from landfall.schemas import RequestSchema, Schema
 
-MAXIMUM_MESSAGE_LENGTH = 5000
+MAX_MESSAGE_LENGTH = 5000
 
 
 class InvalidEmailError(ApiError):
@@ -30,7 +30,7 @@ ShortText = Annotated[str, Field(max_length=200)]
 
 class SupportRequestForm(RequestSchema):
     reply_address: Annotated[str, Field(max_length=254), AfterValidator(normalize_email)]
-    message: Annotated[str, Field(min_length=1, max_length=MAXIMUM_MESSAGE_LENGTH)]
+    message: Annotated[str, Field(min_length=1, max_length=MAX_MESSAGE_LENGTH)]
     order_id: ShortText | None = None
     iccid: ShortText | None = None
     device: Annotated[ShortText | None, Field(description="Model, OS and app version")] = None

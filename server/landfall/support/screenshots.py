@@ -9,8 +9,8 @@ from fastapi import UploadFile
 from landfall.errors import ApiError, BodyTooLargeError
 from landfall.i18n import N_
 
-MAXIMUM_SCREENSHOT_MEGABYTES = 10
-MAXIMUM_SCREENSHOT_BYTES = MAXIMUM_SCREENSHOT_MEGABYTES * 1_000_000
+MAX_SCREENSHOT_MEGABYTES = 10
+MAX_SCREENSHOT_BYTES = MAX_SCREENSHOT_MEGABYTES * 1_000_000
 # Keyed by MIME subtype, which is also the stored file's extension.
 IMAGE_SIGNATURES = {
     "png": rb"\x89PNG\r\n\x1a\n",
@@ -40,9 +40,9 @@ def detect_image_subtype(content: bytes) -> str:
 
 
 async def save_screenshot(upload: UploadFile, directory: Path) -> Path:
-    content = await upload.read(MAXIMUM_SCREENSHOT_BYTES + 1)
-    if len(content) > MAXIMUM_SCREENSHOT_BYTES:
-        raise ScreenshotTooLargeError(megabytes=MAXIMUM_SCREENSHOT_MEGABYTES)
+    content = await upload.read(MAX_SCREENSHOT_BYTES + 1)
+    if len(content) > MAX_SCREENSHOT_BYTES:
+        raise ScreenshotTooLargeError(megabytes=MAX_SCREENSHOT_MEGABYTES)
     path = directory / f"screenshot-{uuid4()}.{detect_image_subtype(content)}"
     await aiofiles.os.makedirs(directory, mode=0o700, exist_ok=True)
     async with aiofiles.open(path, "wb") as file:

@@ -9,7 +9,7 @@ from landfall.support.models import SupportRequest
 from landfall.support.service import MailSupportRequest, build_mail
 from landfall.users.models import User
 
-ORPHAN_MINIMUM_AGE = timedelta(hours=1)
+MIN_ORPHAN_AGE = timedelta(hours=1)
 
 
 @handle_job(MailSupportRequest)
@@ -32,7 +32,7 @@ def mail_support_request(context: AppContext, job: MailSupportRequest) -> None:
 @run_periodically(timedelta(hours=1))
 def prune_orphaned_screenshots(context: AppContext) -> None:
     """Delete the files left by a process that was killed between the file and its row."""
-    cutoff = (now_utc() - ORPHAN_MINIMUM_AGE).timestamp()
+    cutoff = (now_utc() - MIN_ORPHAN_AGE).timestamp()
     with context.database.connect() as connection:
         names_in_use = set(connection.scalars(select(SupportRequest.screenshot_file_name)))
     for path in context.settings.upload_directory.glob("screenshot-*"):

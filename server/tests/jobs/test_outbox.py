@@ -7,7 +7,7 @@ import pytest
 from sqlalchemy import select
 
 from landfall.broker import get_redis_prefix
-from landfall.jobs.errors import JobNeedsAgent, JobPending
+from landfall.jobs.errors import JobNeedsAgentError, JobPendingError
 from landfall.jobs.models import Job
 from landfall.jobs.outbox import JobPayload, JobPriority, enqueue_job, enqueue_jobs, restart_job
 from landfall.jobs.registry import job_handlers
@@ -130,7 +130,7 @@ def test_worker_with_an_expired_lease_cannot_overwrite_the_result(context, handl
     clock.shift(timedelta(seconds=60))
     run_job(context, claim_due_job(context))
 
-    record_result(context, stale_job, JobNeedsAgent("late"))
+    record_result(context, stale_job, JobNeedsAgentError("late"))
 
     assert load_job(context).status == "done"
 
@@ -152,7 +152,7 @@ def test_retry_waits_for_the_providers_retry_after(context, handler, run_jobs, c
 
 
 def test_pending_job_polls_every_second_at_first(context, handler, run_jobs, clock):
-    handler.side_effect = JobPending
+    handler.side_effect = JobPendingError
     enqueue(context)
 
     assert collect_retry_delays(context, run_jobs, clock, 5) == [1, 1, 1, 1, 1]
@@ -172,13 +172,13 @@ def test_job_goes_to_an_agent_after_a_day(
 
 
 def test_job_that_needs_an_agent_stops_at_once(context, handler, run_jobs):
-    handler.side_effect = JobNeedsAgent("unknown package")
+    handler.side_effect = JobNeedsAgentError("unknown package")
     enqueue(context)
 
     run_jobs()
 
     job = load_job(context)
-    assert (job.status, job.last_error) == ("failed", "JobNeedsAgent: unknown package")
+    assert (job.status, job.last_error) == ("failed", "JobNeedsAgentError: unknown package")
 
 
 def test_restarted_job_gets_a_new_retry_period(context, handler, run_jobs, clock):
@@ -220,7 +220,7 @@ def test_beat_task_runs_a_job_whose_message_was_lost(context, handler):
 
 
 def test_pruning_keeps_failed_and_recent_jobs(context, handler, run_jobs, clock):
-    handler.side_effect = [None, JobNeedsAgent("stuck"), None]
+    handler.side_effect = [None, JobNeedsAgentError("stuck"), None]
     enqueue(context, SampleJob(number=1), SampleJob(number=2))
     run_jobs()
     clock.shift(timedelta(days=8))

@@ -8,8 +8,8 @@ from dev.fakes.network import build_event
 from landfall.models import now_utc
 from landfall.refunds.jobs import RefundOrder
 from landfall.refunds.service import (
-    RefundNotRequested,
-    RefundNotStalled,
+    RefundNotRequestedError,
+    RefundNotStalledError,
     record_manual_payout,
     retry_refund,
 )
@@ -118,7 +118,7 @@ def test_suspension_does_not_block_a_refund(context, client, run_jobs, user, ord
 
 
 def test_approval_needs_a_request(context, order):
-    with pytest.raises(RefundNotRequested):
+    with pytest.raises(RefundNotRequestedError):
         approve_order_refund(context, order)
 
 
@@ -225,7 +225,7 @@ def test_manual_payout_completes_the_refund_without_the_provider(
 def test_manual_payout_is_refused_while_the_job_can_still_pay(context, client, user, order):
     start_refund(context, client, user, order)
 
-    with pytest.raises(RefundNotStalled), context.database.begin() as session:
+    with pytest.raises(RefundNotStalledError), context.database.begin() as session:
         record_manual_payout(session, UUID(order["id"]), "SEPA 2041")
 
 

@@ -20,4 +20,4 @@
 {% if done is defined and done %}<p class="notice success" role="status">{{ action_labels[done] }}.</p>{% endif %}
 {% block page %}{% endblock %}
 {% endblock %}
-{% block footer %}Signed in as {{ visit.agent.email }}. Times are UTC.{% endblock %}
+{% block footer %}Signed in as {{ agent_context.agent.email }}. Times are UTC.{% endblock %}

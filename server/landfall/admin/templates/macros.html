@@ -1,4 +1,4 @@
-{% macro csrf_field() %}<input type="hidden" name="csrf_token" value="{{ visit.csrf_token }}">{% endmacro %}
+{% macro csrf_field() %}<input type="hidden" name="csrf_token" value="{{ agent_context.csrf_token }}">{% endmacro %}
 
 {% macro action_form(path, class="row") %}
 <form class="{{ class }}" method="post" action="/admin/{{ path }}">{{ csrf_field() }}{{ caller() }}</form>
