@@ -25,7 +25,12 @@ def create_temporary_database():
         yield SERVER_URL.set(database=name).render_as_string(hide_password=False)
     finally:
         with server.connect() as connection:
-            connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
+            # WITH (FORCE) needs a superuser while an autovacuum worker is connected.
+            connection.exec_driver_sql(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+                f"WHERE datname = '{name}' AND usename = current_user"
+            )
+            connection.exec_driver_sql(f"DROP DATABASE {name}")
 
 
 def create_alembic_config(database_url):
@@ -33,12 +38,22 @@ def create_alembic_config(database_url):
     return Config(path, attributes={"database_url": database_url})
 
 
-def delete_all_rows(engine):
-    """Empty every table. The replica role skips triggers, and TRUNCATE is many times slower."""
+def execute_without_triggers(engine, *statements):
+    """Run `statements` in one transaction, without the triggers that guard orders and credit."""
+    table_names = ("orders", "credit_entries")
     statements = [
-        "SET LOCAL session_replication_role = replica",
-        *(f'DELETE FROM "{name}"' for name in metadata.tables),
-        "SELECT setval(sequencename::regclass, start_value, false) FROM pg_sequences",
+        *(f"ALTER TABLE {name} DISABLE TRIGGER USER" for name in table_names),
+        *statements,
+        *(f"ALTER TABLE {name} ENABLE TRIGGER USER" for name in table_names),
     ]
     with engine.begin() as connection:
         connection.exec_driver_sql(";".join(statements))
+
+
+def delete_all_rows(engine):
+    """Empty every table. TRUNCATE is many times slower."""
+    execute_without_triggers(
+        engine,
+        *(f'DELETE FROM "{table.name}"' for table in reversed(metadata.sorted_tables)),
+        "SELECT setval(sequencename::regclass, start_value, false) FROM pg_sequences",
+    )

@@ -1,7 +1,6 @@
 """The check finds each kind of damage, and names the record."""
 
 import pytest
-from sqlalchemy import text
 from typer.testing import CliRunner
 
 from landfall.cli import cli
@@ -12,6 +11,7 @@ from landfall.invariants.provider_records import (
     UNKNOWN_PACKAGE_INVARIANT,
 )
 from landfall.invariants.service import find_violations
+from tests.helpers.database import execute_without_triggers
 from tests.helpers.orders import add_credit, add_plan, buy_plan, pay_for_plan, refund_order
 from tests.helpers.referrals import create_referee
 
@@ -32,12 +32,6 @@ def order(context, client, fakes, run_jobs, buyer):
 def run_command(context, monkeypatch):
     monkeypatch.setattr(commands, "load_context", lambda: context)
     return lambda *options: CliRunner().invoke(cli, ["check-invariants", *options])
-
-
-def execute_without_triggers(context, statement):
-    with context.database.begin() as session:
-        session.execute(text("SET LOCAL session_replication_role = replica"))
-        session.execute(text(statement))
 
 
 @pytest.mark.parametrize(
@@ -79,7 +73,7 @@ def execute_without_triggers(context, statement):
     ],
 )
 def test_damaged_row_is_found(context, order, statement, expected_invariant):
-    execute_without_triggers(context, statement)
+    execute_without_triggers(context.database.engine, statement)
 
     violations = find_violations(context, include_providers=False)
 
