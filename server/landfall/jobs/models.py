@@ -20,6 +20,9 @@ class JobPriority(IntEnum):
 
     HIGH = 0
     NORMAL = 1
+    # A job whose attempt has failed, so that one provider's timeouts do not hold up other jobs.
+    RETRY = 2
+    LOW = 3
 
 
 class Job(Base):

@@ -8,7 +8,7 @@ from sqlalchemy import literal, select, update
 from landfall.context import AppContext
 from landfall.database import get_commit_effects
 from landfall.jobs.errors import JobNeedsAgentError, JobPendingError
-from landfall.jobs.models import Job, JobStatus
+from landfall.jobs.models import Job, JobPriority, JobStatus
 from landfall.jobs.registry import job_handlers
 from landfall.logs import describe_exception
 from landfall.models import now_utc
@@ -56,6 +56,10 @@ def calculate_retry_delay(error: Exception, job_age: timedelta) -> timedelta:
     return max(delay, MIN_RETRY_DELAY)
 
 
+def calculate_retry_priority(error: Exception, priority: int) -> int:
+    return priority if isinstance(error, PENDING_ERRORS) else max(priority, JobPriority.RETRY)
+
+
 def record_result(context: AppContext, job: Job, error: Exception | None) -> None:
     now = now_utc()
     job_age = now - job.scheduled_at
@@ -71,7 +75,8 @@ def record_result(context: AppContext, job: Job, error: Exception | None) -> Non
             session.execute(statement.values(status=JobStatus.FAILED, finished_at=now))
         else:
             delay = calculate_retry_delay(error, job_age)
-            session.execute(statement.values(run_at=now + delay))
+            priority = calculate_retry_priority(error, job.priority)
+            session.execute(statement.values(run_at=now + delay, priority=priority))
             get_commit_effects(session).job_delays.append(delay)
 
 

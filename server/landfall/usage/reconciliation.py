@@ -10,7 +10,7 @@ from landfall.context import AppContext
 from landfall.esims.models import Esim, PlanInstance
 from landfall.esims.service import lock_esims
 from landfall.esims.status import PlanState
-from landfall.jobs.outbox import JobPayload, enqueue_jobs
+from landfall.jobs.outbox import JobPayload, JobPriority, enqueue_jobs
 from landfall.models import now_utc
 from landfall.providers.supplier_events import UsageEvent
 from landfall.usage.service import apply_and_save_events
@@ -27,6 +27,8 @@ NO_PROFILE = "none"
 
 class ReconcileUsage(JobPayload, frozen=True):
     job_name = "usage.reconcile_usage"
+    # A slow supplier answers fewer reads than each run adds, and no other job may wait for them.
+    priority = JobPriority.LOW
 
     esim_id: UUID
     # By then a later run has replaced this job, so an outage leaves no backlog for agents.

@@ -97,6 +97,30 @@ def test_jobs_run_by_priority_and_then_in_order(context, handler, run_jobs):
     assert list_handled_numbers(handler) == [3, 1, 2]
 
 
+def test_retry_after_a_failure_yields_to_a_first_attempt(context, handler, run_jobs, clock):
+    handler.side_effect = [ProviderUnavailableError("timeout"), None, None]
+    enqueue(context, UrgentJob(number=1))
+    run_jobs()
+    clock.shift(timedelta(seconds=10))
+    enqueue(context, SampleJob(number=2))
+
+    run_jobs()
+
+    assert list_handled_numbers(handler) == [1, 2, 1]
+
+
+def test_pending_job_keeps_its_priority(context, handler, run_jobs, clock):
+    handler.side_effect = [JobPendingError, None, None]
+    enqueue(context, UrgentJob(number=1))
+    run_jobs()
+    clock.shift(timedelta(seconds=10))
+    enqueue(context, SampleJob(number=2))
+
+    run_jobs()
+
+    assert list_handled_numbers(handler) == [1, 1, 2]
+
+
 def test_concurrent_workers_run_each_job_once(context, handler, run_jobs):
     enqueue(context, *(SampleJob(number=number) for number in range(40)))
 

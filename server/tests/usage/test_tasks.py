@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 from dev.fakes.network import build_event
 from landfall.esims.models import PlanInstance
 from landfall.jobs.models import Job
+from landfall.jobs.runner import claim_due_job
 from landfall.usage.models import AppliedEvent
 from landfall.usage.tasks import (
     expire_plans,
@@ -90,6 +91,18 @@ def test_stale_usage_is_read_from_the_supplier(
     run_jobs()
 
     assert get_plan_instance(client, user, active_plan)["usedMB"] == expected_mb
+
+
+def test_push_does_not_wait_for_earlier_usage_reads(
+    context, client, fakes, run_jobs, advance_clock, user, active_plan
+):
+    register_push_token(client, user)
+    advance_clock(minutes=90)
+    run_jobs()
+    find_stale_usage(context)
+    fakes.send_events(active_plan.build_usage(850))
+
+    assert claim_due_job(context).name == "notifications.send_pushes"
 
 
 def test_reconciled_usage_alerts(
