@@ -1,6 +1,5 @@
-"""Normalization of phone numbers and codes as people type or paste them."""
+"""Normalization of phone numbers as people type or paste them."""
 
-import unicodedata
 from functools import lru_cache
 from typing import Annotated
 
@@ -10,6 +9,7 @@ from pydantic import AfterValidator, Field
 
 from landfall.errors import ApiError
 from landfall.i18n import N_
+from landfall.text_input import normalize_digits
 
 MAX_PHONE_INPUT_LENGTH = 64
 COUNTRY_CACHE_SIZE = 10_000
@@ -41,15 +41,6 @@ ERRORS_BY_NUMBER_TYPE = {
     PhoneNumberType.FIXED_LINE: LandlinePhoneError,
     PhoneNumberType.VOIP: VoipPhoneError,
 }
-
-
-def normalize_digits(text: str) -> str:
-    """Convert digits of any script to ASCII, and drop spaces, dashes and direction marks."""
-    return "".join(
-        str(unicodedata.decimal(character, character))
-        for character in unicodedata.normalize("NFKC", text)
-        if not character.isspace() and unicodedata.category(character) not in {"Cf", "Pd"}
-    )
 
 
 def normalize_phone(text: str) -> str:

@@ -21,12 +21,13 @@ from landfall.orders.models import Order, OrderStatus
 from landfall.paging import PageRequest, apply_page, split_page
 from landfall.phone_numbers import InvalidPhoneError, normalize_phone
 from landfall.settings import Settings
+from landfall.text_input import normalize_digits, remove_format_characters
 from landfall.users.models import User
 from landfall.users.service import hash_phone
 
 MAX_LIST_LENGTH = 100
-RECEIPT_NUMBER_PATTERN = re.compile(r"LF-?(\d{1,9})", re.IGNORECASE)
-ORDER_ID_PREFIX_PATTERN = re.compile(r"#?([0-9a-f]{8})", re.IGNORECASE)
+RECEIPT_NUMBER_PATTERN = re.compile(r"LF(\d{1,9})", re.IGNORECASE)
+ORDER_ID_PREFIX_PATTERN = re.compile(r"(?:order)?#?([0-9a-f]{8})", re.IGNORECASE)
 AWAITS_APPROVAL = (Order.status == OrderStatus.REFUND_REQUESTED) & Order.refund_approved_at.is_(
     None
 )
@@ -120,13 +121,14 @@ def list_failed_jobs(session: Session, *conditions: ColumnElement[bool]) -> Sequ
 
 def find_order(session: Session, text: str) -> Order | None:
     """Match an order's id or its first eight digits, a receipt number or a payment reference."""
-    conditions = [Order.payment_ref == text]
+    compact_text = normalize_digits(text)
+    conditions = [Order.payment_ref == remove_format_characters(text).strip()]
     with suppress(ValueError):
-        conditions.append(Order.id == UUID(text))
-    if match := ORDER_ID_PREFIX_PATTERN.fullmatch(text):
+        conditions.append(Order.id == UUID(compact_text))
+    if match := ORDER_ID_PREFIX_PATTERN.fullmatch(compact_text):
         first_id, last_id = (UUID(match[1].ljust(32, digit)) for digit in "0f")
         conditions.append(Order.id.between(first_id, last_id))
-    if match := RECEIPT_NUMBER_PATTERN.fullmatch(text):
+    if match := RECEIPT_NUMBER_PATTERN.fullmatch(compact_text):
         conditions.append(Order.receipt_number == int(match[1]))
     orders = session.scalars(select(Order).where(or_(*conditions)).limit(2)).all()
     return orders[0] if len(orders) == 1 else None
@@ -134,7 +136,7 @@ def find_order(session: Session, text: str) -> Order | None:
 
 def find_customer_id(session: Session, settings: Settings, text: str) -> UUID | None:
     """Match an ICCID or a phone number, including the number of a deleted account."""
-    if esim := find_esim_by_iccid(session, text):
+    if esim := find_esim_by_iccid(session, normalize_digits(text)):
         buyer_id = select(PlanInstance.buyer_user_id).filter_by(esim_id=esim.id).limit(1)
         return esim.owner_user_id or session.scalar(buyer_id)
     try:

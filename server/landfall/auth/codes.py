@@ -23,10 +23,11 @@ from landfall.context import AppContext
 from landfall.encryption import compute_keyed_hash
 from landfall.i18n import Locale, translate
 from landfall.models import now_utc
-from landfall.phone_numbers import PhoneCannotReceiveSmsError, get_calling_code, normalize_digits
+from landfall.phone_numbers import PhoneCannotReceiveSmsError, get_calling_code
 from landfall.providers.errors import ProviderError, UndeliverablePhoneError
 from landfall.rate_limits import consume_rate_limit
 from landfall.settings import Settings
+from landfall.text_input import normalize_digits
 from landfall.users.service import hash_phone
 
 CODE_LENGTH = 6

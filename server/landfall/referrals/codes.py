@@ -2,6 +2,8 @@ import re
 import secrets
 import unicodedata
 
+from landfall.text_input import normalize_digits
+
 # Excludes the look-alike characters 0, O, 1, I and L.
 REFERRAL_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 REFERRAL_CODE_LENGTH = 8
@@ -21,9 +23,5 @@ def normalize_referral_code(text: str) -> str | None:
     uppercase_text = unicodedata.normalize("NFKC", text).upper()
     link_match = _LINK_PATTERN.search(uppercase_text)
     code_text = link_match[1] if link_match else uppercase_text
-    code = "".join(
-        str(unicodedata.decimal(character, character))
-        for character in code_text
-        if character.isalnum()
-    )
+    code = "".join(filter(str.isalnum, normalize_digits(code_text)))
     return code if _CODE_PATTERN.fullmatch(code) else None

@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field
 from landfall.errors import ApiError
 from landfall.i18n import N_
 from landfall.schemas import RequestSchema, Schema
+from landfall.text_input import remove_format_characters
 
 MAX_MESSAGE_LENGTH = 5000
 
@@ -19,7 +20,12 @@ class InvalidEmailError(ApiError):
 def normalize_email(text: str) -> str:
     """Return the ASCII form, which every mail server accepts in a Reply-To header."""
     try:
-        address = validate_email(text, check_deliverability=False, allow_smtputf8=False)
+        address = validate_email(
+            remove_format_characters(text).strip().removeprefix("mailto:"),
+            check_deliverability=False,
+            allow_smtputf8=False,
+            allow_display_name=True,
+        )
     except EmailNotValidError:
         raise InvalidEmailError from None
     return address.ascii_email or address.normalized

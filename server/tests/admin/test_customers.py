@@ -37,6 +37,21 @@ def test_order_is_found_by_any_of_its_references(agent, queued_plan, query):
     assert response.url.path == f"/admin/orders/{queued_plan.order['id']}"
 
 
+@pytest.mark.parametrize(
+    "query", ["Order {id:.8}", "\u200e{id}\u200e", "\u200b{paymentRef}", "LF 0000001", "LF\u20131"]
+)
+def test_order_is_found_by_a_pasted_reference(agent, queued_plan, query):
+    response = agent.submit("search", query=query.format(**queued_plan.order))
+
+    assert response.url.path == f"/admin/orders/{queued_plan.order['id']}"
+
+
+def test_customer_is_found_by_a_pasted_iccid(agent, user, queued_plan):
+    response = agent.submit("search", query=f"\u202a{queued_plan.iccid}\u202c")
+
+    assert response.url.path == f"/admin/customers/{user.id}"
+
+
 @pytest.mark.parametrize("query", ["+4915123456789", "' OR 1=1 --", "LF-" + "9" * 30])
 def test_lookup_without_a_match_says_what_to_enter(agent, query):
     assert "No single match" in read_page_text(agent.submit("search", query=query))

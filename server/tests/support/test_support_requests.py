@@ -83,6 +83,16 @@ def test_mail_outage_loses_nothing(client, context, fakes, run_jobs, clock):
     assert mail.attachment_names == ["screenshot.png"]
 
 
+@pytest.mark.parametrize(
+    "address", ["\u200fana@example.com\u200e", "mailto:ana@example.com", "Ana <ana@example.com>"]
+)
+def test_pasted_reply_address_is_accepted(client, fakes, run_jobs, address):
+    submit_form(client, replyAddress=address)
+    run_jobs()
+
+    assert [mail.reply_to for mail in fakes.records.mail] == ["ana@example.com"]
+
+
 @pytest.mark.parametrize("address", ["traveller", "a@example.com\r\nBcc: b@example.com", "a@b"])
 def test_invalid_reply_address_is_refused(client, address):
     assert submit_form(client, replyAddress=address).json()["code"] == "invalid_email"
