@@ -10,6 +10,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Form, Response
 from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from landfall.accounts.service import OpenOrdersError, delete_account, load_deletion_preview
 from landfall.auth.codes import consume_code, normalize_code, send_code
@@ -65,6 +66,15 @@ def verify_review_token(context: AppContext, token: str) -> UUID:
     return user.id
 
 
+def is_current_account_order(session: Session, user_id: UUID, order_id: UUID) -> bool:
+    statement = (
+        select(Order.id)
+        .join(User)
+        .where(Order.id == order_id, User.id == user_id, Order.created_at >= User.signed_up_at)
+    )
+    return session.scalar(statement) is not None
+
+
 def render_error(template_name: str, error: ApiError, locale: Locale, **values: str) -> Response:
     message = error.translate_message(locale)
     return render_step(
@@ -75,7 +85,7 @@ def render_error(template_name: str, error: ApiError, locale: Locale, **values: 
 def render_review(context: AppContext, token: str, locale: Locale) -> Response:
     user_id = verify_review_token(context, token)
     with context.database.connect() as connection:
-        preview = load_deletion_preview(connection, context.settings, user_id)
+        preview = load_deletion_preview(connection, user_id)
     return render_step(
         "review.html",
         locale=locale,
@@ -126,7 +136,7 @@ def request_refund_before_deletion(
     try:
         user_id = verify_review_token(context, token)
         with context.database.begin() as session:
-            if not session.scalar(select(Order.id).filter_by(id=order_id, user_id=user_id)):
+            if not is_current_account_order(session, user_id, order_id):
                 raise NotFoundError
             request_refund(session, order_id)
         return render_review(context, token, locale)

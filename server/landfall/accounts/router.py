@@ -17,10 +17,10 @@ router.include_router(pages_router)
     response_model=DeletionPreview,
     tags=[Topic.ESIMS, Topic.ORDERS, Topic.CREDIT],
 )
-def get_deletion_preview(reader: ReaderDep, context: ContextDep) -> Response:
+def get_deletion_preview(reader: ReaderDep) -> Response:
     """List what deleting the account would lose."""
     with reader.connect() as (connection, user):
-        return render_json(load_deletion_preview(connection, context.settings, user.id))
+        return render_json(load_deletion_preview(connection, user.id))
 
 
 @router.delete("/v1/me", status_code=status.HTTP_204_NO_CONTENT)

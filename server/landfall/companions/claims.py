@@ -18,7 +18,6 @@ from landfall.companions.queries import SELECT_COMPANIONS, CompanionDetails, gro
 from landfall.companions.schemas import ClaimResult, ClaimStatus, OfferedPlan, PendingClaim
 from landfall.companions.service import LockedCompanion, lock_companion
 from landfall.companions.tokens import hash_claim_token
-from landfall.errors import InvalidSessionError
 from landfall.esims.models import Esim
 from landfall.live.changes import publish_change
 from landfall.live.topics import Topic
@@ -27,7 +26,7 @@ from landfall.notifications.kinds import NotificationKind
 from landfall.notifications.service import create_notification
 from landfall.settings import Settings
 from landfall.users.models import User
-from landfall.users.service import hash_phone, lock_user
+from landfall.users.service import hash_phone, lock_user, reject_deleted_user
 
 CLAIM_TOPICS = (Topic.COMPANIONS, Topic.ESIMS, Topic.ORDERS)
 
@@ -97,8 +96,7 @@ def claim_by_id(session: Session, user_id: UUID, companion_id: UUID) -> ClaimRes
 
 
 def claim_locked_esim(session: Session, user: User, locked: LockedCompanion | None) -> ClaimResult:
-    if user.deleted_at is not None:
-        raise InvalidSessionError
+    reject_deleted_user(user)
     if locked is None or locked.esim is None:
         raise ClaimNotFoundError
     if locked.companion.claimed_by_user_id != user.id:

@@ -31,7 +31,7 @@ from landfall.live.topics import Topic
 from landfall.models import now_utc
 from landfall.settings import Settings
 from landfall.users.models import User
-from landfall.users.service import hash_phone, lock_user
+from landfall.users.service import hash_phone, lock_user, reject_deleted_user
 
 MAX_COMPANIONS = 20
 
@@ -70,6 +70,7 @@ def create_companion(
     session: Session, settings: Settings, user_id: UUID, request: CompanionRequest
 ) -> CompanionResponse:
     buyer = lock_user(session, user_id)
+    reject_deleted_user(buyer)
     companions = list_current_companions(session, user_id)
     check_phone_available(buyer, companions, request.phone)
     if len(companions) >= MAX_COMPANIONS:
@@ -104,10 +105,13 @@ def change_companion_phone(
 ) -> None:
     """Change the E.164 number, as support may at any time. A claimed eSIM stays with its owner."""
     buyer = lock_user(session, session.get_one(Companion, companion_id).user_id)
-    companion = lock_own_companion(session, buyer.id, companion_id).companion
+    locked = lock_own_companion(session, buyer.id, companion_id)
     check_phone_available(buyer, list_current_companions(session, buyer.id), phone)
-    set_phone(settings, companion, phone)
-    extend_claim(companion)
+    set_phone(settings, locked.companion, phone)
+    extend_claim(locked.companion)
+    if locked.esim and not locked.esim.is_held_for_companion:
+        # Otherwise the buyer's next plan would go to the old number's account.
+        locked.esim.companion_id = locked.companion.claimed_by_user_id = None
     publish_change(session, buyer.id, [Topic.COMPANIONS])
 
 

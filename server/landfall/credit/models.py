@@ -44,6 +44,7 @@ class CreditEntry(Record):
     # The user's balance after this entry.
     balance_cents: Mapped[int]
     # An entry for a referral has no order or plan, since the referrer must not see the trip.
+    # One for a deleted account's order has no plan, which hides it from the number's next account.
     referral_id: Mapped[UUID | None] = mapped_column(ForeignKey("referrals.id"))
     order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"))
     destination_id: Mapped[str | None] = mapped_column(ForeignKey("destinations.id"))

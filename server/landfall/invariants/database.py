@@ -61,7 +61,7 @@ QUERIES = {
         SELECT referrals.id FROM referrals LEFT JOIN credit_entries ON referral_id = referrals.id
         GROUP BY referrals.id
         HAVING coalesce(sum(amount_cents), 0)
-            <> CASE WHEN state = 'credited' THEN credit_cents ELSE 0 END
+            <> CASE WHEN state = 'credited' THEN credit_cents ELSE waived_cents END
     """,
     "order has one plan instance if it was paid, and none otherwise": """
         SELECT orders.id FROM orders LEFT JOIN plan_instances ON order_id = orders.id

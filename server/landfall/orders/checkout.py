@@ -12,7 +12,6 @@ from sqlalchemy.orm import Session
 
 from landfall.context import AppContext
 from landfall.credit.models import CreditEntryKind
-from landfall.errors import InvalidSessionError
 from landfall.i18n import Locale
 from landfall.jobs.outbox import enqueue_job
 from landfall.live.changes import publish_change
@@ -29,6 +28,7 @@ from landfall.orders.quotes import Purchase, prepare_purchase
 from landfall.orders.schemas import OrderRequest
 from landfall.orders.transitions import mark_order_paid, move_order_credit
 from landfall.referrals.service import lock_buyer
+from landfall.users.service import reject_deleted_user
 
 PAYMENT_POLL_INTERVAL = timedelta(seconds=10)
 MAX_RESERVATION_ATTEMPTS = 3
@@ -90,8 +90,7 @@ def reserve_order(
     """Return the order of `idempotency_key`, which is created once no other order is pending."""
     for _ in range(MAX_RESERVATION_ATTEMPTS):
         with context.database.begin() as session:
-            if lock_buyer(session, user_id).deleted_at:
-                raise InvalidSessionError
+            reject_deleted_user(lock_buyer(session, user_id))
             if order := find_repeated_order(session, user_id, idempotency_key, request):
                 return order
             purchase = prepare_purchase(session, context.settings, user_id, request)

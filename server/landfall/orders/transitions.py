@@ -38,17 +38,23 @@ def lock_order(session: Session, order_id: UUID) -> Order:
     )
 
 
+def is_visible_to_buyer(session: Session, order: Order) -> bool:
+    """Return False for a deleted account's order, which its number's next account must not see."""
+    return order.created_at >= session.get_one(User, order.user_id).signed_up_at
+
+
 def move_order_credit(session: Session, order: Order, kind: CreditEntryKind) -> None:
     """Take the order's credit from the buyer for `SPENT`, and give it back for any other kind."""
     sign = -1 if kind is CreditEntryKind.SPENT else 1
+    is_visible = is_visible_to_buyer(session, order)
     add_credit_entry(
         session,
         session.get_one(User, order.user_id),
         kind,
         sign * order.credit_used_cents,
         order_id=order.id,
-        destination_id=order.destination_id,
-        data_mb=order.data_mb,
+        destination_id=order.destination_id if is_visible else None,
+        data_mb=order.data_mb if is_visible else None,
     )
 
 

@@ -26,4 +26,6 @@ class Referral(Record):
     # The referee's first paid order.
     order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"), unique=True)
     credit_cents: Mapped[int]
+    # The part of a reversal that was not charged, since account deletion had already taken it.
+    waived_cents: Mapped[int] = mapped_column(server_default="0")
     state: Mapped[ReferralState] = mapped_column(default=ReferralState.PENDING)

@@ -36,6 +36,8 @@ from landfall.users.models import User
 
 PHONE_SUFFIX_LENGTH = 4
 
+IS_CURRENT_ACCOUNT_REFERRAL = Referral.created_at >= bindparam("signed_up_at")
+
 SUMMARY_STATEMENT = (
     select(
         User.referral_code,
@@ -78,7 +80,7 @@ WAITING_FRIEND_ROWS = select(
     null(),
 ).where(
     Referral.referrer_id == bindparam("user_id"),
-    Referral.created_at >= bindparam("signed_up_at"),
+    IS_CURRENT_ACCOUNT_REFERRAL,
     Referral.state == ReferralState.PENDING,
 )
 
@@ -111,7 +113,7 @@ def build_history_statement(page: PageRequest) -> Select[*tuple[Any, ...]]:
             func.right(User.phone, PHONE_SUFFIX_LENGTH).label("friend_phone_suffix"),
             *DESTINATION_COLUMNS,
         )
-        .outerjoin(Referral, Referral.id == history.c.referral_id)
+        .outerjoin(Referral, (Referral.id == history.c.referral_id) & IS_CURRENT_ACCOUNT_REFERRAL)
         .outerjoin(User, User.id == Referral.referee_id)
         .outerjoin(Destination, Destination.id == history.c.destination_id)
     )
@@ -125,7 +127,7 @@ def build_history_item(row: Row[*tuple[Any, ...]]) -> CreditHistoryItem:
         kind=row.kind,
         amount_cents=row.amount_cents,
         friend_phone_suffix=row.friend_phone_suffix,
-        order_id=row.order_id,
+        order_id=row.order_id if row.destination_id else None,
         destination=build_destination_summary(row) if row.destination_id else None,
         data_mb=row.data_mb,
     )

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import func, or_, select
 from sqlalchemy.orm import Session
 
-from landfall.credit.models import CreditEntryKind
+from landfall.credit.models import CreditEntry, CreditEntryKind
 from landfall.credit.service import add_credit_entry
 from landfall.live.changes import publish_change
 from landfall.live.topics import Topic
@@ -111,12 +111,36 @@ def reverse_referral(session: Session, order_id: UUID) -> None:
         return
     referral.state = ReferralState.REVERSED
     referrer = session.get_one(User, referral.referrer_id)
+    referral.waived_cents = calculate_waived_cents(session, referral)
+    reversed_cents = referral.credit_cents - referral.waived_cents
+    if reversed_cents == 0:
+        return
     add_credit_entry(
-        session, referrer, CreditEntryKind.REVERSED, -referral.credit_cents, referral_id=referral.id
+        session, referrer, CreditEntryKind.REVERSED, -reversed_cents, referral_id=referral.id
     )
     create_notification(
         session,
         user_id=referrer.id,
         kind=NotificationKind.REFERRAL_REVERSED,
-        amount_cents=referral.credit_cents,
+        amount_cents=reversed_cents,
     )
+
+
+def calculate_waived_cents(session: Session, referral: Referral) -> int:
+    """Return how much of the reward the referrer has forfeited by deleting their account."""
+    earned_at = select(CreditEntry.created_at).where(
+        CreditEntry.referral_id == referral.id, CreditEntry.kind == CreditEntryKind.EARNED
+    )
+    forfeited_cents = session.scalars(
+        select(-CreditEntry.amount_cents).where(
+            CreditEntry.user_id == referral.referrer_id,
+            CreditEntry.kind == CreditEntryKind.FORFEITED,
+            CreditEntry.created_at >= earned_at.correlate(None).scalar_subquery(),
+        )
+    ).all()
+    already_waived_cents = session.scalars(
+        select(Referral.waived_cents).where(
+            Referral.referrer_id == referral.referrer_id, Referral.waived_cents > 0
+        )
+    ).all()
+    return min(referral.credit_cents, max(sum(forfeited_cents) - sum(already_waived_cents), 0))

@@ -9,7 +9,7 @@ from landfall.notifications.kinds import NotificationKind
 from landfall.notifications.service import create_notification
 from landfall.orders.models import Order, OrderStatus
 from landfall.orders.payouts import complete_payout, send_payout
-from landfall.orders.transitions import lock_order, move_order_credit
+from landfall.orders.transitions import is_visible_to_buyer, lock_order, move_order_credit
 from landfall.referrals.service import reverse_referral
 from landfall.refunds.jobs import RefundOrder
 
@@ -23,7 +23,7 @@ def mark_order_refunded(session: Session, order: Order) -> None:
         session,
         user_id=order.user_id,
         kind=NotificationKind.ORDER_REFUNDED,
-        order_id=order.id,
+        order_id=order.id if is_visible_to_buyer(session, order) else None,
         amount_cents=order.total_cents,
         credit_cents=order.credit_used_cents,
     )

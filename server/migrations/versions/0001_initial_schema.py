@@ -654,6 +654,7 @@ def upgrade() -> None:
         sa.Column("referee_id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=True),
         sa.Column("credit_cents", sa.Integer(), nullable=False),
+        sa.Column("waived_cents", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
             "state",
             sa.Enum(

@@ -1,15 +1,23 @@
+from uuid import UUID
+
 import pytest
 from sqlalchemy import func, select, text
 
+from landfall.companions.schemas import CompanionRequest
+from landfall.companions.service import create_companion
+from landfall.errors import InvalidSessionError
 from landfall.esims.models import Esim
+from landfall.invariants.service import find_violations
 from landfall.metadata import metadata
 from landfall.models import now_utc
 from landfall.orders.models import Order
+from landfall.refunds.service import request_refund
 from landfall.users.service import lock_user
 from tests.helpers.auth import build_headers, sign_in
 from tests.helpers.esims import (
     COMPANION_PHONE,
     get_claim_token,
+    get_notification_page,
     get_only_esim,
     list_esims,
     post_claim,
@@ -18,12 +26,15 @@ from tests.helpers.esims import (
 from tests.helpers.orders import (
     add_credit,
     add_plan,
+    approve_order_refund,
+    list_notification_kinds,
+    pay_for_plan,
     post_order,
     post_refund_request,
     refund_order,
     start_order,
 )
-from tests.helpers.referrals import apply_code, create_referee, get_summary
+from tests.helpers.referrals import apply_code, create_referee, get_history, get_summary
 from tests.helpers.users import SignedInUser, create_signed_in_user
 
 
@@ -64,6 +75,20 @@ def test_preview_lists_remaining_data_and_credit(client, context, fakes, user, a
     [plan] = preview["plans"]
     assert (plan["remainingMB"], plan["orderId"]) == (600, active_plan.order["id"])
     assert (preview["creditCents"], preview["hasOpenOrders"]) == (300, False)
+
+
+def test_preview_lists_a_paid_plan_that_is_not_delivered_yet(client, context, fakes, user):
+    order = pay_for_plan(client, fakes, user, add_plan(context, data_mb=1000))
+
+    [plan] = get_preview(client, user)["plans"]
+
+    assert (plan["remainingMB"], plan["orderId"]) == (1000, order["id"])
+
+
+def test_preview_omits_an_expired_plan(client, advance_clock, user, active_plan):
+    advance_clock(days=7)
+
+    assert get_preview(client, user)["plans"] == []
 
 
 def test_preview_omits_plans_held_for_companions(client, user, companion_plan):
@@ -110,6 +135,14 @@ def test_deletion_leaves_no_personal_data_in_any_table(
     dump = dump_database(context)
     personal_values = [user.phone, COMPANION_PHONE, "'Mia'", "my-push-token"]
     assert [value for value in personal_values if value in dump] == []
+
+
+def test_request_that_overlaps_the_deletion_stores_no_companion(client, context, user):
+    request = CompanionRequest(name="Mia", phone=COMPANION_PHONE)
+    delete_account(client, user)
+
+    with pytest.raises(InvalidSessionError), context.database.begin() as session:
+        create_companion(session, context.settings, user.id, request)
 
 
 def test_deletion_erases_the_activation_details(client, context, run_jobs, user, queued_plan):
@@ -185,6 +218,97 @@ def test_new_sign_up_still_owes_reversed_credit(
     refund_order(context, client, run_jobs, referee, referee_order)
 
     assert get_summary(client, sign_up_again())["owedCents"] == 300
+
+
+def test_new_sign_up_owes_nothing_for_a_reversed_reward_that_was_forfeited(
+    client, context, run_jobs, user, deliver_plan, sign_up_again
+):
+    referee = create_referee(context, client, user)
+    referee_order = deliver_plan(referee).order
+    new_user = sign_up_again()
+
+    refund_order(context, client, run_jobs, referee, referee_order)
+
+    assert get_summary(client, new_user)["owedCents"] == 0
+
+
+def test_reversal_of_a_forfeited_reward_is_not_announced(
+    client, context, run_jobs, user, deliver_plan, sign_up_again
+):
+    referee = create_referee(context, client, user)
+    referee_order = deliver_plan(referee).order
+    new_user = sign_up_again()
+
+    refund_order(context, client, run_jobs, referee, referee_order)
+
+    assert list_notification_kinds(client, new_user) == []
+
+
+def test_forfeited_credit_covers_only_one_of_two_reversals(
+    client, context, run_jobs, user, deliver_plan, sign_up_again
+):
+    spent_referee = create_referee(context, client, user)
+    spent_order = deliver_plan(spent_referee).order
+    deliver_plan(user, "tr")
+    forfeited_referee = create_referee(context, client, user)
+    forfeited_order = deliver_plan(forfeited_referee, "us").order
+    new_user = sign_up_again()
+
+    refund_order(context, client, run_jobs, spent_referee, spent_order)
+    refund_order(context, client, run_jobs, forfeited_referee, forfeited_order)
+
+    assert get_summary(client, new_user)["owedCents"] == 300
+    assert find_violations(context, include_providers=False) == []
+
+
+def test_forfeited_credit_does_not_cover_a_reward_of_the_new_account(
+    client, context, run_jobs, user, deliver_plan, sign_up_again
+):
+    add_credit(context, user, 300)
+    new_user = sign_up_again()
+    referee = create_referee(context, client, new_user)
+
+    refund_order(context, client, run_jobs, referee, deliver_plan(referee).order)
+
+    assert get_summary(client, new_user)["spendableCents"] == 0
+
+
+def test_new_sign_up_does_not_see_the_number_of_an_old_friend(
+    client, context, user, deliver_plan, sign_up_again
+):
+    referee = create_referee(context, client, user)
+    new_user = sign_up_again()
+
+    deliver_plan(referee)
+
+    [item] = get_history(client, new_user)["items"]
+    assert (item["kind"], item["friendPhoneSuffix"]) == ("earned", None)
+
+
+@pytest.fixture
+def user_with_old_refund(context, run_jobs, user, deliver_plan, sign_up_again):
+    """A new sign-up, after which an agent refunded the old account's order that used credit."""
+    add_credit(context, user, 300)
+    order = deliver_plan(user).order
+    new_user = sign_up_again()
+    with context.database.begin() as session:
+        request_refund(session, UUID(order["id"]))
+    approve_order_refund(context, order)
+    run_jobs()
+    return new_user
+
+
+def test_new_sign_up_does_not_see_the_trip_of_an_old_refund(client, user_with_old_refund):
+    [item] = get_history(client, user_with_old_refund)["items"]
+
+    assert item["kind"] == "refunded"
+    assert (item["orderId"], item["destination"], item["dataMB"]) == (None, None, None)
+
+
+def test_notification_of_an_old_refund_links_to_no_order(client, user_with_old_refund):
+    [notification] = get_notification_page(client, user_with_old_refund)["items"]
+
+    assert (notification["kind"], notification["orderId"]) == ("orderRefunded", None)
 
 
 def test_new_sign_up_is_still_suspended(client, context, user, sign_up_again):

@@ -18,9 +18,13 @@ def open_review(client, fakes, phone):
     return submit_step(client, "review", phone=phone, code=read_latest_code(fakes, phone))
 
 
+def read_token(response):
+    return re.search(r'name="token" value="(\S+)"', response.text)[1]
+
+
 @pytest.fixture
 def token(client, fakes, user):
-    return re.search(r'name="token" value="(\S+)"', open_review(client, fakes, user.phone).text)[1]
+    return read_token(open_review(client, fakes, user.phone))
 
 
 def test_page_asks_for_the_number(client):
@@ -87,3 +91,13 @@ def test_token_cannot_delete_a_later_sign_up(client, fakes, user, token):
     sign_in(client, fakes, user.phone)
 
     assert submit_step(client, "confirm", token=token).status_code == 400
+
+
+def test_order_of_an_earlier_account_cannot_be_refunded(client, fakes, user, queued_plan):
+    client.delete("/v1/me", headers=user.headers)
+    sign_in(client, fakes, user.phone)
+    token = read_token(open_review(client, fakes, user.phone))
+
+    response = submit_step(client, "refund", token=token, order_id=queued_plan.order["id"])
+
+    assert response.status_code == 404

@@ -177,3 +177,19 @@ def test_another_users_companion_is_not_found(context, client, user, method, suf
     )
 
     assert response.status_code == 404
+
+
+def test_plan_after_support_corrects_a_claimed_number_goes_to_the_new_number(
+    context, client, deliver_plan, user, companion_plan
+):
+    companion_id = companion_plan.order["assigneeId"]
+    post_claim(
+        client, create_signed_in_user(context, COMPANION_PHONE), get_claim_token(client, user)
+    )
+    with context.database.begin() as session:
+        change_companion_phone(session, context.settings, companion_id, OTHER_PHONE)
+
+    plan = deliver_plan(user, "tr", order_fields={"assigneeId": companion_id})
+
+    assert plan.esim_id != companion_plan.esim_id
+    assert list_companions(client, user)[0]["claimStatus"] == "waiting"
