@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameYear } from 'date-fns/isSameYear';
 import type { Locale } from 'date-fns/locale';
-import { ar } from 'date-fns/locale/ar';
+import { arSA } from 'date-fns/locale/ar-SA';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
@@ -20,12 +20,13 @@ const NO_BREAK_SPACE = '\u00a0';
 
 // Arabic uses Western digits, as the phones' own mobile data settings do. Its numbers take the
 // English format, because the digits of an Arabic `Intl` locale depend on the phone's region.
+// date-fns declines the dual ("two hours ago") correctly in `arSA`, but not in `ar`.
 const LOCALES: Record<Language, { numbers: string; dates: Locale; dayPattern: string }> = {
   en: { numbers: 'en-IE', dates: enGB, dayPattern: 'd MMM' },
   de: { numbers: 'de-DE', dates: de, dayPattern: 'd. MMM' },
   fr: { numbers: 'fr-FR', dates: fr, dayPattern: 'd MMM' },
   es: { numbers: 'es-ES', dates: es, dayPattern: 'd MMM' },
-  ar: { numbers: 'en-IE', dates: ar, dayPattern: 'd MMMM' },
+  ar: { numbers: 'en-IE', dates: arSA, dayPattern: 'd MMMM' },
 };
 
 /** An ISO 8601 string or milliseconds since the epoch. */

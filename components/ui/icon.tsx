@@ -6,7 +6,9 @@ import type { ColorToken } from '@/lib/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-const DIRECTIONAL_NAME_PATTERN = /-(back|forward|undo|redo)|^(log-out|send)/;
+// `help` is among them because the Arabic question mark is mirrored.
+const DIRECTIONAL_NAME_PATTERN =
+  /-(back|forward|undo|redo)|^(help|log-out|open|paper-plane|send|toggle|trending)/;
 
 interface IconProps {
   name: IconName;
