@@ -46,3 +46,15 @@ test("a region that the app has no name for keeps the supplier's name", () => {
 
   expect(formatters.getDestinationName(region)).toBe('Nordics');
 });
+
+describe('in Arabic', () => {
+  const arabicFormatters = createFormatters('ar', i18next.getFixedT('ar'));
+
+  test('two hours ago takes the genitive dual', () => {
+    expect(arabicFormatters.formatTimeAgo(NOW - 7_200_000, NOW)).toBe('منذ ساعتين');
+  });
+
+  test('a date and time have Western digits and the Arabic comma', () => {
+    expect(arabicFormatters.formatDateTime('2027-04-14T18:20:00Z')).toBe('14 أبريل، 18:20');
+  });
+});
