@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hideAsync } from 'expo-splash-screen';
 import { useMemo, useState } from 'react';
 
+import { SheetHost } from '@/components/ui/sheet-host';
 import { useDevice } from '@/hooks/use-device';
 import { useIsRightToLeft } from '@/hooks/use-language';
 import { useAppSelector } from '@/hooks/use-store';
@@ -58,7 +58,7 @@ export function NavigationRoot({ server }: { server: ServerConnection }) {
         void hideAsync();
       }}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {isSignedIn ? (
             <Stack.Group navigationKey="signedIn">
@@ -70,7 +70,7 @@ export function NavigationRoot({ server }: { server: ServerConnection }) {
           )}
         </Stack.Navigator>
         {isReady && <BackgroundTasks server={server} />}
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

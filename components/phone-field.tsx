@@ -1,7 +1,6 @@
 import { getCountryCallingCode } from 'libphonenumber-js/min';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { useFormatters } from '@/hooks/use-formatters';
 import {
@@ -44,10 +43,7 @@ export function PhoneField({ value, onChange, ...props }: PhoneFieldProps) {
               callingCode,
             })}
             disabled={props.editable === false}
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsSheetOpen(true);
-            }}
+            onPress={() => setIsSheetOpen(true)}
             className="min-h-11 flex-row items-center gap-2 border-e border-border pe-3"
           >
             <Flag isoCode={value.country} size={24} />

@@ -24,10 +24,7 @@ export function RefundEntry({ plans }: { plans: PlanInstanceResponse[] }) {
     setOpenSheet('refund');
   }
 
-  // The choice reports its dismissal after the refund sheet has opened.
-  function closeSheet(sheet: typeof openSheet): void {
-    setOpenSheet((current) => (current === sheet ? undefined : current));
-  }
+  const closeSheet = () => setOpenSheet(undefined);
 
   return (
     <>
@@ -44,7 +41,7 @@ export function RefundEntry({ plans }: { plans: PlanInstanceResponse[] }) {
       )}
       <Sheet
         isOpen={openSheet === 'choice'}
-        onClose={() => closeSheet('choice')}
+        onClose={closeSheet}
         title={t('esims.detail.chooseRefund')}
       >
         <ListGroup>
@@ -58,7 +55,7 @@ export function RefundEntry({ plans }: { plans: PlanInstanceResponse[] }) {
           key={orderId}
           orderId={orderId}
           isOpen={openSheet === 'refund'}
-          onClose={() => closeSheet('refund')}
+          onClose={closeSheet}
         />
       )}
     </>

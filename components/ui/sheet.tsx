@@ -4,14 +4,16 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClassNames } from '@/lib/class-names';
 
 import { IconButton } from './icon-button';
+import { SheetContainer } from './sheet-host';
 import { Text } from './text';
 
 const TOP_GAP = 24;
@@ -28,34 +30,40 @@ interface SheetProps {
 }
 
 /** A bottom sheet as high as its content, which scrolls when it exceeds the screen. */
-export function Sheet({ isOpen, onClose, title, isFullHeight = false, children }: SheetProps) {
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  // Each opening gets a new modal. One that was swiped down and then told to `dismiss` stays in the
+  // library's DISMISSING state, in which `present` shows nothing.
+  return isOpen && <OpenSheet {...props} />;
+}
+
+function OpenSheet({ onClose, title, isFullHeight = false, children }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useCloseOnNavigation(onClose);
 
   useEffect(() => {
-    if (!isOpen) {
-      return;
-    }
+    // The keyboard of a field on the screen would cover the sheet.
+    Keyboard.dismiss();
     const modal = modalRef.current;
     modal?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      subscription.remove();
-      modal?.dismiss();
-    };
-  }, [isOpen]);
+    return () => modal?.dismiss();
+  }, []);
+
+  function handleDismiss(): void {
+    // After an unmount the closing animation still ends here, and must not close the next opening.
+    if (modalRef.current) {
+      onClose();
+    }
+  }
 
   const maxHeight = height - insets.top - TOP_GAP;
   const content = (
     <View
       role="dialog"
       aria-modal
+      onAccessibilityEscape={onClose}
       aria-label={title}
       className={mergeClassNames('gap-3 px-5', isFullHeight && 'flex-1')}
       style={{ paddingBottom: insets.bottom + (isFullHeight ? 0 : 16) }}
@@ -73,12 +81,13 @@ export function Sheet({ isOpen, onClose, title, isFullHeight = false, children }
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       // The default makes the whole sheet one element for VoiceOver.
       accessible={false}
       accessibilityRole="none"
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
+      containerComponent={SheetContainer}
       handleComponent={SheetHandle}
       enableDynamicSizing={!isFullHeight}
       maxDynamicContentSize={maxHeight}
@@ -95,6 +104,23 @@ export function Sheet({ isOpen, onClose, title, isFullHeight = false, children }
       )}
     </BottomSheetModal>
   );
+}
+
+/** Calls `onClose` for Android's back button, and when a link or a push opens another screen. */
+function useCloseOnNavigation(onClose: () => void): void {
+  // Undefined for a sheet that belongs to no screen.
+  const navigation = use(NavigationContext);
+  const closeSheet = useEffectEvent(onClose);
+
+  useEffect(() => navigation?.addListener('blur', () => closeSheet()), [navigation]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
