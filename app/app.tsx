@@ -2,7 +2,6 @@ import '@/global.css';
 
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,36 +12,38 @@ import { DeviceContext } from '@/hooks/use-device';
 import type { AppDependencies } from '@/lib/dependencies';
 import { fontAssets } from '@/lib/fonts';
 import { initializeI18n } from '@/lib/i18n';
-import { openStore, type PersistentStore } from '@/lib/persistence/open-store';
 
 import { CrashBoundary } from './crash-boundary';
+import { FailureScreen } from './failure-screen';
 import { LanguageRoot } from './language-root';
 import { NavigationRoot } from './navigation-root';
 import { ThemeRoot } from './theme-root';
+import { usePersistentStore } from './use-persistent-store';
 
 initializeI18n();
 
 export function App({ dependencies }: { dependencies: AppDependencies }) {
-  const [areFontsLoaded] = useFonts({ ...fontAssets, ...Ionicons.font });
-  const [persistentStore, setPersistentStore] = useState<PersistentStore>();
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
+  const { loadResult, loadStore } = usePersistentStore(dependencies);
 
-  useEffect(() => {
-    void openStore(dependencies).then(setPersistentStore);
-  }, [dependencies]);
-
-  if (!areFontsLoaded || !persistentStore) {
+  // After `fontError`, text is drawn in the system's font.
+  if (!loadResult || !(areFontsLoaded || fontError)) {
     return null;
   }
   return (
     <DeviceContext value={dependencies.device}>
-      <Provider store={persistentStore.store}>
+      <Provider store={loadResult.store}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <LanguageRoot waitUntilSaved={persistentStore.waitUntilSaved}>
+              <LanguageRoot waitUntilSaved={loadResult.waitUntilSaved}>
                 <ThemeRoot>
                   <CrashBoundary>
-                    <NavigationRoot server={dependencies.server} />
+                    {loadResult.error === undefined ? (
+                      <NavigationRoot server={dependencies.server} />
+                    ) : (
+                      <FailureScreen error={loadResult.error} onRetry={loadStore} />
+                    )}
                   </CrashBoundary>
                   <ToastHost />
                 </ThemeRoot>

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { buildEsim } from '@/dev/fixtures/esims';
-import { advanceTime, flushUpdates, renderApp } from '@/test/render-app';
+import { advanceTime, flushUpdates, press, renderApp } from '@/test/render-app';
 
 const INVALID_SESSION = { code: 'invalid_session', message: 'Please sign in again.' };
 
@@ -79,4 +79,15 @@ test('the data is refreshed when an unreachable server answers again', async () 
   await flushUpdates();
 
   expect(api.getRequests('listEsims')).toHaveLength(initialCount + 1);
+});
+
+test('a failure to read the secure store offers a retry that keeps the session', async () => {
+  await renderApp({
+    arrange: ({ device }) =>
+      jest.spyOn(device.secureStorage, 'getItem').mockRejectedValueOnce(new Error('Locked.')),
+  });
+
+  await press('Try again');
+
+  expect(screen.getByRole('tab', { name: 'My eSIMs' })).toBeOnTheScreen();
 });
