@@ -129,6 +129,27 @@ test.each([
   },
 );
 
+async function deliverDuringSupportContact() {
+  const { announceOrder } = await startPayment();
+  await announceOrder({ getOrder: buildPreparingOrder({ paidAt: offsetNow({ minutes: -6 }) }) });
+  await press('Contact support');
+  await announceOrder(DELIVERED);
+}
+
+test('a delivery leaves the support screen open', async () => {
+  await deliverDuringSupportContact();
+
+  expect(screen.getByRole('heading', { name: 'Contact support' })).toBeOnTheScreen();
+});
+
+test('returning from support after the delivery opens the install guide', async () => {
+  await deliverDuringSupportContact();
+
+  await press('Back');
+
+  expectInstallGuide();
+});
+
 test('going back after a payment leads to My eSIMs', async () => {
   const { announceOrder } = await startPayment();
   await announceOrder({ getOrder: buildPreparingOrder() });

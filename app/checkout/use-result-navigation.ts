@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showSuccessToast } from '@/components/ui/toast';
@@ -19,6 +20,8 @@ export function useResultNavigation(
 ) {
   const { t } = useTranslation();
   const [unfinishedId, setUnfinishedId] = useStoredValue(unfinishedOrderId);
+  const isFocused = useIsFocused();
+  const handledStageRef = useRef<OrderStage>(undefined);
   const stage = getOrderStage(order);
 
   function openEsims(): void {
@@ -68,12 +71,19 @@ export function useResultNavigation(
   const handleMessageEnd = useEffectEvent(openEsims);
 
   useEffect(() => {
-    handleStage(stage);
+    // Moving on would close the screen on top, such as a half-written message to support.
+    if (!isFocused) {
+      return;
+    }
+    if (handledStageRef.current !== stage) {
+      handledStageRef.current = stage;
+      handleStage(stage);
+    }
     if (stage === 'addedToEsim') {
       const timer = setTimeout(() => handleMessageEnd(), ADDED_MESSAGE_DURATION_MS);
       return () => clearTimeout(timer);
     }
-  }, [stage]);
+  }, [isFocused, stage]);
 
   return { stage, openEsims, returnToReview };
 }
