@@ -12,7 +12,14 @@ export function RichText({ children, ...props }: RichTextProps) {
         index % 2 === 0 ? (
           part
         ) : (
-          <Text key={index} variant={props.variant} color={props.color} weight="bold">
+          // A phone aligns a paragraph by its first character, so a bold part repeats the class.
+          <Text
+            key={index}
+            variant={props.variant}
+            color={props.color}
+            weight="bold"
+            className={props.className}
+          >
             {part}
           </Text>
         ),
