@@ -51,8 +51,7 @@ export function CompanionsScreen({ navigation }: ScreenProps<'Companions'>) {
                     leading={<CompanionAvatar name={name} />}
                     title={name}
                     subtitle={formatPhoneNumber(phone)}
-                    trailing={claimStatus !== 'noPlan' && <ClaimStatusBadge status={claimStatus} />}
-                    hasChevron={claimStatus === 'noPlan'}
+                    footer={claimStatus !== 'noPlan' && <ClaimStatusBadge status={claimStatus} />}
                     accessibilityLabel={`${name}, ${t(`companions.status.${claimStatus}`)}`}
                     onPress={() => navigation.navigate('CompanionDetail', { companionId: id })}
                   />

@@ -12,6 +12,8 @@ const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 py-3';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Shown under the subtitle, for a badge that would leave the text too little width. */
+  footer?: ReactNode;
   /** Shown on a tile at the start. `leading` takes anything else, such as a flag. */
   icon?: IconName;
   tone?: Tone;
@@ -29,6 +31,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  footer,
   icon,
   tone,
   leading,
@@ -49,6 +52,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {footer ? <View className="flex-row pt-1.5">{footer}</View> : null}
       </View>
       {value ? (
         <Text variant="caption" color="muted" className="max-w-[40%]">
