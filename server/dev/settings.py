@@ -53,6 +53,7 @@ def build_settings(options: StackOptions, smtp_port: int) -> Settings:
         "sign_in_codes_per_phone_per_day",
         "sign_in_codes_per_address_per_hour",
         "sign_in_codes_per_calling_code_per_day",
+        "checkouts_per_user_per_hour",
         "support_requests_per_address_per_hour",
         "admin_sign_ins_per_address_per_hour",
         "requests_per_address_per_minute",

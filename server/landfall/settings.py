@@ -89,6 +89,7 @@ class Settings(BaseSettings):
     sign_in_codes_per_phone_per_day: PositiveInt = 10
     sign_in_codes_per_address_per_hour: PositiveInt = 200
     sign_in_codes_per_calling_code_per_day: PositiveInt = 5000
+    checkouts_per_user_per_hour: PositiveInt = 60
     support_requests_per_address_per_hour: PositiveInt = 20
     admin_sign_ins_per_address_per_hour: PositiveInt = 60
     requests_per_address_per_minute: PositiveInt = 3000

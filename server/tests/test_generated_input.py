@@ -21,7 +21,9 @@ EXTREME_SCALARS = [
 EXTREME_VALUES = [*EXTREME_SCALARS, *([value] for value in EXTREME_SCALARS), {}]
 
 pytestmark = pytest.mark.settings(
-    requests_per_address_per_minute=1_000_000, support_requests_per_address_per_hour=1_000_000
+    requests_per_address_per_minute=1_000_000,
+    checkouts_per_user_per_hour=1_000_000,
+    support_requests_per_address_per_hour=1_000_000,
 )
 
 

@@ -27,7 +27,9 @@ from landfall.orders.payments import cancel_pending_order, open_payment
 from landfall.orders.quotes import Purchase, prepare_purchase
 from landfall.orders.schemas import OrderRequest
 from landfall.orders.transitions import mark_order_paid, move_order_credit
+from landfall.rate_limits import consume_rate_limit
 from landfall.referrals.service import lock_buyer
+from landfall.settings import Settings
 from landfall.users.service import reject_deleted_user
 
 PAYMENT_POLL_INTERVAL = timedelta(seconds=10)
@@ -84,11 +86,16 @@ def add_order(session: Session, order: Order) -> None:
         enqueue_job(session, ExpireOrder(order_id=order.id), ORDER_TIMEOUT)
 
 
+def consume_checkout_limit(session: Session, settings: Settings, user_id: UUID) -> None:
+    limit = settings.checkouts_per_user_per_hour
+    consume_rate_limit(session, f"checkout:user:{user_id}", limit, timedelta(hours=1))
+
+
 def reserve_order(
     context: AppContext, user_id: UUID, idempotency_key: str, request: OrderRequest, locale: Locale
 ) -> Order:
     """Return the order of `idempotency_key`, which is created once no other order is pending."""
-    for _ in range(MAX_RESERVATION_ATTEMPTS):
+    for attempt_index in range(MAX_RESERVATION_ATTEMPTS):
         with context.database.begin() as session:
             reject_deleted_user(lock_buyer(session, user_id))
             if order := find_repeated_order(session, user_id, idempotency_key, request):
@@ -96,6 +103,8 @@ def reserve_order(
             purchase = prepare_purchase(session, context.settings, user_id, request)
             if purchase.quote.total_cents != request.expected_total_cents:
                 raise PriceChangedError(details={"quote": purchase.quote})
+            if attempt_index == 0:
+                consume_checkout_limit(session, context.settings, user_id)
             if purchase.pending_order_id is None:
                 order = build_order(
                     purchase,

@@ -249,3 +249,30 @@ def test_companion_order_uses_the_buyers_discount(context, client, user):
     order = start_order(client, user, add_plan(context), assigneeId=companion["id"])
 
     assert (order["assigneeName"], order["discountCents"]) == ("Mia", 200)
+
+
+@pytest.mark.settings(checkouts_per_user_per_hour=2)
+def test_checkout_past_the_limit_is_refused(context, client, user):
+    plan_id = add_plan(context, price_cents=2000)
+
+    status_codes = [post_order(client, user, plan_id, 1800).status_code for _ in range(3)]
+
+    assert status_codes == [200, 200, 429]
+
+
+@pytest.mark.settings(checkouts_per_user_per_hour=1)
+def test_checkout_past_the_limit_leaves_the_pending_order_open(context, client, user):
+    plan_id = add_plan(context, price_cents=2000)
+    order = start_order(client, user, plan_id)
+
+    post_order(client, user, plan_id, 1800)
+
+    assert get_order(client, user, order)["status"] == "pending"
+
+
+@pytest.mark.settings(checkouts_per_user_per_hour=1)
+def test_repeated_key_does_not_count_toward_the_limit(context, client, user):
+    plan_id = add_plan(context, price_cents=2000)
+    post_order(client, user, plan_id, 1800, idempotency_key="key")
+
+    assert post_order(client, user, plan_id, 1800, idempotency_key="key").status_code == 200
