@@ -94,6 +94,15 @@ test('a refused link does not come back after a restart', async () => {
   expect(api.getRequests('claimEsim')).toHaveLength(1);
 });
 
+test('a claimed link that the phone reports again at launch is not claimed again', async () => {
+  const { api, restartApp } = await renderApp({ path: LINK, responses: RESPONSES });
+  await expectInstallGuide();
+
+  await restartApp(LINK);
+
+  expect(api.getRequests('claimEsim')).toHaveLength(1);
+});
+
 test('the link is kept for signing in with the right number', async () => {
   const { api } = await renderRefusedClaim('claim_wrong_number');
   await press('Sign in with another number');

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useIncomingLinks } from '@/hooks/use-incoming-links';
 import { useAppSelector } from '@/hooks/use-store';
 import { useStoredValue } from '@/hooks/use-stored-value';
-import { parseClaimToken, pendingClaimToken } from '@/lib/claim-link';
+import { claimedToken, parseClaimToken, pendingClaimToken } from '@/lib/claim-link';
 import { selectIsSignedIn } from '@/lib/store/session';
 
 /** Keeps the token of an opened claim link through sign-in and restarts, then opens its screen. */
@@ -12,9 +12,14 @@ export function useClaimLinks(): void {
   const navigation = useNavigation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const [token, setToken] = useStoredValue(pendingClaimToken);
+  const [lastClaimedToken] = useStoredValue(claimedToken);
 
-  useIncomingLinks((url) => {
+  useIncomingLinks((url, isLaunchLink) => {
     const linkToken = parseClaimToken(url);
+    // The phone reports the launch link again after a reload, and when Android restores the task.
+    if (isLaunchLink && linkToken === lastClaimedToken) {
+      return;
+    }
     if (linkToken && linkToken === token && isSignedIn) {
       navigation.navigate('Claim', { token });
     } else if (linkToken) {

@@ -4,7 +4,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useStoredValue } from '@/hooks/use-stored-value';
 import { useAcceptPendingClaimMutation, useClaimEsimMutation, type ClaimResult } from '@/lib/api';
 import { getErrorBody } from '@/lib/api/api-error';
-import { pendingClaimToken } from '@/lib/claim-link';
+import { claimedToken, pendingClaimToken } from '@/lib/claim-link';
 import { playSuccessHaptic } from '@/lib/haptics';
 import type { RootParamList } from '@/lib/navigation';
 
@@ -27,6 +27,7 @@ export function useClaim(target: RootParamList['Claim']) {
   const [claimEsim] = useClaimEsimMutation();
   const [acceptPendingClaim] = useAcceptPendingClaimMutation();
   const [, setPendingToken] = useStoredValue(pendingClaimToken);
+  const [, setClaimedToken] = useStoredValue(claimedToken);
   const [result, setResult] = useState<ClaimResult>();
 
   const claim = useAsyncAction(async () => {
@@ -36,6 +37,9 @@ export function useClaim(target: RootParamList['Claim']) {
       const claimResult = await request.unwrap();
       playSuccessHaptic();
       setPendingToken(null);
+      if ('token' in target) {
+        setClaimedToken(target.token);
+      }
       setResult(claimResult);
     } catch (error) {
       if (findRefusalCode(error)) {
