@@ -41,7 +41,7 @@ test('an alert at 80% leads to a top-up, which takes over when the data is used 
   await test.step('depleting the first plan starts the top-up', async () => {
     await controlProviders(`${profilePath}/consume`, { percent: 100 });
     await expect(getCard(page)).toHaveAccessibleName(
-      /^Japan, Active, 1 GB left, 0 MB of 1 GB used/,
+      /^Japan, Active, 1\sGB left, 0\sMB of 1\sGB used/,
     );
   });
 });

@@ -100,7 +100,7 @@ function SentConfirmation({ address, reference }: { address: string; reference: 
   const { t } = useTranslation();
   return (
     <View className="grow justify-center gap-2.5 px-4 py-6">
-      <Emblem icon="checkmark" tone="success" />
+      <Emblem icon="checkmark-circle" tone="success" />
       <Text role="heading" aria-live="polite" variant="heading" className="mt-3 text-center">
         {t('help.form.sent.title')}
       </Text>

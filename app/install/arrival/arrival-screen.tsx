@@ -86,7 +86,7 @@ function InstallationStatus({ esim }: { esim: EsimResponse }) {
   }
   return (
     <Card className="gap-3">
-      <Emblem icon="checkmark" tone="success" size={EMBLEM_SIZE} />
+      <Emblem icon="checkmark-circle" tone="success" size={EMBLEM_SIZE} />
       <CardHeading
         title={
           esim.companion

@@ -20,7 +20,7 @@ import { PhoneFamilyPicker } from '../steps/phone-family-picker';
 import { StepInstruction } from '../steps/step-list';
 
 const SUPPORT_EMBLEMS = {
-  yes: { icon: 'checkmark', tone: 'success' },
+  yes: { icon: 'checkmark-circle', tone: 'success' },
   no: { icon: 'close', tone: 'warning' },
   unknown: { icon: 'help', tone: 'neutral' },
 } as const;
