@@ -9,7 +9,7 @@ from babel.messages.pofile import read_po
 from landfall.i18n import CATALOG_DIRECTORY, Locale
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
-TRANSLATED_LOCALES = [locale for locale in Locale if (CATALOG_DIRECTORY / f"{locale}.po").exists()]
+TRANSLATED_LOCALES = [locale for locale in Locale if locale != Locale.EN]
 
 
 def read_catalog(path):
