@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, type ReactNode, type Ref } from 'react';
-import { Button } from 'react-native';
+
+import { Button } from '@/components/ui/button';
 
 interface FakeBottomSheetProps {
   ref: Ref<{ close(): void; forceClose(): void }>;
@@ -23,7 +24,7 @@ export function FakeBottomSheet({ ref, onChange, onClose, children }: FakeBottom
 
   return (
     <>
-      <Button title="Swipe down" onPress={closeSheet} />
+      <Button label="Swipe down" onPress={closeSheet} />
       {children}
     </>
   );
