@@ -75,7 +75,7 @@ test('a link opened offline is claimed after a restart', async () => {
 });
 
 test.each([
-  ['claim_expired', 'This link has expired'],
+  ['claim_expired', 'You need a new link'],
   ['claim_already_claimed', 'Already claimed'],
   ['claim_refunded', 'This plan was refunded'],
   ['claim_wrong_number', "It's for another number"],
@@ -122,19 +122,22 @@ test('an eSIM that is still being prepared says so', async () => {
   expect(await screen.findByText(/still preparing the eSIM/)).toBeOnTheScreen();
 });
 
-test('an eSIM bought for this number can be claimed without the link', async () => {
-  const plans = [{ destination: JAPAN, dataMB: 10_000, validityDays: 30 }];
-  const { api } = await renderApp({
-    path: '/esims',
-    responses: {
-      listPendingClaims: {
-        items: [{ id: createId(7), buyerPhoneLastDigits: '6789', expiresAt: null, plans }],
+test.each(['/shop', '/esims'])(
+  '%s offers an eSIM bought for this number, without the link',
+  async (path) => {
+    const plans = [{ destination: JAPAN, dataMB: 10_000, validityDays: 30 }];
+    const { api } = await renderApp({
+      path,
+      responses: {
+        listPendingClaims: {
+          items: [{ id: createId(7), buyerPhoneLastDigits: '6789', expiresAt: null, plans }],
+        },
       },
-    },
-  });
-  api.respond({ ...RESPONSES, acceptPendingClaim: { esimId: ESIM_ID, isEsimReady: true } });
+    });
+    api.respond({ ...RESPONSES, acceptPendingClaim: { esimId: ESIM_ID, isEsimReady: true } });
 
-  await press('Claim Japan · 10 GB');
+    await press('Claim Japan · 10 GB');
 
-  await expectInstallGuide();
-});
+    await expectInstallGuide();
+  },
+);

@@ -44,6 +44,7 @@ export function ShopScreen() {
       <PurchaseTargetNotice {...target} />
       {query === '' && !hasFailed && (
         <>
+          <ClaimOffers />
           <FirstOrderBanner />
           <SegmentedControl
             options={SEGMENTS.map((value) => ({ value, label: t(`shop.segments.${value}`) }))}
