@@ -14,6 +14,10 @@ textarea {
   text-align: right;
 }
 
+[dir='ltr'] div[dir='auto']:not(.text-center) {
+  text-align: left;
+}
+
 * {
   scrollbar-width: none;
 }
