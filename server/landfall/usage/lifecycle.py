@@ -69,15 +69,25 @@ def apply_events(esim: EsimSnapshot, events: Iterable[SupplierEvent]) -> EsimSna
 
 
 def apply_installation(esim: EsimSnapshot, event: SupplierEvent) -> None:
-    if isinstance(event, UsageEvent) and event.used_mb == 0:
+    # Usage on an installed eSIM is the common event. Its plan records it, which saves a row write.
+    if isinstance(event, UsageEvent) and (event.used_mb == 0 or esim.installed_at is not None):
         return
     if esim.installation_reported_at and event.occurred_at < esim.installation_reported_at:
+        return
+    if isinstance(event, DeletedEvent) and has_usage_after(esim, event.occurred_at):
         return
     esim.installation_reported_at = event.occurred_at
     if isinstance(event, DeletedEvent):
         esim.installed_at = None
     elif esim.installed_at is None:
         esim.installed_at = event.occurred_at
+
+
+def has_usage_after(esim: EsimSnapshot, time: datetime) -> bool:
+    return esim.installed_at is not None and any(
+        plan.used_mb > 0 and plan.usage_measured_at is not None and plan.usage_measured_at > time
+        for plan in esim.plans.values()
+    )
 
 
 def apply_attach(esim: EsimSnapshot, event: AttachEvent) -> None:

@@ -3,6 +3,7 @@
 from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import Text, any_, bindparam, cast, func, or_, select
@@ -17,6 +18,8 @@ from landfall.usage.lifecycle import EsimSnapshot, PlanSnapshot
 
 ESIM_FIELDS = ("installed_at", "installation_reported_at", "last_attach_country", "last_attach_at")
 PLAN_FIELDS = ("used_mb", "usage_measured_at", "started_at", "expires_at", "depleted_at")
+
+get_esim_fields = attrgetter(*ESIM_FIELDS)
 
 
 @dataclass(slots=True)
@@ -112,10 +115,11 @@ def lock_snapshots(
 def save_snapshots(
     session: Session, changes: Sequence[tuple[LockedEsim, EsimSnapshot]], now: datetime
 ) -> None:
-    """Write each eSIM's new snapshot, and those of its plans that differ from the loaded ones."""
+    """Write the eSIMs and plans whose new snapshots differ from the loaded ones."""
     esim_rows = [
         {"id": esim.id, **{name: getattr(after, name) for name in ESIM_FIELDS}}
         for esim, after in changes
+        if get_esim_fields(after) != get_esim_fields(esim.snapshot)
     ]
     plan_rows = [
         {
