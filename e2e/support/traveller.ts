@@ -70,6 +70,7 @@ export async function payThroughApp(page: Page, choice: 'Pay' | 'Fail payment' |
 
 /** Provides a new traveller, and fails the test on an uncaught error in the app. */
 export const test = baseTest.extend<{ traveller: Traveller }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
   traveller: async ({}, provide) => provide(await signUpThroughApi()),
   page: async ({ page }, provide) => {
     const errors: Error[] = [];
