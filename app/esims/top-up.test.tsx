@@ -19,7 +19,9 @@ test('selects the suggested size, and says why', async () => {
   await renderTopUp();
 
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^3 GB.*Suggested/);
-  expect(screen.getByText(/you need about 2.9 GB more for the remaining 12 days/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/you need about 2.9 GB more for the remaining 12 days/),
+  ).toBeOnTheScreen();
 });
 
 test('Pay is the second press', async () => {
