@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { browserOptions, previewProcess } from '../support/environment';
+import { browserOptions, builtPreviewProcess } from '../support/environment';
 
 export default defineConfig({
   testMatch: '*.screens.ts',
@@ -16,5 +16,5 @@ export default defineConfig({
     deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 2),
     contextOptions: { reducedMotion: 'reduce' },
   },
-  webServer: previewProcess,
+  webServer: builtPreviewProcess,
 });

@@ -40,6 +40,14 @@ export const previewProcess = {
   env: { ...ports, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 };
 
+/** An optimised build of the preview, which loads several times faster than Metro's. */
+export const builtPreviewProcess = {
+  ...previewProcess,
+  cwd: path.join(processOptions.cwd, 'dev'),
+  command: `npx expo export --platform web --output-dir .expo/preview && npx sirv .expo/preview --single --quiet --host 127.0.0.1 --port ${ports.EXPO_PORT}`,
+  url: PREVIEW_URL,
+};
+
 export const browserOptions = {
   baseURL: PREVIEW_URL,
   viewport: { width: 390, height: 844 },
