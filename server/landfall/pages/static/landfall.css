@@ -361,7 +361,7 @@ textarea {
   accent-color: var(--primary);
 }
 
-.list,
+.list:not(.card),
 .steps {
   padding: 0;
   list-style: none;
