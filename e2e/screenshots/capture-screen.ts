@@ -100,6 +100,8 @@ export function captureScreen(name: string, options: ScreenOptions): void {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${suffix}.png` });
     }
+    // The crash screen has a heading and passes the accessibility check too.
+    await expect(page.getByText(t('common.errors.unexpected'), { exact: true })).toBeHidden();
     // Roles, labels and contrast are the same in every language.
     if (LANGUAGE === 'en') {
       expect(await findSeriousViolations(page)).toEqual([]);
