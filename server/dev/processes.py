@@ -18,7 +18,6 @@ from landfall.providers import create_providers
 from landfall.settings import Settings
 from landfall.worker import create_worker
 
-WORKER_THREAD_COUNT = 4
 STOP_TIMEOUT_SECONDS = 5
 
 
@@ -28,8 +27,7 @@ def run_api(context: AppContext, *, listener: socket.socket, dev_host: str) -> N
 
 def run_worker(context: AppContext) -> None:
     options = ["--without-gossip", "--without-mingle", "--without-heartbeat"]
-    concurrency = f"--concurrency={WORKER_THREAD_COUNT}"
-    create_worker(context).start(["--quiet", "worker", concurrency, *options])
+    create_worker(context).start(["--quiet", "worker", *options])
 
 
 def run_beat(context: AppContext) -> None:

@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from redis import Redis
 
@@ -6,6 +6,7 @@ from landfall.broker import CommitPublisher, create_redis
 from landfall.database import Database
 from landfall.logs import configure_logging
 from landfall.providers import Providers, create_providers
+from landfall.request_pools import RequestPool
 from landfall.settings import Settings, load_settings
 
 
@@ -18,8 +19,12 @@ class AppContext:
     redis: Redis
     providers: Providers
     publisher: CommitPublisher
+    sms_pool: RequestPool = field(default_factory=RequestPool)
+    payment_pool: RequestPool = field(default_factory=RequestPool)
 
     def close(self) -> None:
+        self.sms_pool.close()
+        self.payment_pool.close()
         self.publisher.close()
         self.database.close()
         self.redis.close()

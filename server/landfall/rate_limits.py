@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
@@ -39,6 +39,15 @@ def consume_rate_limit(session: Session, key: str, limit: int, window: timedelta
     ).one()
     if count > limit:
         raise RateLimitedError((expires_at - now).total_seconds())
+
+
+def release_rate_limit(session: Session, key: str) -> None:
+    """Undo one committed use of `key`."""
+    session.execute(
+        update(RateLimitCounter)
+        .where(RateLimitCounter.key == key, RateLimitCounter.count > 0)
+        .values(count=RateLimitCounter.count - 1)
+    )
 
 
 def reset_rate_limit(session: Session, key: str) -> None:

@@ -16,11 +16,10 @@ import landfall.support.tasks
 import landfall.usage.tasks
 from landfall.broker import RUN_DUE_JOBS_TASK, create_celery
 from landfall.context import AppContext
-from landfall.jobs.registry import PeriodicTask, periodic_tasks
-from landfall.jobs.runner import claim_due_job, run_job
+from landfall.jobs.registry import PeriodicTask, job_handlers, periodic_tasks
+from landfall.jobs.slots import SLOTS_PER_JOB_NAME, JobSlots
 from landfall.models import now_utc
 
-WORKER_THREAD_COUNT = 8
 OUTBOX_POLL_INTERVAL = timedelta(seconds=5)
 # Bounds how long a backlog can delay a graceful shutdown or a periodic task.
 MAX_TASK_DURATION = timedelta(seconds=5)
@@ -30,17 +29,18 @@ def create_worker(context: AppContext) -> Celery:
     celery = create_celery(context.settings)
     celery.conf.update(
         worker_pool="threads",
-        worker_concurrency=WORKER_THREAD_COUNT,
+        # Enough for every slot and periodic task at once. A thread starts only when none is idle.
+        worker_concurrency=SLOTS_PER_JOB_NAME * len(job_handlers) + len(periodic_tasks),
         worker_hijack_root_logger=False,
         worker_redirect_stdouts=False,
         worker_enable_remote_control=False,
         beat_scheduler="celery.beat:Scheduler",
     )
+    slots = JobSlots()
 
     def run_due_jobs(context: AppContext) -> None:
         deadline = now_utc() + MAX_TASK_DURATION
-        while job := claim_due_job(context):
-            run_job(context, job)
+        while slots.run_next_job(context):
             if now_utc() >= deadline:
                 celery.send_task(RUN_DUE_JOBS_TASK)
                 return

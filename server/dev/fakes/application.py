@@ -1,9 +1,11 @@
 """Assembles the fake providers into one ASGI application."""
 
 import socket
-from collections.abc import Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from http import HTTPStatus
 
+from anyio.to_thread import current_default_thread_limiter
 from fastapi import Depends, FastAPI, Request
 from fastapi.responses import JSONResponse
 from pydantic import SecretStr
@@ -13,6 +15,9 @@ from dev.fakes.inbox import serve_inbox
 from dev.fakes.state import FakeProviderError, FakeState
 from landfall.pages.router import router as static_router
 
+# A delayed call holds a thread, and one fake's delays must not block the other fakes.
+MAX_THREAD_COUNT = 1000
+
 
 def build_provider_urls(base_url: str) -> dict[str, str]:
     """Return the settings that point the production clients at the fakes under `base_url`."""
@@ -20,9 +25,15 @@ def build_provider_urls(base_url: str) -> dict[str, str]:
 
 
 def create_fakes_app(state: FakeState, smtp_listener: socket.socket) -> FastAPI:
+    @asynccontextmanager
+    async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        current_default_thread_limiter().total_tokens = MAX_THREAD_COUNT
+        async with serve_inbox(state, smtp_listener):
+            yield
+
     app = FastAPI(
         openapi_url=None,
-        lifespan=lambda _app: serve_inbox(state, smtp_listener),
+        lifespan=run_lifespan,
         exception_handlers={FakeProviderError: render_provider_error},
     )
     app.state.fakes = state

@@ -104,12 +104,12 @@ def show_deletion_page(locale: LocaleDep) -> Response:
 
 
 @router.post("/code")
-def send_deletion_code(
+async def send_deletion_code(
     context: ContextDep, locale: LocaleDep, client_address: ClientAddressDep, phone: FormText = ""
 ) -> Response:
     try:
         normalized_phone = normalize_mobile_phone(phone)
-        send_code(context, normalized_phone, client_address, locale)
+        await send_code(context, normalized_phone, client_address, locale)
     except ApiError as error:
         return render_error("phone.html", error, locale, phone=phone)
     return render_step("code.html", locale=locale, phone=format_phone(normalized_phone), error=None)

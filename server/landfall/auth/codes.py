@@ -18,14 +18,19 @@ from landfall.auth.errors import (
     TooManyAttemptsError,
     WrongCodeError,
 )
+from landfall.auth.limits import (
+    MAX_ATTEMPTS,
+    consume_attempt_limit,
+    consume_send_limits,
+    release_daily_send_limits,
+)
 from landfall.auth.models import SignInCode
 from landfall.context import AppContext
 from landfall.encryption import compute_keyed_hash
 from landfall.i18n import Locale, translate
 from landfall.models import now_utc
-from landfall.phone_numbers import PhoneCannotReceiveSmsError, get_calling_code
+from landfall.phone_numbers import PhoneCannotReceiveSmsError
 from landfall.providers.errors import ProviderError, UndeliverablePhoneError
-from landfall.rate_limits import consume_rate_limit
 from landfall.settings import Settings
 from landfall.text_input import normalize_digits
 from landfall.users.service import hash_phone
@@ -33,7 +38,6 @@ from landfall.users.service import hash_phone
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
 RESEND_DELAY = timedelta(seconds=30)
-MAX_ATTEMPTS = 5
 
 # No work factor protects a million possible codes. The key of `compute_keyed_hash` does.
 code_hasher = CryptContext(["pbkdf2_sha256"], pbkdf2_sha256__default_rounds=1000)
@@ -68,23 +72,23 @@ def store_code(session: Session, settings: Settings, phone_hash: str, code: str)
         raise CodeRecentlySentError(min(resend_at - now, RESEND_DELAY).total_seconds())
 
 
-def consume_code_limits(session: Session, settings: Settings, phone: str, address: str) -> None:
-    hour, day = timedelta(hours=1), timedelta(days=1)
-    for key, limit, window in (
-        (f"phone:{hash_phone(settings, phone)}", settings.sign_in_codes_per_phone_per_day, day),
-        (f"address:{address}", settings.sign_in_codes_per_address_per_hour, hour),
-        (f"prefix:{get_calling_code(phone)}", settings.sign_in_codes_per_calling_code_per_day, day),
-    ):
-        consume_rate_limit(session, f"sign-in:{key}", limit, window)
-
-
-def send_code(context: AppContext, phone: str, client_address: str, locale: Locale) -> None:
+async def send_code(context: AppContext, phone: str, client_address: str, locale: Locale) -> None:
     """Send the SMS within the request, since only the gateway can tell that it is undeliverable."""
+    try:
+        await context.sms_pool.run(lambda: issue_code(context, phone, client_address, locale))
+    except UndeliverablePhoneError as error:
+        raise PhoneCannotReceiveSmsError from error
+    except ProviderError as error:
+        logger.exception("sms_not_sent")
+        raise SmsUnavailableError from error
+
+
+def issue_code(context: AppContext, phone: str, client_address: str, locale: Locale) -> None:
     phone_hash = hash_phone(context.settings, phone)
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     with context.database.begin() as session:
         store_code(session, context.settings, phone_hash, code)
-        consume_code_limits(session, context.settings, phone, client_address)
+        consume_send_limits(session, context.settings, phone, client_address)
 
     text = translate("{code} is your Landfall code. Don't share it with anyone.", locale, code=code)
     try:
@@ -95,10 +99,9 @@ def send_code(context: AppContext, phone: str, client_address: str, locale: Loca
             session.execute(
                 update(SignInCode).filter_by(phone_hash=phone_hash).values(resend_at=now_utc())
             )
-        if isinstance(error, UndeliverablePhoneError):
-            raise PhoneCannotReceiveSmsError from error
-        logger.exception("sms_not_sent")
-        raise SmsUnavailableError from error
+            if not isinstance(error, UndeliverablePhoneError):
+                release_daily_send_limits(session, context.settings, phone)
+        raise
 
 
 def consume_code(context: AppContext, phone: str, code: str) -> None:
@@ -110,6 +113,7 @@ def consume_code(context: AppContext, phone: str, code: str) -> None:
             raise CodeExpiredError
         if stored.attempt_count >= MAX_ATTEMPTS:
             raise TooManyAttemptsError
+        consume_attempt_limit(session, context.settings, phone)
         if code_hasher.verify(keyed_code, stored.code_hash):
             session.delete(stored)
             return

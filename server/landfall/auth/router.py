@@ -26,14 +26,14 @@ router = APIRouter(prefix="/v1")
 
 
 @router.post("/auth/codes")
-def request_sign_in_code(
+async def request_sign_in_code(
     body: SignInCodeRequest,
     context: ContextDep,
     locale: LocaleDep,
     client_address: ClientAddressDep,
 ) -> SentSignInCode:
     """Errors: `invalid_phone`, `phone_cannot_receive_sms`, `rate_limited`, `sms_unavailable`."""
-    send_code(context, body.phone, client_address, locale)
+    await send_code(context, body.phone, client_address, locale)
     return SentSignInCode(
         phone=body.phone,
         resend_after_seconds=RESEND_DELAY.seconds,

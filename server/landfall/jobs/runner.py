@@ -1,5 +1,6 @@
 """Claims due jobs from the outbox, runs them and schedules their retries."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 
 import structlog
@@ -25,12 +26,13 @@ PENDING_ERRORS = (JobPendingError, ProvisioningPendingError)
 logger = structlog.get_logger()
 
 
-def claim_due_job(context: AppContext) -> Job | None:
+def claim_due_job(context: AppContext, excluded_names: Sequence[str] = ()) -> Job | None:
     now = now_utc()
     due_job_id = (
         select(Job.id)
         # A bound status would keep a prepared statement from using the partial index.
         .where(Job.status == literal("pending", literal_execute=True), Job.run_at <= now)
+        .where(Job.name.not_in(excluded_names))
         .order_by(Job.priority, Job.run_at, Job.id)
         .limit(1)
         .with_for_update(skip_locked=True)

@@ -1,12 +1,13 @@
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import Callable
 from enum import Enum
-from typing import Annotated
+from typing import Annotated, TypeVar
 from uuid import UUID
 
 import structlog
 from fastapi import APIRouter, Header, Query, Response
+from fastapi.concurrency import run_in_threadpool
 
+from landfall.context import AppContext
 from landfall.dependencies import ContextDep, LocaleDep
 from landfall.live.topics import Topic
 from landfall.orders import webhooks
@@ -32,15 +33,16 @@ from landfall.users.dependencies import CurrentUserDep, ReaderDep
 IdempotencyKey = Annotated[str, Header(alias="Idempotency-Key", pattern=r"^[!-~]{1,128}$")]
 PURCHASE_TOPICS: list[str | Enum] = [Topic.ORDERS, Topic.ME, Topic.CREDIT]
 
+ResultT = TypeVar("ResultT")
+
 router = APIRouter()
 router.include_router(webhooks.router)
 logger = structlog.get_logger()
 
 
-@contextmanager
-def convert_provider_errors() -> Iterator[None]:
+async def run_in_payment_pool(context: AppContext, function: Callable[[], ResultT]) -> ResultT:
     try:
-        yield
+        return await context.payment_pool.run(function)
     except ProviderError as error:
         logger.warning("payment_provider_failed", error=str(error))
         raise PaymentUnavailableError from error
@@ -58,7 +60,7 @@ def get_quote(body: QuoteRequest, user: CurrentUserDep, context: ContextDep) -> 
     tags=[*PURCHASE_TOPICS, Topic.COMPANIONS],
     responses={409: {"model": CheckoutConflictResponse}},
 )
-def create_order(
+async def create_order(
     body: OrderRequest,
     idempotency_key: IdempotencyKey,
     user: CurrentUserDep,
@@ -69,9 +71,10 @@ def create_order(
 
     Repeat the key after a timeout or a 503, and use a new one after a failed or cancelled order.
     """
-    with convert_provider_errors():
-        order_id = check_out(context, user.id, idempotency_key, body, locale)
-    return read_order(context, user, order_id)
+    order_id = await run_in_payment_pool(
+        context, lambda: check_out(context, user.id, idempotency_key, body, locale)
+    )
+    return await run_in_threadpool(read_order, context, user, order_id)
 
 
 @router.get("/v1/orders", response_model=OrderList, tags=[Topic.ORDERS])
@@ -103,9 +106,8 @@ def get_order(order_id: UUID, reader: ReaderDep, context: ContextDep) -> Respons
 
 
 @router.post("/v1/orders/{order_id}/cancel", tags=PURCHASE_TOPICS)
-def cancel_order(order_id: UUID, user: CurrentUserDep, context: ContextDep) -> Order:
+async def cancel_order(order_id: UUID, user: CurrentUserDep, context: ContextDep) -> Order:
     """Close a pending order's payment. The returned order is paid if the money came first."""
-    order = read_order(context, user, order_id)
-    with convert_provider_errors():
-        cancel_pending_order(context, order.id)
-    return read_order(context, user, order.id)
+    order = await run_in_threadpool(read_order, context, user, order_id)
+    await run_in_payment_pool(context, lambda: cancel_pending_order(context, order.id))
+    return await run_in_threadpool(read_order, context, user, order.id)

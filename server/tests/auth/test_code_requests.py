@@ -123,3 +123,35 @@ def test_codes_are_limited_per_calling_code(client):
     phones = ["+4915123456781", "+4915123456782", "+447400123456"]
 
     assert [request_code(client, phone).status_code for phone in phones] == [200, 429, 200]
+
+
+@pytest.mark.parametrize("mode", ["fail", "rateLimit", "timeoutAfterSuccess"])
+@pytest.mark.settings(sign_in_codes_per_calling_code_per_day=10)
+def test_failed_sends_do_not_use_up_the_daily_limits(client, fakes, clock, mode):
+    fakes.add_fault("sms", mode, call_count=10)
+    for _ in range(10):
+        request_code(client)
+    clock.shift(timedelta(minutes=15))
+
+    assert request_code(client).status_code == 200
+
+
+def test_sends_that_time_out_are_limited_for_15_minutes(client, fakes, clock):
+    fakes.add_fault("sms", "timeoutAfterSuccess")
+    for _ in range(10):
+        request_code(client)
+
+    response = request_code(client)
+
+    assert response.json()["message"] == "Too many tries. Try again in 15 minutes."
+
+
+def test_failed_send_does_not_release_earlier_sends(client, fakes, clock):
+    request_codes(client, clock, 9)
+    clock.shift(timedelta(hours=1))
+    fakes.add_fault("sms", "fail", call_count=2)
+    request_code(client)
+    request_code(client)
+    request_codes(client, clock, 1)
+
+    assert request_code(client).status_code == 429

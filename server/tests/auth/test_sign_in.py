@@ -131,3 +131,22 @@ def test_referral_code_is_applied(client, fakes, user):
 
 def test_unknown_referral_code_does_not_block_sign_in(client, fakes):
     assert sign_in(client, fakes, referralCode="no such code")["referralResult"] == "unknown"
+
+
+def test_code_whose_send_timed_out_works(client, fakes):
+    fakes.add_fault("sms", "timeoutAfterSuccess")
+    request_code(client)
+
+    assert submit_code(client, read_latest_code(fakes)).status_code == 200
+
+
+@pytest.mark.settings(sign_in_codes_per_phone_per_day=1)
+def test_failed_sends_give_no_extra_attempts(client, fakes, clock):
+    fakes.add_fault("sms", "timeoutAfterSuccess")
+    request_code(client)
+    for _ in range(5):
+        submit_code(client, get_other_code(read_latest_code(fakes)))
+    clock.shift(timedelta(minutes=15))
+    request_code(client)
+
+    assert submit_code(client, read_latest_code(fakes)).status_code == 429
