@@ -18,6 +18,11 @@ textarea {
   text-align: left;
 }
 
+/* A browser scrolls a clipped view to reveal a focused control, which would displace a sheet. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 * {
   scrollbar-width: none;
 }
