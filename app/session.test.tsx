@@ -60,12 +60,20 @@ test('the session token and the activation details stay out of AsyncStorage', as
   expect(savedText).not.toMatch(/session-token|K2-4HQ7XW-9TB31M|smdp\.example\.com/);
 });
 
-test('the app opens on My eSIMs when an eSIM awaits installation', async () => {
-  const { restartApp } = await renderWithEsim();
+test.each([
+  ['My eSIMs', 'ready'],
+  ['My eSIMs', 'installed'],
+  ['My eSIMs', 'active'],
+  ['My eSIMs', 'depleted'],
+  ['Shop', 'expired'],
+] as const)('the app opens on %s when the eSIM is %s', async (tabName, status) => {
+  const { restartApp } = await renderApp({
+    responses: { listEsims: { items: [buildEsim({ status })] } },
+  });
 
   await restartApp();
 
-  expect(screen.getByRole('tab', { name: 'My eSIMs', selected: true })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: tabName, selected: true })).toBeOnTheScreen();
 });
 
 test('the data is refreshed when an unreachable server answers again', async () => {

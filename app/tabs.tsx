@@ -21,11 +21,10 @@ export type TabParamList = {
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-/** A traveller with an active plan, or an eSIM to install, starts on My eSIMs. */
+/** A traveller starts on My eSIMs until their plans have expired or been refunded. */
 function selectInitialTab(state: RootState): keyof TabParamList {
   const esims = api.endpoints.listEsims.select()(state).data?.items ?? [];
-  const needsAttention = esims.some(({ status }) => status === 'active' || status === 'ready');
-  return needsAttention ? 'MyEsims' : 'Shop';
+  return esims.some(({ status }) => status !== 'expired') ? 'MyEsims' : 'Shop';
 }
 
 export function Tabs() {
