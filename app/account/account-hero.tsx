@@ -36,6 +36,7 @@ export function AccountHero({ user, isLoading }: AccountHeroProps) {
               color="white"
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
             >
               {user ? formatPhoneNumber(user.phone) : t('account.title')}
             </Text>

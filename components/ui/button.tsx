@@ -61,7 +61,7 @@ export function Button({
       )}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isLoading && icon && <Icon name={icon} size={18} color={color} />}
+      {!isLoading && icon && <Icon name={icon} size={18} color={color} isInline />}
       <Text
         variant="subheading"
         color={color}

@@ -41,7 +41,7 @@ export function Chip({
         className,
       )}
     >
-      {icon && <Icon name={icon} size={16} color={color} />}
+      {icon && <Icon name={icon} size={16} color={color} isInline />}
       <Text
         weight="bold"
         color={color}

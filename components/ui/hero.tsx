@@ -30,8 +30,9 @@ export function Hero({ map = 'world', children }: HeroProps) {
   return (
     <View className="overflow-hidden">
       {isFocused && <StatusBar style="light" />}
-      <NavyGradient />
-      <View className="absolute inset-0">
+      {/* Ends above the bottom edge, where a fractional pixel would show it as a line. */}
+      <View className="absolute inset-x-0 bottom-0.5 top-0 overflow-hidden">
+        <NavyGradient />
         {height > 0 && map !== 'none' && (
           <DotMap
             frame={map === 'world' ? 'world' : 'destination'}
@@ -50,7 +51,7 @@ export function Hero({ map = 'world', children }: HeroProps) {
       >
         {children}
       </View>
-      <View className="-mb-px h-5 rounded-t-3xl bg-background" />
+      <View className="h-5 rounded-t-3xl bg-background" />
     </View>
   );
 }

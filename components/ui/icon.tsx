@@ -14,10 +14,12 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorToken;
+  /** For an icon beside a label: it grows with the phone's text size. */
+  isInline?: boolean;
 }
 
 /** A decorative icon. One that points along the reading direction is mirrored for Arabic. */
-export function Icon({ name, size = 20, color = 'primary' }: IconProps) {
+export function Icon({ name, size = 20, color = 'primary', isInline = false }: IconProps) {
   const { colors } = useTheme();
   const isMirrored = useIsRightToLeft() && DIRECTIONAL_NAME_PATTERN.test(name);
   return (
@@ -26,6 +28,8 @@ export function Icon({ name, size = 20, color = 'primary' }: IconProps) {
       name={name}
       size={size}
       color={colors[color]}
+      allowFontScaling={isInline}
+      maxFontSizeMultiplier={1.5}
       style={isMirrored && { transform: [{ scaleX: -1 }] }}
     />
   );

@@ -36,7 +36,7 @@ export function Notice({ message, title, tone = 'neutral', icon, action }: Notic
 
   return (
     <ToneView tone={tone} className="flex-row gap-3 rounded-control px-3.5 py-3">
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={19} color={color} />
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={19} color={color} isInline />
       <View className="flex-1 gap-0.5">
         {title ? (
           <Text variant="caption" weight="extrabold" color={color}>
@@ -55,7 +55,7 @@ export function Notice({ message, title, tone = 'neutral', icon, action }: Notic
           <Touchable
             label={action.label}
             onPress={action.onPress}
-            className="-mb-3 -mt-1.5 min-h-11 min-w-11 justify-center self-start"
+            className="-mb-3 -mt-1.5 min-h-11 min-w-11 justify-center self-start py-3"
           >
             <Text variant="caption" weight="bold" color={color} className="underline">
               {action.label}
