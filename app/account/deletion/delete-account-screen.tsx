@@ -49,6 +49,12 @@ export function DeleteAccountScreen() {
         )
       }
     >
+      <View className="gap-1 px-1">
+        <Text role="heading" variant="heading">
+          {t('account.deletion.heading')}
+        </Text>
+        <Text color="muted">{t('account.deletion.message')}</Text>
+      </View>
       {preview && !isOnline && (
         <Notice icon="cloud-offline" message={t('account.deletion.offline')} />
       )}
@@ -59,7 +65,7 @@ export function DeleteAccountScreen() {
           action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
         />
       )}
-      <QueryContent query={query} skeleton={<ListSkeleton />}>
+      <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {(data) => (
           <>
             <DeletionOverview preview={data} />
@@ -80,12 +86,6 @@ function DeletionOverview({ preview }: { preview: DeletionPreview }) {
   const navigation = useNavigation();
   return (
     <>
-      <View className="gap-1 px-1">
-        <Text role="heading" variant="heading">
-          {t('account.deletion.heading')}
-        </Text>
-        <Text color="muted">{t('account.deletion.message')}</Text>
-      </View>
       {preview.hasOpenOrders && (
         <Notice
           tone="warning"
