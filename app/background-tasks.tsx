@@ -1,5 +1,5 @@
 import { useAppSelector } from '@/hooks/use-store';
-import type { ServerConnection } from '@/lib/dependencies';
+import type { ServerConnection } from '@/lib/api/server-connection';
 import { selectSession } from '@/lib/store/session';
 
 import { useLocaleSync } from './account/use-locale-sync';

@@ -8,7 +8,7 @@ import { useDevice } from '@/hooks/use-device';
 import { useIsRightToLeft } from '@/hooks/use-language';
 import { useAppSelector } from '@/hooks/use-store';
 import { useTheme } from '@/hooks/use-theme';
-import type { ServerConnection } from '@/lib/dependencies';
+import type { ServerConnection } from '@/lib/api/server-connection';
 import type { RootParamList, RouteDefinition, RouteName } from '@/lib/navigation';
 import { selectIsSignedIn } from '@/lib/store/session';
 

@@ -4,7 +4,7 @@ import { useIsAppActive } from '@/hooks/use-is-app-active';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { api } from '@/lib/api';
 import { subscribeToLiveUpdates } from '@/lib/api/live-updates';
-import type { ServerConnection } from '@/lib/dependencies';
+import type { ServerConnection } from '@/lib/api/server-connection';
 import { selectNetworkType } from '@/lib/store/connection';
 
 /** Refetches what the server announces. The background and a network change both end a socket. */

@@ -16,7 +16,11 @@ export function usePersistentStore(dependencies: AppDependencies) {
   const loadStore = useCallback(() => {
     openStore(dependencies).then(setLoadResult, (error: unknown) =>
       // Continuing signed out would erase the eSIMs of a user whose keychain is only locked.
-      setLoadResult({ store: createStore(dependencies), waitUntilSaved: async () => {}, error }),
+      setLoadResult({
+        store: createStore(dependencies.server),
+        waitUntilSaved: async () => {},
+        error,
+      }),
     );
   }, [dependencies]);
 

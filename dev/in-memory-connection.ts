@@ -2,7 +2,7 @@ import { AxiosError, type AxiosAdapter } from 'axios';
 
 import { createServerConnection } from '@/lib/api/server-connection';
 import type { UserTag } from '@/lib/api/tags';
-import type { LiveSocket, ServerConnection } from '@/lib/dependencies';
+import type { LiveSocket, ServerConnection } from '@/lib/api/server-connection';
 
 import type { InMemoryApi } from './in-memory-api';
 

@@ -2,11 +2,11 @@ import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import { AxiosError, isAxiosError } from 'axios';
 import i18next from 'i18next';
 
-import type { AppDependencies } from '@/lib/dependencies';
 import { setServerReachable } from '@/lib/store/connection';
 import { endSession, selectSession, type SessionRootState } from '@/lib/store/session';
 
 import { toApiError, type ApiError } from './api-error';
+import type { ServerConnection } from './server-connection';
 
 interface RequestArguments {
   url: string;
@@ -25,7 +25,7 @@ export const sendRequest: BaseQueryFn<RequestArguments, unknown, ApiError> = asy
   const getToken = () => selectSession(getState() as SessionRootState)?.token;
   const token = getToken();
   try {
-    const response = await (extra as AppDependencies).server.httpClient.request<unknown>({
+    const response = await (extra as ServerConnection).httpClient.request<unknown>({
       url,
       method,
       params,

@@ -1,6 +1,5 @@
-import type { LiveSocket } from '@/lib/dependencies';
-
 import { subscribeToLiveUpdates } from './live-updates';
+import type { LiveSocket } from './server-connection';
 import { USER_TAGS } from './tags';
 
 function subscribe() {

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
-import type { LiveSocket } from '@/lib/dependencies';
-
+import type { LiveSocket } from './server-connection';
 import { USER_TAGS, type UserTag } from './tags';
 
 const MIN_RECONNECT_DELAY_MS = 1000;

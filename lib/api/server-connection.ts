@@ -1,8 +1,20 @@
-import axios from 'axios';
-
-import type { LiveSocket, ServerConnection } from '@/lib/dependencies';
+import axios, { type AxiosInstance } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+
+/** The part of `WebSocket` that live updates use. */
+export interface LiveSocket {
+  onopen?: (() => void) | null;
+  onmessage?: ((event: { data: unknown }) => void) | null;
+  onclose?: (() => void) | null;
+  send(data: string): void;
+  close(): void;
+}
+
+export interface ServerConnection {
+  httpClient: AxiosInstance;
+  openLiveSocket(): LiveSocket;
+}
 
 export function createServerConnection(apiUrl: string): ServerConnection {
   return {

@@ -15,7 +15,7 @@ export interface PersistentStore {
 export async function openStore(dependencies: AppDependencies): Promise<PersistentStore> {
   const { secureStorage } = dependencies.device;
   const { queries, ...preloadedState } = await loadState(secureStorage);
-  const store = createStore(dependencies, preloadedState);
+  const store = createStore(dependencies.server, preloadedState);
   store.dispatch(restoreQueries(queries));
 
   let savedState = store.getState();

@@ -1,7 +1,7 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { api } from '@/lib/api';
-import type { AppDependencies } from '@/lib/dependencies';
+import type { ServerConnection } from '@/lib/api/server-connection';
 
 import { connectionSlice } from './connection';
 import { endSession, sessionSlice } from './session';
@@ -12,7 +12,7 @@ const rootReducer = combineSlices(api, connectionSlice, sessionSlice, storedValu
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = ReturnType<typeof createStore>;
 
-export function createStore(dependencies: AppDependencies, preloadedState?: Partial<RootState>) {
+export function createStore(server: ServerConnection, preloadedState?: Partial<RootState>) {
   const listener = createListenerMiddleware();
   listener.startListening({
     actionCreator: endSession,
@@ -23,7 +23,7 @@ export function createStore(dependencies: AppDependencies, preloadedState?: Part
     preloadedState,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: dependencies },
+        thunk: { extraArgument: server },
         // Both development checks walk the whole catalog after every action.
         immutableCheck: false,
         serializableCheck: false,
