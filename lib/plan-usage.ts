@@ -29,6 +29,16 @@ export function isUsable({ state }: PlanInstanceResponse): boolean {
   return state === 'active' || state === 'queued';
 }
 
+/** The plans that can still carry data at `now`: active ones first, then queued ones. */
+export function listUsablePlans(esim: EsimResponse, now: number): PlanInstanceResponse[] {
+  return applyClockToEsim(esim, now).planInstances.filter(isUsable);
+}
+
+/** False when more data for `plan` has to be bought as a new plan. */
+export function canTopUp(plan: PlanInstanceResponse): boolean {
+  return plan.topUpAllowed && isWithinValidity(plan);
+}
+
 /** Rounds down, so that it reaches a threshold when the server's alert does. */
 export function getUsedPercent({ usedMB, dataMB }: PlanInstanceResponse): number {
   return Math.min(Math.floor((usedMB * 100) / dataMB), 100);

@@ -5,7 +5,7 @@ import { Button, type ButtonProps } from '@/components/ui/button';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { PlanInstanceResponse } from '@/lib/api';
-import { isWithinValidity } from '@/lib/plan-usage';
+import { canTopUp } from '@/lib/plan-usage';
 
 interface AddDataButtonProps extends Pick<ButtonProps, 'variant' | 'size' | 'className'> {
   plan: PlanInstanceResponse;
@@ -17,7 +17,7 @@ export function AddDataButton({ plan, ...props }: AddDataButtonProps) {
   const navigation = useNavigation();
   const { getDestinationName } = useFormatters();
   const isOnline = useIsOnline();
-  const action = plan.topUpAllowed && isWithinValidity(plan) ? 'topUp' : 'newPlan';
+  const action = canTopUp(plan) ? 'topUp' : 'newPlan';
   const destination = getDestinationName(plan.destination);
   const fullLabel = t(`esims.actions.${action}Named`, { destination });
   return (

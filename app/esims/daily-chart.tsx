@@ -1,7 +1,6 @@
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
-import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,19 +10,21 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useTheme } from '@/hooks/use-theme';
 import { useGetDailyUsageQuery, type DayUsage, type PlanInstanceResponse } from '@/lib/api';
 import { mergeClassNames } from '@/lib/class-names';
 import { playSelectionHaptic } from '@/lib/haptics';
 
-const DAY_COUNT = 7;
+import { buildDailyUsageArguments, CHART_DAY_COUNT } from './daily-usage';
+
 const MAX_BAR_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 3;
 
 /** Returns the week that ends with `lastDay`, with zero for the days before the plan started. */
 function fillWeek(days: DayUsage[], lastDay: DayUsage): { timestamp: number; usedMB: number }[] {
-  return Array.from({ length: DAY_COUNT }, (_, index) => {
-    const day = subDays(parseISO(lastDay.date), DAY_COUNT - 1 - index);
+  return Array.from({ length: CHART_DAY_COUNT }, (_, index) => {
+    const day = subDays(parseISO(lastDay.date), CHART_DAY_COUNT - 1 - index);
     const date = formatISO(day, { representation: 'date' });
     const usedMB = days.find((candidate) => candidate.date === date)?.usedMB ?? 0;
     return { timestamp: day.getTime(), usedMB };
@@ -34,12 +35,15 @@ function fillWeek(days: DayUsage[], lastDay: DayUsage): { timestamp: number; use
 export function DailyChart({ plan }: { plan: PlanInstanceResponse }) {
   const { t } = useTranslation();
   const { formatData } = useFormatters();
-  const { currentData, isError, refetch } = useGetDailyUsageQuery({
-    planInstanceId: plan.id,
-    timeZone: getCalendars()[0].timeZone ?? undefined,
-    dayCount: DAY_COUNT,
-  });
+  const isOnline = useIsOnline();
+  const { currentData, isError, refetch } = useGetDailyUsageQuery(buildDailyUsageArguments(plan));
 
+  if (plan.usedMB === 0) {
+    return null;
+  }
+  if (!currentData && !isOnline) {
+    return <Notice icon="bar-chart" message={t('esims.chart.offline')} />;
+  }
   if (!currentData) {
     return isError ? (
       <Notice
@@ -54,14 +58,14 @@ export function DailyChart({ plan }: { plan: PlanInstanceResponse }) {
     );
   }
   const lastDay = currentData.items.at(-1);
-  if (!lastDay || plan.usedMB === 0) {
+  if (!lastDay) {
     return null;
   }
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption" weight="bold">
-          {t('esims.chart.title', { count: DAY_COUNT })}
+          {t('esims.chart.title', { count: CHART_DAY_COUNT })}
         </Text>
         {plan.forecast && (
           <Text variant="caption" color="muted">

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { TroubleshooterRow } from '@/components/troubleshooter-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useOpenShop } from '@/hooks/use-open-shop';
 import type { EsimResponse } from '@/lib/api';
-
-import { TroubleshooterRow } from './troubleshooter-row';
 
 export function EsimActions({ esim }: { esim: EsimResponse }) {
   const { t } = useTranslation();
@@ -32,13 +31,14 @@ export function EsimActions({ esim }: { esim: EsimResponse }) {
       />
       <ListRow
         icon="airplane"
-        title={t('esims.actions.arrivalChecklist')}
+        title={t('esims.actions.arrival')}
         onPress={() => navigation.navigate('Arrival', { esimId })}
       />
       <TroubleshooterRow esimId={esimId} />
       <ListRow
         icon="refresh"
-        title={t('esims.actions.reinstall')}
+        title={t('install.reinstallHelp')}
+        subtitle={t('install.reinstall.title')}
         onPress={() => navigation.navigate('Reinstall', { esimId })}
       />
     </ListGroup>

@@ -12,6 +12,7 @@ import { getUsedPercent, isWithinValidity } from '@/lib/plan-usage';
 import type { ColorToken } from '@/lib/theme';
 
 import { getCardStatus, type CardStatus } from './card-status';
+import { useDailyUsageSubscription } from './daily-usage';
 import { EsimCardActions } from './esim-card-actions';
 import { EsimCardFrame } from './esim-card-frame';
 import { describeMeasurement, describeUsage, describeValidity } from './plan-text';
@@ -43,6 +44,7 @@ export function EsimCard({ esim, plan, now }: EsimCardProps) {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const level = useUsageLevel(plan);
+  useDailyUsageSubscription(plan);
   const status = getCardStatus(esim, plan);
   const hasEnded = plan.state === 'expired' || plan.state === 'refunded';
   const color = hasEnded ? 'outline' : USAGE_LEVEL_COLORS[level].onNavy;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { MissingEsim } from '@/components/missing-esim';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryContent } from '@/components/query-content';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -90,19 +90,6 @@ function InstallButton({ esimId }: { esimId: string }) {
       label={t('esims.actions.install')}
       onPress={() => navigation.navigate('InstallGuide', { esimId })}
     />
-  );
-}
-
-function MissingEsim() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <EmptyState title={t('esims.detail.missingTitle')} message={t('esims.detail.missingMessage')}>
-      <Button
-        label={t('esims.detail.goToList')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'MyEsims' }, { pop: true })}
-      />
-    </EmptyState>
   );
 }
 

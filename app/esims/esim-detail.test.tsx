@@ -70,6 +70,31 @@ test('a chart that failed to load can be retried', async () => {
   expect(screen.getByText('About 450 MB a day')).toBeOnTheScreen();
 });
 
+test('the chart shows after a cold start offline, although it was never opened', async () => {
+  const { announceChange, restartApp, setOnline } = await renderApp({
+    path: '/esims',
+    responses: { listEsims: { items: [buildActiveEsim()] }, getDailyUsage: buildDailyUsage() },
+  });
+  await announceChange('esims');
+  await setOnline(false);
+
+  await restartApp(DETAIL_PATH);
+
+  expect(screen.getByRole('button', { name: 'Tuesday 30 Mar: 720 MB' })).toBeOnTheScreen();
+});
+
+test('offline, a chart that was never loaded says when it will show', async () => {
+  const { setOnline } = await renderApp({
+    path: DETAIL_PATH,
+    responses: { listEsims: { items: [buildActiveEsim()] } },
+    arrange: ({ api }) => api.fail('getDailyUsage', 'unreachable'),
+  });
+
+  await setOnline(false);
+
+  expect(screen.getByText(/daily usage shows when you're back online/)).toBeOnTheScreen();
+});
+
 test('makes no forecast without enough history', async () => {
   await renderDetail([buildActivePlanInstance({ forecast: null })]);
 

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeCountryNotice } from '@/components/home-country-notice';
+import { TroubleshooterRow } from '@/components/troubleshooter-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -12,7 +13,6 @@ import { applyClockToEsim, findCurrentPlan } from '@/lib/plan-usage';
 
 import { EsimCard } from './esim-card';
 import { PlanSection } from './plan-section';
-import { TroubleshooterRow } from './troubleshooter-row';
 import { UsageBanner } from './usage-banner';
 
 const ICCID_SUFFIX_LENGTH = 4;

@@ -45,7 +45,7 @@ describe('the card', () => {
 
   test.each([
     ['Ready to install', 'Install eSIM', buildEsim()],
-    ['Installed', 'On arrival', buildInstalledEsim()],
+    ['Installed', 'Arrival steps', buildInstalledEsim()],
     ['Active', 'Top up Japan', buildActiveEsim()],
     ['Being replaced', 'See progress', buildActiveEsim({ replacementPending: true })],
     ['Ready to install', 'Install eSIM', buildActiveEsim({ installedAt: null, status: 'ready' })],

@@ -12,7 +12,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useGetTopUpOptionsQuery, type Plan, type PlanInstanceResponse } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation';
-import { isWithinValidity } from '@/lib/plan-usage';
+import { canTopUp } from '@/lib/plan-usage';
 
 import { TopUpChoice } from './top-up-choice';
 import { TopUpSummary } from './top-up-summary';
@@ -33,7 +33,7 @@ export function TopUpScreen({ route, navigation }: ScreenProps<'TopUp'>) {
   );
   const planInstance =
     options?.planInstance ?? esim?.planInstances.find(({ id }) => id === planInstanceId);
-  const isTopUp = Boolean(planInstance?.topUpAllowed && isWithinValidity(planInstance));
+  const isTopUp = planInstance !== undefined && canTopUp(planInstance);
   const selectedPlan =
     options?.plans.find(({ id }) => id === chosenPlanId) ??
     options?.plans.find(({ id }) => id === options.suggestedPlanId);

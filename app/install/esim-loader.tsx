@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { MissingEsim } from '@/components/missing-esim';
+import { MyEsimsButton } from '@/components/my-esims-button';
 import { QueryError } from '@/components/query-error';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { ListSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { useDeliveryPollInterval } from '@/hooks/use-delivery-poll-interval';
 import { useEsims } from '@/hooks/use-esims';
-import { useListPastPlansQuery, type EsimResponse } from '@/lib/api';
-import { getErrorBody } from '@/lib/api/api-error';
-
-import { MyEsimsButton } from './my-esims-button';
+import type { EsimResponse } from '@/lib/api';
 
 interface EsimLoaderProps {
   esimId: string;
@@ -33,12 +34,13 @@ export function EsimLoader({ esimId, title, children }: EsimLoaderProps) {
 
   function renderContent(): ReactNode {
     if (esim) {
-      return <AwaitedEsim reason="replacing" iccid={esim.iccid} />;
+      return <PendingReplacement iccid={esim.iccid} />;
     }
-    if (error && !isFetching) {
-      return <QueryError error={error} onRetry={refetch} />;
+    // The cached list lacks an eSIM that was delivered or claimed a moment ago.
+    if (isFetching) {
+      return <EsimSkeleton />;
     }
-    return data ? <UnlistedEsim esimId={esimId} /> : <EsimSkeleton />;
+    return error ? <QueryError error={error} onRetry={refetch} /> : <MissingEsim />;
   }
 
   return <Screen header={<ScreenHeader title={title} />}>{renderContent()}</Screen>;
@@ -46,37 +48,32 @@ export function EsimLoader({ esimId, title, children }: EsimLoaderProps) {
 
 function EsimSkeleton() {
   return (
-    <Skeleton>
-      <SkeletonBlock className="h-12 rounded-control" />
-      <SkeletonBlock className="h-64 rounded-2xl" />
-      <SkeletonBlock className="h-44 rounded-2xl" />
-    </Skeleton>
+    <>
+      <Skeleton>
+        <View className="mb-5 flex-row gap-1.5">
+          <SkeletonBlock className="h-1 flex-1" />
+          <SkeletonBlock className="h-1 flex-1" />
+          <SkeletonBlock className="h-1 flex-1" />
+        </View>
+        <SkeletonBlock className="h-[52px] rounded-control" />
+        <Card className="items-center gap-3">
+          <SkeletonBlock className="h-32 self-stretch rounded-xl" />
+          <SkeletonBlock className="mt-1 h-5 w-3/5" />
+          <SkeletonBlock className="mb-4 h-3 w-4/5" />
+          <SkeletonBlock className="h-[54px] self-stretch rounded-control" />
+        </Card>
+      </Skeleton>
+      <ListSkeleton rowCount={3} />
+    </>
   );
 }
 
-/** The list omits an eSIM until its first delivery. Its past plans are a 404 only if it is gone. */
-function UnlistedEsim({ esimId }: { esimId: string }) {
-  const { t } = useTranslation();
-  const { currentData, error, refetch } = useListPastPlansQuery({ esimId, limit: 1 });
-  if (getErrorBody(error)?.code === 'not_found') {
-    return (
-      <EmptyState icon="search" title={t('install.gone.title')} message={t('install.gone.message')}>
-        <MyEsimsButton />
-      </EmptyState>
-    );
-  }
-  if (error) {
-    return <QueryError error={error} onRetry={refetch} />;
-  }
-  return currentData ? <AwaitedEsim reason="preparing" /> : <EsimSkeleton />;
-}
-
-function AwaitedEsim({ reason, iccid }: { reason: 'preparing' | 'replacing'; iccid?: string }) {
+function PendingReplacement({ iccid }: { iccid: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   useEsims({ pollingInterval: useDeliveryPollInterval() });
   return (
-    <EmptyState title={t(`install.${reason}.title`)} message={t(`install.${reason}.message`)}>
+    <EmptyState title={t('install.replacing.title')} message={t('install.replacing.message')}>
       <MyEsimsButton />
       <Button
         variant="secondary"

@@ -20,6 +20,21 @@ test('the bell counts a notification that arrives live', async () => {
   expect(screen.getByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
 });
 
+test("the app icon's badge shows the unread count", async () => {
+  const { device } = await renderApp({ responses });
+
+  expect(device.push.badgeCount).toBe(1);
+});
+
+test("the app icon's badge is removed once everything is read", async () => {
+  const { api, device } = await renderApp({ path: '/notifications', responses });
+  api.respond({ listNotifications: { ...buildNotificationPage(), unreadCount: 0 } });
+
+  await press('Mark all as read');
+
+  expect(device.push.badgeCount).toBe(0);
+});
+
 test('the bell opens the list', async () => {
   await renderApp({ path: '/esims', responses });
 

@@ -10,6 +10,7 @@ import type { PushData } from '@/lib/push-data';
 import { selectIsSignedIn } from '@/lib/store/session';
 
 import { useExpiryReminders } from './use-expiry-reminders';
+import { useIconBadge } from './use-icon-badge';
 import { useOpenNotification } from './use-open-notification';
 import { usePushRegistration } from './use-push-registration';
 
@@ -21,6 +22,7 @@ export function usePushNotifications(): void {
   const { permission, refreshPermission } = usePushPermission();
   const openNotification = useOpenNotification();
   useExpiryReminders(usePushRegistration());
+  useIconBadge();
 
   const handlePress = useEffectEvent((data: PushData) =>
     openNotification(data, data.notificationId),

@@ -8,6 +8,7 @@ export interface FakePushService extends PushService {
   grantsPermission: boolean;
   permissionRequestCount: number;
   settingsOpenCount: number;
+  badgeCount: number;
   channelNames: Record<PushChannelId, string> | undefined;
   shownMessages: Map<string, PushMessage>;
   reminders: Map<string, PushMessage & { timestamp: number }>;
@@ -27,6 +28,7 @@ export function createFakePushService(): FakePushService {
     grantsPermission: true,
     permissionRequestCount: 0,
     settingsOpenCount: 0,
+    badgeCount: 0,
     channelNames: undefined,
     shownMessages: new Map(),
     reminders: new Map(),
@@ -59,7 +61,9 @@ export function createFakePushService(): FakePushService {
     scheduleReminder: async (message, timestamp) =>
       void push.reminders.set(message.id, { ...message, timestamp }),
     cancelReminders: async (ids) => ids.forEach((id) => push.reminders.delete(id)),
+    setBadgeCount: async (count) => void (push.badgeCount = count),
     async clearAll() {
+      push.badgeCount = 0;
       push.reminders.clear();
       push.shownMessages.clear();
     },

@@ -160,12 +160,7 @@ captureScreen('install/replacing', guide(buildEsim({ replacementPending: true })
 
 captureScreen('install/invalid-details', guide(buildEsim({ activationCode: 'K2\n4HQ' })));
 
-captureScreen('install/preparing', { path: `/install/${ESIM_ID}` });
-
-captureScreen('install/gone', {
-  path: `/install/${ESIM_ID}`,
-  arrange: (api) => api.refuse('listPastPlans', 404, { code: 'not_found', message: 'Not found.' }),
-});
+captureScreen('install/missing', { path: `/install/${ESIM_ID}` });
 
 captureScreen('install/loading', { ...guide(), arrange: (api) => api.delay('listEsims') });
 

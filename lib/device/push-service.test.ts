@@ -217,6 +217,18 @@ test('cancels only the named reminders', async () => {
   expect(jest.mocked(notifee.cancelNotification).mock.calls).toEqual([['expiry-plan']]);
 });
 
+test("sets the icon's badge", async () => {
+  await createPhonePushService().setBadgeCount(3);
+
+  expect(notifee.setBadgeCount).toHaveBeenCalledWith(3);
+});
+
+test("clearAll removes the icon's badge", async () => {
+  await createPhonePushService().clearAll();
+
+  expect(notifee.setBadgeCount).toHaveBeenCalledWith(0);
+});
+
 test('clearAll removes the notifications of both libraries', async () => {
   await createPhonePushService().clearAll();
 

@@ -43,7 +43,9 @@ export interface PushService {
   /** Shows `message` at the future time `timestamp`, even if the app is closed or offline. */
   scheduleReminder(message: PushMessage, timestamp: number): Promise<void>;
   cancelReminders(ids: string[]): Promise<void>;
-  /** Cancels every reminder, and removes every shown notification. */
+  /** Sets the number on the app's icon. Android derives its own from the shown notifications. */
+  setBadgeCount(count: number): Promise<void>;
+  /** Cancels every reminder, and removes every shown notification and the badge. */
   clearAll(): Promise<void>;
 }
 
@@ -202,7 +204,9 @@ export function createPhonePushService(): PushService {
     async cancelReminders(ids) {
       await Promise.all(ids.map((id) => notifee.cancelNotification(id)));
     },
+    setBadgeCount: (count) => notifee.setBadgeCount(count),
     async clearAll() {
+      await notifee.setBadgeCount(0);
       await notifee.cancelAllNotifications();
       await ExpoNotifications.dismissAllNotificationsAsync();
     },

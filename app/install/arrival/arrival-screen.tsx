@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { HomeCountryNotice } from '@/components/home-country-notice';
+import { MyEsimsButton } from '@/components/my-esims-button';
 import { ShareInvitation } from '@/components/share-invitation';
+import { TroubleshooterRow } from '@/components/troubleshooter-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
@@ -13,11 +15,10 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import type { EsimResponse } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation';
+import { listUsablePlans } from '@/lib/plan-usage';
 
 import { CardHeading } from '../card-heading';
 import { EsimLoader } from '../esim-loader';
-import { MyEsimsButton } from '../my-esims-button';
-import { listUsablePlans } from '../plans';
 import { ProgressSteps } from '../progress-steps';
 import { ArrivalChecklist } from './arrival-checklist';
 
@@ -48,16 +49,10 @@ export function ArrivalScreen({ route, navigation }: ScreenProps<'Arrival'>) {
           <HomeCountryNotice esim={esim} />
           <ArrivalChecklist esim={esim} />
           <ListGroup>
-            <ListRow
-              icon="build"
-              tone="accent"
-              title={t('install.troubleshooter.title')}
-              subtitle={t('install.arrival.troubleshooterHint')}
-              onPress={() => navigation.navigate('Troubleshooter', { esimId })}
-            />
+            <TroubleshooterRow esimId={esimId} />
             <ListRow
               icon="qr-code"
-              title={t('install.arrival.details')}
+              title={t('esims.actions.installDetails')}
               subtitle={t('install.arrival.detailsHint')}
               onPress={() => navigation.navigate('InstallGuide', { esimId })}
             />

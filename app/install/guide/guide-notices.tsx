@@ -7,9 +7,8 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { useAppSelector } from '@/hooks/use-store';
 import type { EsimResponse } from '@/lib/api';
+import { listUsablePlans } from '@/lib/plan-usage';
 import { selectNetworkType } from '@/lib/store/connection';
-
-import { listUsablePlans } from '../plans';
 
 /** What to know before installing `esim`. No notice blocks the installation. */
 export function GuideNotices({ esim }: { esim: EsimResponse }) {

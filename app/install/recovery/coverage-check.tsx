@@ -64,7 +64,7 @@ export function CoverageCheck({ esimId, plans }: CoverageCheckProps) {
             : 'install.troubleshooter.coverage.elsewhere',
         )}
         action={{
-          label: t('install.troubleshooter.coverage.addDestination'),
+          label: t('esims.actions.addDestination'),
           onPress: openShop,
         }}
       />

@@ -1,7 +1,5 @@
 import type { EsimResponse, PlanInstanceResponse } from '@/lib/api';
-import { applyClockToEsim, findCurrentPlan } from '@/lib/plan-usage';
-
-import { listUsablePlans } from '../plans';
+import { applyClockToEsim, findCurrentPlan, listUsablePlans } from '@/lib/plan-usage';
 
 /** A cause of a missing connection that the eSIM's own data shows. */
 export type Problem =

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { TroubleshooterRow } from '@/components/troubleshooter-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
@@ -25,11 +26,7 @@ export function InstallErrorsScreen({ route, navigation }: ScreenProps<'InstallE
           title={t('install.compatibility.title')}
           onPress={() => navigation.navigate('Compatibility')}
         />
-        <ListRow
-          icon="build"
-          title={t('install.troubleshooter.title')}
-          onPress={() => navigation.navigate('Troubleshooter', { esimId })}
-        />
+        <TroubleshooterRow esimId={esimId} />
         <ListRow
           icon="chatbubbles"
           title={t('install.contactSupport')}

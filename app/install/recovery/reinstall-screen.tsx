@@ -14,10 +14,10 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
 import type { EsimResponse } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation';
+import { listUsablePlans } from '@/lib/plan-usage';
 
 import { CardHeading } from '../card-heading';
 import { EsimLoader } from '../esim-loader';
-import { listUsablePlans } from '../plans';
 import { usePhoneFamily } from '../steps/phone-family';
 import { PhoneFamilyPicker } from '../steps/phone-family-picker';
 import { StepInstruction } from '../steps/step-list';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/list-row';
+import { ListRow } from './ui/list-row';
 
 export function TroubleshooterRow({ esimId }: { esimId: string }) {
   const { t } = useTranslation();
@@ -9,8 +9,9 @@ export function TroubleshooterRow({ esimId }: { esimId: string }) {
   return (
     <ListRow
       icon="build"
-      title={t('esims.actions.troubleshoot')}
-      subtitle={t('esims.actions.troubleshootDescription')}
+      tone="accent"
+      title={t('install.troubleshooter.title')}
+      subtitle={t('install.troubleshooter.description')}
       onPress={() => navigation.navigate('Troubleshooter', { esimId })}
     />
   );
