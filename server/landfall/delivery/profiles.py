@@ -46,9 +46,7 @@ def replace_profile(context: AppContext, esim_id: UUID) -> None:
     old_iccid = esim.iccid
     if not esim.replacement_pending or old_iccid is None:
         return
-    profile = context.providers.supplier.replace_profile(
-        old_iccid, idempotency_key=f"{esim_id}:replace:{old_iccid}"
-    )
+    profile = fetch_replacement(context, esim, old_iccid)
     with context.database.begin() as session:
         esim = lock_esim(session, Esim.id == esim_id)
         if esim.iccid != old_iccid:
@@ -61,6 +59,21 @@ def replace_profile(context: AppContext, esim_id: UUID) -> None:
             register_iccid(session, esim, iccid)
     if problem:
         raise JobNeedsAgentError(problem)
+
+
+def fetch_replacement(context: AppContext, esim: Esim, old_iccid: str) -> SupplierProfile:
+    """Replace `old_iccid`, and then each result that was rejected for its unparseable ICCID.
+
+    Such a profile holds the packages and is not stored. Repeating its key returns it again.
+    """
+    supplier = context.providers.supplier
+    key = f"{esim.id}:replace:{old_iccid}"
+    profile = supplier.replace_profile(old_iccid, idempotency_key=key)
+    for attempt_index in range(esim.invalid_profile_count):
+        if normalize_iccid(profile.iccid):
+            break
+        profile = supplier.replace_profile(profile.iccid, idempotency_key=f"{key}:{attempt_index}")
+    return profile
 
 
 def store_profile(

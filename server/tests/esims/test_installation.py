@@ -124,16 +124,26 @@ def test_replacement_that_times_out_after_success_replaces_once(
     assert list_notification_titles(client, user)[-1] == "Your new eSIM is ready"
 
 
+@pytest.mark.parametrize(
+    "invalid_profiles",
+    [
+        [{"activation_string": "invalid"}],
+        [{"iccid": "8944-X1"}],
+        [{"iccid": "8944-X1"}, {"iccid": "8944-X2"}],
+    ],
+)
 def test_retry_after_an_invalid_replacement_replaces_the_unusable_profile(
-    context, client, fakes, run_jobs, replace_profile, user, queued_plan
+    context, client, fakes, run_jobs, replace_profile, user, queued_plan, invalid_profiles
 ):
-    fakes.preset_next_profile(activation_string="invalid")
+    for details in invalid_profiles:
+        fakes.preset_next_profile(**details)
     fakes.preset_next_profile(activation_string="LPA:1$smdp.example.com$NEW")
     replace_profile()
 
-    with context.database.begin() as session:
-        restart_job(session, session.query(Job).filter_by(status=JobStatus.FAILED).one())
-    run_jobs()
+    for _ in invalid_profiles:
+        with context.database.begin() as session:
+            restart_job(session, session.query(Job).filter_by(status=JobStatus.FAILED).one())
+        run_jobs()
 
     esim = get_only_esim(client, user)
     assert (esim["activationCode"], esim["replacementPending"]) == ("NEW", False)
