@@ -32,3 +32,7 @@ def create_signed_in_user(context, phone=None, **columns):
         session.flush()
         token = issue_session_token(session, context.settings, user.id)
     return SignedInUser(user.id, phone, user.referral_code, token)
+
+
+def delete_account(client, user):
+    return client.delete("/v1/me", headers=user.headers)
