@@ -41,6 +41,7 @@ def build_settings(options: StackOptions, smtp_port: int) -> Settings:
     secret_names = (
         "session_secret",
         "encryption_secret",
+        "lookup_secret",
         "metrics_token",
         "sms_api_key",
         "payment_api_key",

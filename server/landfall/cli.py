@@ -9,6 +9,7 @@ from landfall.admin.commands import commands as admin_commands
 from landfall.application import create_api
 from landfall.catalog.commands import commands as catalog_commands
 from landfall.invariants.commands import commands as invariant_commands
+from landfall.reencryption import commands as reencryption_commands
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
@@ -16,6 +17,7 @@ cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 cli.add_typer(admin_commands)
 cli.add_typer(catalog_commands)
 cli.add_typer(invariant_commands)
+cli.add_typer(reencryption_commands)
 
 
 @cli.command()

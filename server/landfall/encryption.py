@@ -1,4 +1,4 @@
-"""Encryption, keyed hashes and signed tokens, with a key per purpose from `encryption_secret`."""
+"""Encryption, keyed hashes and signed tokens, each with a key derived for its purpose."""
 
 import hmac
 import os
@@ -6,9 +6,11 @@ from datetime import timedelta
 from functools import cache
 
 import jwt
+from cryptography.exceptions import InvalidTag
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from cryptography.hazmat.primitives.hashes import SHA256
 from cryptography.hazmat.primitives.kdf.hkdf import HKDF
+from pydantic import SecretStr
 
 from landfall.models import now_utc
 from landfall.settings import Settings
@@ -19,28 +21,36 @@ NONCE_SIZE_BYTES = 12
 
 
 @cache
-def _expand_secret(secret: str, purpose: str) -> bytes:
-    return HKDF(SHA256(), KEY_SIZE_BYTES, salt=None, info=purpose.encode()).derive(secret.encode())
-
-
-def derive_key(settings: Settings, purpose: str) -> bytes:
-    return _expand_secret(settings.encryption_secret.get_secret_value(), purpose)
+def derive_key(secret: SecretStr, purpose: str) -> bytes:
+    derivation = HKDF(SHA256(), KEY_SIZE_BYTES, salt=None, info=purpose.encode())
+    return derivation.derive(secret.get_secret_value().encode())
 
 
 def encrypt_text(settings: Settings, text: str) -> bytes:
     """Return a random nonce followed by the AES-256-GCM ciphertext of `text`."""
     nonce = os.urandom(NONCE_SIZE_BYTES)
-    return nonce + AESGCM(derive_key(settings, "encryption")).encrypt(nonce, text.encode(), None)
+    cipher = AESGCM(derive_key(settings.encryption_secret, "encryption"))
+    return nonce + cipher.encrypt(nonce, text.encode(), None)
+
+
+def decrypt_with_secret(secret: SecretStr, encrypted: bytes) -> str:
+    """Raise `InvalidTag` if `encrypted` belongs to another secret."""
+    nonce, ciphertext = encrypted[:NONCE_SIZE_BYTES], encrypted[NONCE_SIZE_BYTES:]
+    return AESGCM(derive_key(secret, "encryption")).decrypt(nonce, ciphertext, None).decode()
 
 
 def decrypt_text(settings: Settings, encrypted: bytes) -> str:
-    nonce, ciphertext = encrypted[:NONCE_SIZE_BYTES], encrypted[NONCE_SIZE_BYTES:]
-    return AESGCM(derive_key(settings, "encryption")).decrypt(nonce, ciphertext, None).decode()
+    try:
+        return decrypt_with_secret(settings.encryption_secret, encrypted)
+    except InvalidTag:
+        if settings.fallback_encryption_secret is None:
+            raise
+        return decrypt_with_secret(settings.fallback_encryption_secret, encrypted)
 
 
-def compute_keyed_hash(settings: Settings, purpose: str, value: str) -> str:
+def compute_keyed_hash(secret: SecretStr, purpose: str, value: str) -> str:
     """Return the hexadecimal HMAC-SHA256 of `value`, for lookups without storing the value."""
-    return hmac.digest(derive_key(settings, f"hash:{purpose}"), value.encode(), "sha256").hex()
+    return hmac.digest(derive_key(secret, f"hash:{purpose}"), value.encode(), "sha256").hex()
 
 
 @cache
@@ -48,16 +58,20 @@ def load_jwt_key(secret: str) -> jwt.Key:
     return jwt.Key.load(secret, JWT_ALGORITHM)
 
 
+def load_signing_key(settings: Settings, purpose: str) -> jwt.Key:
+    return load_jwt_key(derive_key(settings.session_secret, purpose).hex())
+
+
 def sign_claims(
     settings: Settings, purpose: str, claims: dict[str, str], lifetime: timedelta
 ) -> str:
-    key = load_jwt_key(derive_key(settings, purpose).hex())
+    key = load_signing_key(settings, purpose)
     return jwt.encode({**claims, "exp": now_utc() + lifetime}, key, JWT_ALGORITHM)
 
 
 def verify_claims(settings: Settings, purpose: str, token: str) -> dict[str, str] | None:
     """Return the claims, or None if `token` has expired or was not signed for `purpose`."""
     try:
-        return jwt.decode(token, load_jwt_key(derive_key(settings, purpose).hex()), [JWT_ALGORITHM])
+        return jwt.decode(token, load_signing_key(settings, purpose), [JWT_ALGORITHM])
     except jwt.InvalidTokenError:
         return None

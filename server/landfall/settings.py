@@ -49,6 +49,8 @@ class Settings(BaseSettings):
 
     session_secret: StrongSecret
     encryption_secret: StrongSecret
+    fallback_encryption_secret: StrongSecret | None = None
+    lookup_secret: StrongSecret
     metrics_token: StrongSecret
 
     sms_url: Url

@@ -21,4 +21,6 @@ def test_another_secret_cannot_decrypt(settings):
 
 
 def test_keyed_hash_depends_on_the_purpose(settings):
-    assert compute_keyed_hash(settings, "phone", "1") != compute_keyed_hash(settings, "token", "1")
+    secret = settings.lookup_secret
+
+    assert compute_keyed_hash(secret, "phone", "1") != compute_keyed_hash(secret, "token", "1")

@@ -8,6 +8,7 @@ EXAMPLE_PATH = Path(__file__).parents[1] / ".env.example"
 SECRET_NAMES = [
     "SESSION_SECRET",
     "ENCRYPTION_SECRET",
+    "LOOKUP_SECRET",
     "METRICS_TOKEN",
     "PAYMENT_WEBHOOK_SECRET",
     "SUPPLIER_WEBHOOK_SECRET",
@@ -45,7 +46,7 @@ def test_missing_setting_is_refused_by_name(environment, name):
         load_settings()
 
 
-@pytest.mark.parametrize("name", SECRET_NAMES)
+@pytest.mark.parametrize("name", [*SECRET_NAMES, "FALLBACK_ENCRYPTION_SECRET"])
 @pytest.mark.parametrize("value", ["changeme", "ab" * 32])
 def test_weak_secret_is_refused_by_name(environment, name, value):
     environment.setenv(name, value)

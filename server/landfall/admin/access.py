@@ -31,7 +31,7 @@ class AgentContext:
 
 
 def compute_csrf_token(settings: Settings, cookie_token: str) -> str:
-    return compute_keyed_hash(settings, "csrf", cookie_token)
+    return compute_keyed_hash(settings.session_secret, "csrf", cookie_token)
 
 
 def set_session_cookie(response: Response, settings: Settings, token: str) -> None:

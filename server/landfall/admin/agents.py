@@ -33,7 +33,7 @@ def generate_token() -> str:
 
 
 def hash_token(settings: Settings, token: str) -> str:
-    return compute_keyed_hash(settings, "agent session", token)
+    return compute_keyed_hash(settings.session_secret, "agent session", token)
 
 
 def normalize_login(email: str) -> str:
@@ -65,7 +65,8 @@ def save_agent(session: Session, email: str, password: str) -> Agent:
 def sign_in_agent(context: AppContext, email: str, password: str, client_address: str) -> str:
     """Return the token of a new session."""
     settings = context.settings
-    agent_key = f"admin:agent:{compute_keyed_hash(settings, 'login', normalize_login(email))}"
+    login_hash = compute_keyed_hash(settings.session_secret, "login", normalize_login(email))
+    agent_key = f"admin:agent:{login_hash}"
     address_limit = settings.admin_sign_ins_per_address_per_hour
     with context.database.begin() as session:
         consume_rate_limit(

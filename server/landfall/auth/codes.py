@@ -39,7 +39,7 @@ CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
 RESEND_DELAY = timedelta(seconds=30)
 
-# No work factor protects a million possible codes. The key of `compute_keyed_hash` does.
+# No work factor protects a million possible codes. The key of `hash_code_with_key` does.
 code_hasher = CryptContext(["pbkdf2_sha256"], pbkdf2_sha256__default_rounds=1000)
 logger = structlog.get_logger()
 
@@ -51,10 +51,14 @@ def normalize_code(text: str) -> str:
     return code
 
 
+def hash_code_with_key(settings: Settings, code: str) -> str:
+    return compute_keyed_hash(settings.session_secret, "sign-in code", code)
+
+
 def store_code(session: Session, settings: Settings, phone_hash: str, code: str) -> None:
     now = now_utc()
     values = {
-        "code_hash": code_hasher.hash(compute_keyed_hash(settings, "sign-in code", code)),
+        "code_hash": code_hasher.hash(hash_code_with_key(settings, code)),
         "attempt_count": 0,
         "resend_at": now + RESEND_DELAY,
         "expires_at": now + CODE_LIFETIME,
@@ -106,7 +110,7 @@ def issue_code(context: AppContext, phone: str, client_address: str, locale: Loc
 
 def consume_code(context: AppContext, phone: str, code: str) -> None:
     """Delete the phone's code if `code` matches it. Otherwise count the attempt and raise."""
-    keyed_code = compute_keyed_hash(context.settings, "sign-in code", code)
+    keyed_code = hash_code_with_key(context.settings, code)
     with context.database.begin() as session:
         stored = session.get(SignInCode, hash_phone(context.settings, phone), with_for_update=True)
         if stored is None or stored.expires_at <= now_utc():

@@ -13,7 +13,7 @@ TOKEN_SIZE_BYTES = 16
 
 
 def hash_claim_token(settings: Settings, token: str) -> str:
-    return compute_keyed_hash(settings, "claim-token", token.lower())
+    return compute_keyed_hash(settings.lookup_secret, "claim-token", token.lower())
 
 
 def rotate_claim_token(settings: Settings, companion: Companion) -> None:

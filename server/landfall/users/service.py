@@ -9,7 +9,7 @@ from landfall.users.models import User
 
 
 def hash_phone(settings: Settings, phone: str) -> str:
-    return compute_keyed_hash(settings, "phone", phone)
+    return compute_keyed_hash(settings.lookup_secret, "phone", phone)
 
 
 def lock_user(session: Session, user_id: UUID) -> User:

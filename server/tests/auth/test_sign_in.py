@@ -2,7 +2,9 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
+from pydantic import SecretStr
 
+from landfall.auth.accounts import get_or_create_user
 from tests.helpers.auth import (
     PHONE,
     get_other_code,
@@ -150,3 +152,10 @@ def test_failed_sends_give_no_extra_attempts(client, fakes, clock):
     request_code(client)
 
     assert submit_code(client, read_latest_code(fakes)).status_code == 429
+
+
+def test_changed_lookup_secret_is_named(context, user):
+    settings = context.settings.model_copy(update={"lookup_secret": SecretStr("another")})
+
+    with pytest.raises(RuntimeError, match="LOOKUP_SECRET"), context.database.begin() as session:
+        get_or_create_user(session, settings, user.phone, "en")

@@ -7,6 +7,7 @@ SETTING_VALUES = {
     "public_base_url": "https://landfall.example",
     "session_secret": "test-session-secret-0123456789abcdef",
     "encryption_secret": "test-encryption-secret-0123456789abcdef",
+    "lookup_secret": "test-lookup-secret-0123456789abcdef",
     "metrics_token": "test-metrics-token-0123456789abcdef",
     "sms_url": "http://providers.test/sms",
     "sms_api_key": "test-sms-key",
