@@ -8,7 +8,12 @@ from sqlalchemy import Connection
 
 from landfall.catalog.schemas import Plan
 from landfall.catalog.service import load_plans
-from landfall.esims.plan_queries import build_plan_instance, get_daily_rate_mb, load_plan_row
+from landfall.esims.plan_queries import (
+    PlanRow,
+    build_plan_instance,
+    get_daily_rate_mb,
+    load_plan_row,
+)
 from landfall.esims.schemas import TopUpOptions
 from landfall.models import now_utc
 
@@ -17,8 +22,11 @@ def load_top_up_options(
     connection: Connection, user_id: UUID, plan_instance_id: UUID
 ) -> TopUpOptions:
     row = load_plan_row(connection, user_id, plan_instance_id)
+    return build_top_up_options(row, load_plans(connection, row.destination_id).items)
+
+
+def build_top_up_options(row: PlanRow, plans: list[Plan]) -> TopUpOptions:
     plan_instance = build_plan_instance(row, now_utc())
-    plans = load_plans(connection, row.destination_id).items
     daily_rate_mb = get_daily_rate_mb(row)
     if daily_rate_mb and plan_instance.days_left:
         uncovered_days = max(
