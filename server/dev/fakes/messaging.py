@@ -33,6 +33,7 @@ class GorushNotification(BaseModel):
     message: str
     data: dict[str, str]
     collapse_id: str | None = None
+    badge: int | None = None
     android: AndroidOptions | None = None
 
 
@@ -79,5 +80,6 @@ def record_push(state: FakeState, notification: GorushNotification) -> None:
             data=notification.data,
             collapse_id=android.tag if android else notification.collapse_id,
             android_channel_id=android.channel_id if android else None,
+            badge=notification.badge,
         )
     )

@@ -30,6 +30,7 @@ class PushRecord(Record):
     data: dict[str, str]
     collapse_id: str | None
     android_channel_id: str | None
+    badge: int | None = None
 
 
 class MailRecord(Record):

@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select, tuple_, update
-from sqlalchemy.orm import Session
+from sqlalchemy import delete, func, or_, select, tuple_, update
+from sqlalchemy.orm import Session, aliased
 
 from landfall.context import AppContext
 from landfall.jobs.errors import JobPendingError
@@ -22,9 +22,16 @@ from landfall.users.models import User
 # An older push would state figures that are no longer true. It stays in the in-app list.
 MAX_PUSH_AGE = timedelta(hours=12)
 
+UnreadNotification = aliased(Notification)
+UNREAD_COUNT = (
+    select(func.count())
+    .where(UnreadNotification.user_id == User.id, UnreadNotification.read_at.is_(None))
+    .correlate(User)
+    .label("unread_count")
+)
 SELECT_PENDING_PUSHES = (
     SELECT_NOTIFICATIONS.add_columns(
-        PendingPush.push_token_id, PushToken.token, PushToken.platform, User.locale
+        PendingPush.push_token_id, PushToken.token, PushToken.platform, User.locale, UNREAD_COUNT
     )
     .join(PendingPush, PendingPush.notification_id == Notification.id)
     .join(PushToken, PushToken.id == PendingPush.push_token_id)
@@ -129,6 +136,7 @@ def build_message(row: NotificationRow) -> PushMessage:
         body=text.body,
         data={key: str(value) for key, value in data.items() if value is not None},
         android_channel_id=CHANNELS[row.kind],
+        ios_badge_count=row.unread_count,
         collapse_id=get_collapse_id(row),
     )
 

@@ -29,6 +29,7 @@ class PushMessage:
     body: str
     data: Mapping[str, str]
     android_channel_id: str
+    ios_badge_count: int
     collapse_id: str | None = None
 
 
@@ -96,6 +97,7 @@ class GorushPushGateway:
                 "topic": self.ios_bundle_id,
                 "collapse_id": message.collapse_id,
                 "sound": "default",
+                "badge": message.ios_badge_count,
             }
         android_options = {"channel_id": message.android_channel_id, "tag": message.collapse_id}
         return notification | {"android": {"notification": android_options}}

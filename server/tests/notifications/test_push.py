@@ -37,6 +37,19 @@ def test_push_goes_to_each_of_the_users_phones(context, client, fakes, run_jobs,
     assert sorted(push.token for push in fakes.list_pushes()) == ["iphone", "pixel"]
 
 
+def test_ios_badge_is_the_users_unread_count(context, client, fakes, run_jobs, user):
+    notify_credit(context, create_signed_in_user(context))
+    notify_credit(context, user)
+    client.post("/v1/notifications/read", json={}, headers=user.headers).raise_for_status()
+    notify_credit(context, user)
+    register_push_token(client, user, platform="ios")
+
+    notify_credit(context, user)
+    run_jobs()
+
+    assert [push.badge for push in fakes.list_pushes()] == [2]
+
+
 def test_push_is_in_the_users_locale(context, client, fakes, run_jobs):
     user = create_signed_in_user(context, locale="de")
     register_push_token(client, user)

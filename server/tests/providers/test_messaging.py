@@ -18,6 +18,7 @@ def build_push(token="token", platform="ios"):
         body="2 GB left",
         data={"kind": "usage"},
         android_channel_id="usage",
+        ios_badge_count=3,
         collapse_id="plan-1",
     )
 
@@ -70,6 +71,7 @@ def test_ios_push_has_topic_and_collapse_id():
         "topic": "example.landfall.app",
         "collapse_id": "plan-1",
         "sound": "default",
+        "badge": 3,
     }
 
 
