@@ -5,6 +5,7 @@ from landfall.accounts.schemas import DeletionPreview
 from landfall.accounts.service import delete_account, load_deletion_preview
 from landfall.dependencies import ContextDep
 from landfall.live.topics import Topic
+from landfall.read_threads import run_on_read_thread
 from landfall.schemas import render_json
 from landfall.users.dependencies import CurrentUserDep, ReaderDep
 
@@ -17,6 +18,7 @@ router.include_router(pages_router)
     response_model=DeletionPreview,
     tags=[Topic.ESIMS, Topic.ORDERS, Topic.CREDIT],
 )
+@run_on_read_thread
 def get_deletion_preview(reader: ReaderDep) -> Response:
     """List what deleting the account would lose."""
     with reader.connect() as (connection, user):

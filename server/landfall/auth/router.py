@@ -3,7 +3,7 @@ from sqlalchemy import delete
 
 from landfall.auth.accounts import get_or_create_user
 from landfall.auth.codes import CODE_LIFETIME, RESEND_DELAY, consume_code, send_code
-from landfall.auth.profile import load_profile
+from landfall.auth.profile import SELECT_SESSION_PROFILE, build_profile, load_profile
 from landfall.auth.schemas import (
     CreatedSession,
     SentSignInCode,
@@ -15,6 +15,7 @@ from landfall.auth.schemas import (
 from landfall.dependencies import ClientAddressDep, ContextDep, LocaleDep
 from landfall.live.changes import publish_change
 from landfall.live.topics import Topic
+from landfall.read_threads import run_on_read_thread
 from landfall.referrals.service import apply_referral_code
 from landfall.schemas import render_json
 from landfall.users.dependencies import CurrentUserDep, ReaderDep
@@ -69,9 +70,9 @@ def delete_current_session(user: CurrentUserDep, context: ContextDep) -> None:
 
 
 @router.get("/me", response_model=UserProfile, tags=[Topic.ME, Topic.CREDIT])
+@run_on_read_thread
 def get_me(reader: ReaderDep) -> Response:
-    with reader.connect() as (connection, user):
-        return render_json(load_profile(connection, user.id))
+    return render_json(build_profile(reader.load_user_row(SELECT_SESSION_PROFILE)))
 
 
 @router.patch("/me", tags=[Topic.ME])

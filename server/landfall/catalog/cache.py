@@ -16,7 +16,6 @@ from http import HTTPStatus
 from weakref import WeakValueDictionary
 
 from fastapi import Request, Response
-from fastapi.concurrency import run_in_threadpool
 from pydantic_core import to_json
 from sqlalchemy import Connection
 
@@ -64,7 +63,7 @@ class CatalogCache:
         async with self._load_locks.setdefault(key, asyncio.Lock()):
             if entry := self._find_fresh_entry(key):
                 return entry
-            self._entries[key] = await run_in_threadpool(self._load_entry, load)
+            self._entries[key] = await asyncio.to_thread(self._load_entry, load)
             return self._entries[key]
 
     def _find_fresh_entry(self, key: str) -> CacheEntry | None:

@@ -1,6 +1,6 @@
 """Reads of the plans that are for sale."""
 
-from sqlalchemy import Connection, func, select
+from sqlalchemy import Connection, bindparam, func, select
 
 from landfall.catalog import schemas
 from landfall.catalog.models import Destination, Plan
@@ -21,6 +21,12 @@ FEATURED_DESTINATION_IDS = (
     "balkans",
 )
 FEATURED_RANKS = {slug: rank for rank, slug in enumerate(FEATURED_DESTINATION_IDS, start=1)}
+
+SELECT_PLANS = (
+    select(Plan.__table__)
+    .where(Plan.destination_id == bindparam("destination_id"))
+    .order_by(Plan.data_mb, Plan.validity_days, Plan.id)
+)
 
 
 class DestinationNotFoundError(NotFoundError):
@@ -49,11 +55,7 @@ def load_destinations(connection: Connection) -> schemas.DestinationList:
 
 def load_plans(connection: Connection, destination_id: str) -> schemas.PlanList:
     """Return the active plans, smallest first. A destination that is no longer sold has none."""
-    rows = connection.execute(
-        select(Plan.__table__)
-        .where(Plan.destination_id == destination_id)
-        .order_by(Plan.data_mb, Plan.validity_days, Plan.id)
-    ).all()
+    rows = connection.execute(SELECT_PLANS, {"destination_id": destination_id}).all()
     if not rows:
         raise DestinationNotFoundError
     return schemas.PlanList(items=[schemas.Plan.model_validate(row) for row in rows if row.active])

@@ -14,6 +14,7 @@ from landfall.companions.schemas import (
 )
 from landfall.dependencies import ContextDep
 from landfall.live.topics import Topic
+from landfall.read_threads import run_on_read_thread
 from landfall.schemas import render_json
 from landfall.users.dependencies import CurrentUserDep, ReaderDep
 
@@ -21,9 +22,10 @@ router = APIRouter(prefix="/v1", tags=[Topic.COMPANIONS])
 
 
 @router.get("/companions", response_model=CompanionList)
-def list_companions(reader: ReaderDep, context: ContextDep) -> Response:
+@run_on_read_thread
+def list_companions(reader: ReaderDep) -> Response:
     with reader.connect() as (connection, user):
-        companions = queries.load_companions(connection, context.settings, user.id)
+        companions = queries.load_companions(connection, reader.context.settings, user.id)
     return render_json(CompanionList(items=companions))
 
 
@@ -81,10 +83,11 @@ def claim_esim(body: ClaimRequest, user: CurrentUserDep, context: ContextDep) ->
 
 
 @router.get("/pending-claims", response_model=PendingClaimList)
-def list_pending_claims(reader: ReaderDep, context: ContextDep) -> Response:
+@run_on_read_thread
+def list_pending_claims(reader: ReaderDep) -> Response:
     """List the unexpired claims that wait for the signed-in user's number."""
     with reader.connect() as (connection, user):
-        pending_claims = claims.load_pending_claims(connection, context.settings, user.phone)
+        pending_claims = claims.load_pending_claims(connection, reader.context.settings, user.phone)
     return render_json(PendingClaimList(items=pending_claims))
 
 

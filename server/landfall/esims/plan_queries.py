@@ -1,6 +1,6 @@
 """Reads of plan instances, as their eSIM's owner sees them."""
 
-from datetime import datetime, tzinfo
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -10,17 +10,13 @@ from landfall.catalog.models import Destination
 from landfall.catalog.summaries import DESTINATION_COLUMNS, build_destination_summary
 from landfall.errors import NotFoundError
 from landfall.esims.forecast import (
-    DAY,
     RATE_WINDOW,
     Reading,
     calculate_daily_rate_mb,
-    calculate_daily_usage,
     calculate_run_out_time,
 )
 from landfall.esims.models import Esim, PlanInstance, UsageReading
 from landfall.esims.schemas import (
-    DailyUsage,
-    DayUsage,
     Forecast,
     PlanInstancePage,
     PlanInstanceResponse,
@@ -83,11 +79,11 @@ SELECT_PLANS = (
     .where(IS_OWNER, IS_DELIVERED)
 )
 SELECT_PLAN = SELECT_PLANS.where(PlanInstance.id == bindparam("plan_instance_id"))
-SELECT_ESIM_PLANS = SELECT_PLANS.where(Esim.id == bindparam("esim_id"))
-SELECT_OWN_ESIM_ID = select(Esim.id).where(IS_OWNER, Esim.id == bindparam("esim_id"))
-SELECT_READINGS = select(UsageReading.measured_at, UsageReading.used_mb).where(
-    UsageReading.plan_instance_id == bindparam("plan_instance_id")
+SELECT_PAST_PLANS = SELECT_PLANS.where(
+    Esim.id == bindparam("esim_id"),
+    PlanInstance.ended_at.is_not(None) | (PlanInstance.expires_at <= bindparam("now")),
 )
+SELECT_OWN_ESIM_ID = select(Esim.id).where(IS_OWNER, Esim.id == bindparam("esim_id"))
 
 
 def get_daily_rate_mb(row: PlanRow) -> float | None:
@@ -153,35 +149,12 @@ def load_plan_row(connection: Connection, user_id: UUID, plan_instance_id: UUID)
 def load_past_plan_page(
     connection: Connection, user_id: UUID, esim_id: UUID, page: PageRequest
 ) -> PlanInstancePage:
-    parameters = {"user_id": user_id, "esim_id": esim_id}
-    if connection.scalar(SELECT_OWN_ESIM_ID, parameters) is None:
-        raise NotFoundError
     now = now_utc()
-    has_ended = PlanInstance.ended_at.is_not(None) | (PlanInstance.expires_at <= now)
-    statement = apply_page(
-        SELECT_ESIM_PLANS.where(has_ended), page, PlanInstance.created_at, PlanInstance.id
-    )
+    parameters = {"user_id": user_id, "esim_id": esim_id, "now": now}
+    statement = apply_page(SELECT_PAST_PLANS, page, PlanInstance.created_at, PlanInstance.id)
     rows, next_cursor = split_page(connection.execute(statement, parameters).all(), page)
+    if not rows and connection.scalar(SELECT_OWN_ESIM_ID, parameters) is None:
+        raise NotFoundError
     return PlanInstancePage(
         items=[build_plan_instance(row, now) for row in rows], next_cursor=next_cursor
-    )
-
-
-def load_daily_usage(
-    connection: Connection, row: PlanRow, *, day_count: int, time_zone: tzinfo
-) -> DailyUsage:
-    """Return the `day_count` days up to today, or up to the last reading of an ended plan."""
-    if row.started_at is None:
-        return DailyUsage(items=[])
-    last_time = max(row.ended_at or now_utc(), row.usage_measured_at or row.started_at)
-    last_day = last_time.astimezone(time_zone).date()
-    readings = connection.execute(SELECT_READINGS, {"plan_instance_id": row.id})
-    usage_by_day = calculate_daily_usage(
-        (Reading(*reading) for reading in readings),
-        first_day=last_day - (day_count - 1) * DAY,
-        last_day=last_day,
-        time_zone=time_zone,
-    )
-    return DailyUsage(
-        items=[DayUsage(date=day, used_mb=used_mb) for day, used_mb in usage_by_day.items()]
     )

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query, Response
 
 from landfall.dependencies import ContextDep
 from landfall.errors import InvalidFieldError
-from landfall.esims import plan_queries, queries, service, top_ups
+from landfall.esims import plan_queries, queries, service, top_ups, usage_queries
 from landfall.esims.models import Esim
 from landfall.esims.schemas import (
     DailyUsage,
@@ -19,6 +19,7 @@ from landfall.esims.schemas import (
 )
 from landfall.live.topics import Topic
 from landfall.paging import PageDep
+from landfall.read_threads import run_on_read_thread
 from landfall.schemas import render_json
 from landfall.users.dependencies import CurrentUserDep, ReaderDep
 
@@ -26,14 +27,16 @@ router = APIRouter(prefix="/v1", tags=[Topic.ESIMS])
 
 
 @router.get("/esims", response_model=EsimList)
-def list_esims(reader: ReaderDep, context: ContextDep) -> Response:
+@run_on_read_thread
+def list_esims(reader: ReaderDep) -> Response:
     """List the eSIMs that have a delivered plan, with everything that installing them needs."""
     with reader.connect() as (connection, user):
-        esims = queries.load_esims(connection, context.settings, user.id)
+        esims = queries.load_esims(connection, reader.context.settings, user.id)
     return render_json(EsimList(items=esims))
 
 
 @router.get("/esims/{esim_id}/past-plans", response_model=PlanInstancePage)
+@run_on_read_thread
 def list_past_plans(esim_id: UUID, reader: ReaderDep, page: PageDep) -> Response:
     """List all depleted, expired and refunded plans, most recently bought first."""
     with reader.connect() as (connection, user):
@@ -73,6 +76,7 @@ def replace_esim_profile(
 
 
 @router.get("/plan-instances/{plan_instance_id}/daily-usage", response_model=DailyUsage)
+@run_on_read_thread
 def get_daily_usage(
     plan_instance_id: UUID,
     reader: ReaderDep,
@@ -85,8 +89,9 @@ def get_daily_usage(
     """
     zone = parse_time_zone(time_zone)
     with reader.connect() as (connection, user):
-        row = plan_queries.load_plan_row(connection, user.id, plan_instance_id)
-        usage = plan_queries.load_daily_usage(connection, row, day_count=day_count, time_zone=zone)
+        usage = usage_queries.load_daily_usage(
+            connection, user.id, plan_instance_id, day_count=day_count, time_zone=zone
+        )
     return render_json(usage)
 
 
@@ -95,6 +100,7 @@ def get_daily_usage(
     response_model=TopUpOptions,
     tags=[Topic.CATALOG],
 )
+@run_on_read_thread
 def get_top_up_options(plan_instance_id: UUID, reader: ReaderDep) -> Response:
     with reader.connect() as (connection, user):
         return render_json(top_ups.load_top_up_options(connection, user.id, plan_instance_id))

@@ -33,7 +33,7 @@ async def receive_handshake(websocket: WebSocket, context: AppContext) -> Reader
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect
     handshake = Handshake.model_validate_json(message.get("text") or "")
-    return Reader(context.database, decode_session_id(context.settings, handshake.token))
+    return Reader(context, decode_session_id(context.settings, handshake.token))
 
 
 async def forward_topics(websocket: WebSocket, subscriber: Subscriber, reader: Reader) -> None:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Connection, bindparam, delete, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -13,13 +13,13 @@ from landfall.models import now_utc
 from landfall.notifications.models import DEFAULT_THRESHOLDS, AlertSetting, Platform, PushToken
 from landfall.notifications.schemas import AlertSettings
 from landfall.users.models import UserSession
-from landfall.users.sessions import CurrentUser
+from landfall.users.sessions import SELECT_SESSION, CurrentUser, UserRow
 
 MAX_TOKENS_PER_USER = 10
 
-SELECT_ALERT_SETTINGS = select(AlertSetting.thresholds, AlertSetting.push_enabled).where(
-    AlertSetting.user_id == bindparam("user_id")
-)
+SELECT_SESSION_ALERT_SETTINGS = SELECT_SESSION.outerjoin(
+    AlertSetting, AlertSetting.user_id == UserSession.user_id
+).add_columns(AlertSetting.thresholds, AlertSetting.push_enabled)
 
 
 def save_push_token(session: Session, user: CurrentUser, token: str, platform: Platform) -> None:
@@ -60,11 +60,10 @@ def save_local_reminders(
     push_token.local_reminder_plan_ids = plan_instance_ids
 
 
-def load_alert_settings(connection: Connection, user_id: UUID) -> AlertSettings:
-    row = connection.execute(SELECT_ALERT_SETTINGS, {"user_id": user_id}).first()
-    if row is None:
+def build_alert_settings(row: UserRow) -> AlertSettings:
+    if row.thresholds is None:
         return AlertSettings(thresholds=list(DEFAULT_THRESHOLDS), push_enabled=True)
-    return AlertSettings.model_validate(row)
+    return AlertSettings(thresholds=row.thresholds, push_enabled=row.push_enabled)
 
 
 def save_alert_settings(session: Session, user_id: UUID, alert_settings: AlertSettings) -> None:

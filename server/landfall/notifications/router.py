@@ -14,6 +14,7 @@ from landfall.notifications.schemas import (
     PushTokenRequest,
 )
 from landfall.paging import PageDep
+from landfall.read_threads import run_on_read_thread
 from landfall.schemas import render_json
 from landfall.users.dependencies import CurrentUserDep, ReaderDep
 
@@ -21,6 +22,7 @@ router = APIRouter(prefix="/v1")
 
 
 @router.get("/notifications", response_model=NotificationPage, tags=[Topic.NOTIFICATIONS])
+@run_on_read_thread
 def list_notifications(reader: ReaderDep, page: PageDep, locale: LocaleDep) -> Response:
     """List notifications, newest first, in the language of Accept-Language."""
     with reader.connect() as (connection, user):
@@ -68,9 +70,10 @@ def set_local_reminders(
 
 
 @router.get("/alert-settings", response_model=AlertSettings, tags=[Topic.ALERT_SETTINGS])
+@run_on_read_thread
 def get_alert_settings(reader: ReaderDep) -> Response:
-    with reader.connect() as (connection, user):
-        return render_json(preferences.load_alert_settings(connection, user.id))
+    row = reader.load_user_row(preferences.SELECT_SESSION_ALERT_SETTINGS)
+    return render_json(preferences.build_alert_settings(row))
 
 
 @router.put("/alert-settings", tags=[Topic.ALERT_SETTINGS])

@@ -27,6 +27,7 @@ from landfall.orders.schemas import (
 )
 from landfall.paging import PageDep
 from landfall.providers.errors import ProviderError
+from landfall.read_threads import run_on_read_thread
 from landfall.schemas import render_json
 from landfall.users.dependencies import CurrentUserDep, ReaderDep
 
@@ -78,10 +79,10 @@ async def create_order(
 
 
 @router.get("/v1/orders", response_model=OrderList, tags=[Topic.ORDERS])
+@run_on_read_thread
 def list_orders(
     reader: ReaderDep,
     page: PageDep,
-    context: ContextDep,
     status: OrderStatus | None = None,
     awaiting_delivery: Annotated[
         bool, Query(alias="awaitingDelivery", description="Only paid, undelivered orders.")
@@ -90,7 +91,7 @@ def list_orders(
     with reader.connect() as (connection, user):
         orders = load_orders(
             connection,
-            context.settings,
+            reader.context.settings,
             user,
             page,
             status=status,
@@ -100,9 +101,10 @@ def list_orders(
 
 
 @router.get("/v1/orders/{order_id}", response_model=Order, tags=[Topic.ORDERS])
-def get_order(order_id: UUID, reader: ReaderDep, context: ContextDep) -> Response:
+@run_on_read_thread
+def get_order(order_id: UUID, reader: ReaderDep) -> Response:
     with reader.connect() as (connection, user):
-        return render_json(load_order(connection, context.settings, user, order_id))
+        return render_json(load_order(connection, reader.context.settings, user, order_id))
 
 
 @router.post("/v1/orders/{order_id}/cancel", tags=PURCHASE_TOPICS)

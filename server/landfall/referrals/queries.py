@@ -14,6 +14,7 @@ from sqlalchemy import (
     literal,
     null,
     select,
+    true,
     union_all,
 )
 
@@ -33,25 +34,23 @@ from landfall.referrals.service import REFERRAL_CREDIT_CENTS
 from landfall.settings import Settings
 from landfall.users.dependencies import CurrentUser
 from landfall.users.models import User
+from landfall.users.sessions import SELECT_SESSION, UserRow
 
 PHONE_SUFFIX_LENGTH = 4
 
 IS_CURRENT_ACCOUNT_REFERRAL = Referral.created_at >= bindparam("signed_up_at")
 
-SUMMARY_STATEMENT = (
+FRIEND_COUNTS = (
     select(
-        User.referral_code,
-        User.credit_cents,
-        func.count(Referral.id).label("joined_count"),
-        func.count(Referral.id)
-        .filter(Referral.state == ReferralState.CREDITED)
-        .label("ordered_count"),
+        func.count().label("joined_count"),
+        func.count().filter(Referral.state == ReferralState.CREDITED).label("ordered_count"),
     )
-    .outerjoin(
-        Referral, (Referral.referrer_id == User.id) & (Referral.created_at >= User.signed_up_at)
-    )
-    .where(User.id == bindparam("user_id"))
-    .group_by(User.id)
+    .where(Referral.referrer_id == User.id, Referral.created_at >= User.signed_up_at)
+    .correlate(User)
+    .lateral("friends")
+)
+SELECT_SESSION_SUMMARY = SELECT_SESSION.join(FRIEND_COUNTS, true()).add_columns(
+    User.referral_code, User.credit_cents, FRIEND_COUNTS
 )
 
 LEDGER_ROWS = select(
@@ -85,10 +84,7 @@ WAITING_FRIEND_ROWS = select(
 )
 
 
-def load_referral_summary(
-    connection: Connection, settings: Settings, user: CurrentUser
-) -> ReferralSummary:
-    row = connection.execute(SUMMARY_STATEMENT, {"user_id": user.id}).one()
+def build_referral_summary(settings: Settings, row: UserRow) -> ReferralSummary:
     return ReferralSummary(
         code=row.referral_code,
         link=f"{settings.public_base_url}/r/{row.referral_code}",

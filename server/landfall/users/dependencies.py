@@ -1,7 +1,8 @@
 """The two ways in which a route requires a session.
 
 A write takes `user: CurrentUserDep` and opens `context.database.begin()`. A read takes
-`reader: ReaderDep`, which checks the session on the connection that the route then queries.
+`reader: ReaderDep`, which checks the session on the connection that the route then queries, and is
+decorated with `run_on_read_thread`.
 """
 
 from collections.abc import Iterator
@@ -16,24 +17,36 @@ from fastapi.security import HTTPBearer
 from fastapi.security.utils import get_authorization_scheme_param
 from sqlalchemy import Connection
 
-from landfall.database import Database
+from landfall.context import AppContext
 from landfall.dependencies import get_context
 from landfall.errors import InvalidSessionError
-from landfall.users.sessions import CurrentUser, authenticate_session, decode_session_id
+from landfall.users.sessions import (
+    CurrentUser,
+    SessionStatement,
+    UserRow,
+    authenticate_session,
+    decode_session_id,
+    load_session_row,
+)
 
 __all__ = ["CurrentUser", "CurrentUserDep", "OptionalUserDep", "Reader", "ReaderDep"]
 
 
 @dataclass(frozen=True, slots=True)
 class Reader:
-    database: Database
+    context: AppContext
     session_id: UUID
 
     @contextmanager
     def connect(self) -> Iterator[tuple[Connection, CurrentUser]]:
         """Yield an autocommit connection and the user, or raise `InvalidSessionError`."""
-        with self.database.connect() as connection:
+        with self.context.database.connect() as connection:
             yield connection, authenticate_session(connection, self.session_id)
+
+    def load_user_row(self, statement: SessionStatement) -> UserRow:
+        """Check the session and read in one query: `statement` adds columns to `SELECT_SESSION`."""
+        with self.context.database.connect() as connection:
+            return load_session_row(connection, self.session_id, statement)
 
 
 async def create_reader(request: Request) -> Reader:
@@ -41,7 +54,7 @@ async def create_reader(request: Request) -> Reader:
     if scheme.lower() != "bearer":
         raise InvalidSessionError
     context = await get_context(request)
-    return Reader(context.database, decode_session_id(context.settings, token))
+    return Reader(context, decode_session_id(context.settings, token))
 
 
 class SessionBearer(HTTPBearer):

@@ -3,10 +3,11 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import lru_cache
+from typing import Any
 from uuid import UUID
 
 import jwt
-from sqlalchemy import Connection, bindparam, select, update
+from sqlalchemy import Connection, Row, Select, bindparam, select, update
 from sqlalchemy.orm import Session
 
 from landfall.encryption import JWT_ALGORITHM, load_jwt_key
@@ -21,8 +22,12 @@ SESSION_IDLE_TIMEOUT = timedelta(days=180)
 LAST_USE_RESOLUTION = timedelta(hours=1)
 VERIFIED_TOKEN_CACHE_SIZE = 10_000
 
+SessionStatement = Select[*tuple[Any, ...]]
+UserRow = Row[*tuple[Any, ...]]
+
+USER_COLUMNS = (User.id, User.phone, User.locale, User.signed_up_at)
 SELECT_SESSION = (
-    select(User.id, User.phone, User.locale, User.signed_up_at, UserSession.last_used_at)
+    select(*USER_COLUMNS, UserSession.last_used_at)
     .join_from(UserSession, User)
     .where(UserSession.id == bindparam("session_id"))
 )
@@ -59,17 +64,24 @@ def _verify_token(secret: str, token: str) -> UUID:
     return UUID(claims["sid"])
 
 
-def authenticate_session(connection: Connection, session_id: UUID) -> CurrentUser:
-    """Return the session's user and extend the session. `connection` must autocommit."""
-    row = connection.execute(SELECT_SESSION, {"session_id": session_id}).first()
-    if row is None:
-        raise InvalidSessionError
-    user_id, phone, locale, signed_up_at, last_used_at = row
+def load_session_row(
+    connection: Connection, session_id: UUID, statement: SessionStatement
+) -> UserRow:
+    """Check and extend the session, and return its row of `statement`.
+
+    `statement` is `SELECT_SESSION` with any further columns. `connection` must autocommit.
+    """
+    row = connection.execute(statement, {"session_id": session_id}).first()
     now = now_utc()
-    if phone is None or now - last_used_at >= SESSION_IDLE_TIMEOUT:
+    if row is None or row.phone is None or now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
         raise InvalidSessionError
-    if now - last_used_at >= LAST_USE_RESOLUTION:
+    if now - row.last_used_at >= LAST_USE_RESOLUTION:
         connection.execute(
             update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
         )
-    return CurrentUser(user_id, session_id, phone, locale, signed_up_at)
+    return row
+
+
+def authenticate_session(connection: Connection, session_id: UUID) -> CurrentUser:
+    row = load_session_row(connection, session_id, SELECT_SESSION)
+    return CurrentUser(row.id, session_id, row.phone, row.locale, row.signed_up_at)

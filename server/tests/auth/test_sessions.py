@@ -41,10 +41,13 @@ def test_use_extends_the_session(client, user, clock):
     assert client.get("/v1/me", headers=user.headers).status_code == 200
 
 
-def test_sign_out_revokes_the_token_at_once(client, user):
+@pytest.mark.parametrize(
+    "path", ["/v1/me", "/v1/alert-settings", "/v1/referrals/summary", "/v1/esims"]
+)
+def test_sign_out_revokes_the_token_at_once(client, user, path):
     client.delete("/v1/auth/sessions/current", headers=user.headers)
 
-    assert client.get("/v1/me", headers=user.headers).status_code == 401
+    assert client.get(path, headers=user.headers).status_code == 401
 
 
 def test_sign_out_keeps_the_sessions_of_other_phones(client, fakes, user):

@@ -112,6 +112,26 @@ def test_daily_usage_is_by_the_phones_time_zone(client, send_daily_usage, user):
     ]
 
 
+def test_daily_usage_splits_frequent_readings_at_local_midnight(
+    client, fakes, send_daily_usage, time_machine, user
+):
+    plan = send_daily_usage()
+    time_machine.move_to(datetime(2027, 3, 3, 20, tzinfo=UTC), tick=False)
+    # Midnight in Kolkata is at 18:30 UTC.
+    for day, minute, used_mb in [(2, 0, 10), (2, 29, 30), (2, 30, 70), (3, 29, 150), (3, 31, 310)]:
+        time = datetime(2027, 3, day, 18, minute, tzinfo=UTC)
+        fakes.send_events(plan.build_usage(used_mb, time))
+
+    response = get_plan_resource(
+        client, user, plan, "daily-usage", timeZone="Asia/Kolkata", dayCount=2
+    )
+
+    assert response.json()["items"] == [
+        {"date": "2027-03-03", "usedMB": 120},
+        {"date": "2027-03-04", "usedMB": 160},
+    ]
+
+
 @pytest.mark.parametrize("time_zone", ["Mars/Olympus", "", "Asia", "../UTC", "UTC\0"])
 def test_unknown_time_zone_is_refused(client, user, active_plan, time_zone):
     response = get_plan_resource(client, user, active_plan, "daily-usage", timeZone=time_zone)

@@ -1,0 +1,32 @@
+"""Reads run on the event loop's default executor, and writes on FastAPI's threadpool.
+
+The executor takes less CPU time per call, and has no more threads than there are connections, so
+fewer of them compete for the GIL. A read also never queues behind writes that wait for locks.
+"""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from concurrent.futures import ThreadPoolExecutor
+from functools import wraps
+from typing import ParamSpec
+
+from fastapi import Response
+
+from landfall.settings import Settings
+
+P = ParamSpec("P")
+
+
+def start_read_threads(settings: Settings) -> None:
+    executor = ThreadPoolExecutor(settings.database_pool_size, thread_name_prefix="read")
+    asyncio.get_running_loop().set_default_executor(executor)
+
+
+def run_on_read_thread(route: Callable[P, Response]) -> Callable[P, Awaitable[Response]]:
+    """Decorate a route that blocks on nothing but its own queries."""
+
+    @wraps(route)
+    async def run_route(*args: P.args, **kwargs: P.kwargs) -> Response:
+        return await asyncio.to_thread(route, *args, **kwargs)
+
+    return run_route
