@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { CopyButton } from './copy-button';
 import { Text } from './ui/text';
@@ -10,19 +10,34 @@ const CODE_STYLE = {
   writingDirection: 'ltr',
 } as const;
 
-/** A code or identifier, with its copy button. */
+const CHARACTER_WIDTH = 0.6 * CODE_STYLE.fontSize;
+// The screen's margins, the card's padding and the gap before the button.
+const ROW_PADDING = 78;
+const BUTTON_WIDTH = 104;
+const ZERO_WIDTH_SPACE = '\u200b';
+
+/** Lets a line break after each separator of a host name or an activation string. */
+function addBreakOpportunities(value: string): string {
+  return value.replace(/[.$]+/g, (separator) => separator + ZERO_WIDTH_SPACE);
+}
+
+/** A code or identifier, with its copy button. A long one gets the whole width, below the button. */
 export function DetailRow({ name, value }: { name: string; value: string }) {
+  const { width, fontScale } = useWindowDimensions();
+  const contentWidth = (value.length * CHARACTER_WIDTH + BUTTON_WIDTH) * fontScale;
+  const fitsBesideButton = contentWidth <= width - ROW_PADDING;
   return (
-    <View className="flex-row items-center gap-3 py-3">
-      <View className="flex-1">
-        <Text variant="caption" color="muted">
-          {name}
-        </Text>
-        <Text selectable style={CODE_STYLE}>
-          {value}
-        </Text>
+    <View className="gap-1.5 py-3">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="caption" color="muted">
+            {name}
+          </Text>
+          {fitsBesideButton && <Text style={CODE_STYLE}>{value}</Text>}
+        </View>
+        <CopyButton text={value} name={name} />
       </View>
-      <CopyButton text={value} name={name} />
+      {!fitsBesideButton && <Text style={CODE_STYLE}>{addBreakOpportunities(value)}</Text>}
     </View>
   );
 }

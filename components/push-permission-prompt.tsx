@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as v from 'valibot';
 
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -7,10 +6,7 @@ import { usePushPermission } from '@/hooks/use-push-permission';
 import { useStoredValue } from '@/hooks/use-stored-value';
 import { defineStoredValue } from '@/lib/store/stored-values';
 
-import { Button } from './ui/button';
-import { Card } from './ui/card';
-import { IconTile } from './ui/icon-tile';
-import { Text } from './ui/text';
+import { PromptCard } from './prompt-card';
 
 const isPushPromptDismissed = defineStoredValue({
   key: 'isPushPromptDismissed',
@@ -29,32 +25,16 @@ export function PushPermissionPrompt() {
     return null;
   }
   return (
-    <Card className="gap-3">
-      <View className="flex-row gap-3">
-        <IconTile icon="notifications" tone="accent" />
-        <View className="flex-1">
-          <Text weight="bold">{t('notifications.prompt.title')}</Text>
-          <Text variant="caption" color="muted">
-            {t('notifications.prompt.reason')}
-          </Text>
-        </View>
-      </View>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          size="small"
-          label={t('notifications.prompt.allow')}
-          isLoading={request.isRunning}
-          onPress={request.run}
-          className="grow"
-        />
-        <Button
-          size="small"
-          variant="secondary"
-          label={t('notifications.prompt.dismiss')}
-          onPress={() => setIsDismissed(true)}
-          className="grow"
-        />
-      </View>
-    </Card>
+    <PromptCard
+      icon="notifications"
+      title={t('notifications.prompt.title')}
+      message={t('notifications.prompt.reason')}
+      accept={{
+        label: t('notifications.prompt.allow'),
+        isLoading: request.isRunning,
+        onPress: request.run,
+      }}
+      decline={{ label: t('notifications.prompt.dismiss'), onPress: () => setIsDismissed(true) }}
+    />
   );
 }

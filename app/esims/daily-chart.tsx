@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -17,6 +16,7 @@ import { mergeClassNames } from '@/lib/class-names';
 import { playSelectionHaptic } from '@/lib/haptics';
 
 import { buildDailyUsageArguments, CHART_DAY_COUNT } from './daily-usage';
+import { ChartSkeleton } from './skeletons';
 
 const MAX_BAR_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 3;
@@ -52,9 +52,7 @@ export function DailyChart({ plan }: { plan: PlanInstanceResponse }) {
         action={{ label: t('common.retry'), onPress: () => void refetch() }}
       />
     ) : (
-      <Skeleton>
-        <SkeletonBlock className="h-[136px]" />
-      </Skeleton>
+      <ChartSkeleton />
     );
   }
   const lastDay = currentData.items.at(-1);

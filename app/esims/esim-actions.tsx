@@ -16,14 +16,12 @@ export function EsimActions({ esim }: { esim: EsimResponse }) {
   const openShop = useOpenShop(esimId);
   return (
     <ListGroup>
-      {!esim.companion && (
-        <ListRow
-          icon="earth"
-          title={t('esims.actions.addDestination')}
-          disabled={!isOnline}
-          onPress={openShop}
-        />
-      )}
+      <ListRow
+        icon="earth"
+        title={t('esims.actions.addDestination')}
+        disabled={!isOnline}
+        onPress={openShop}
+      />
       <ListRow
         icon="qr-code"
         title={t('esims.actions.installDetails')}

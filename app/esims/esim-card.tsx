@@ -27,6 +27,7 @@ const STATUS_STYLES: Record<CardStatus, { icon: IconName; color: ColorToken }> =
   replacing: { icon: 'sync', color: 'gold' },
   ready: { icon: 'arrow-down-circle', color: 'gold' },
   installed: { icon: 'checkmark-circle', color: 'mint' },
+  standby: { icon: 'checkmark-circle', color: 'mint' },
   active: { icon: 'ellipse', color: 'mint' },
   depleted: { icon: 'alert-circle', color: 'coral' },
   expired: { icon: 'time', color: 'mist' },
@@ -54,11 +55,20 @@ export function EsimCard({ esim, plan, now }: EsimCardProps) {
   const usage = describeUsage(plan, t, formatters);
   const validity = describeValidity(plan, t, formatters);
   const levelLabel = plan.state === 'active' && level !== 'normal' && t(`esims.level.${level}`);
-  const footnote = isWithinValidity(plan)
-    ? describeMeasurement(plan, now, t, formatters)
-    : t(hasEnded ? 'esims.card.reusable' : 'esims.card.startsOnArrival', {
-        count: plan.validityDays,
-      });
+
+  function getFootnote(): string {
+    if (isWithinValidity(plan)) {
+      return describeMeasurement(plan, now, t, formatters);
+    }
+    if (hasEnded) {
+      return t('esims.card.reusable');
+    }
+    return status === 'standby'
+      ? t('esims.card.startsOnUse')
+      : t('esims.card.startsOnArrival', { count: plan.validityDays });
+  }
+
+  const footnote = getFootnote();
   const summary = [
     name,
     t(`esims.status.${status}`),
@@ -106,7 +116,7 @@ export function EsimCard({ esim, plan, now }: EsimCardProps) {
             {validity}
           </Text>
         </View>
-        <View className="-mt-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-x-2">
           {levelLabel && (
             <Text variant="caption" weight="bold" color={color}>
               {levelLabel}

@@ -1,25 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { MissingEsim } from '@/components/missing-esim';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryContent } from '@/components/query-content';
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { ListSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { useEsims } from '@/hooks/use-esims';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
-import type { EsimResponse } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation';
 import { applyClockToEsim, findCurrentPlan } from '@/lib/plan-usage';
 
-import { AddDataButton } from './add-data-button';
 import { getCardStatus } from './card-status';
 import { EsimDetail } from './esim-detail';
 import { LastUpdated } from './last-updated';
+import { hasMainAction, MainActionButton } from './main-action-button';
+import { EsimDetailSkeleton } from './skeletons';
 import { useRefreshEsims } from './use-refresh-esims';
 
 export function EsimDetailScreen({ route, navigation }: ScreenProps<'EsimDetail'>) {
@@ -44,12 +41,17 @@ export function EsimDetailScreen({ route, navigation }: ScreenProps<'EsimDetail'
       }
     />
   );
+  const plan = esim && findCurrentPlan(esim);
+  const status = plan && getCardStatus(esim, plan);
+  const footer = plan && status && hasMainAction(status) && (
+    <MainActionButton status={status} plan={plan} />
+  );
   return (
-    <Screen header={header} footer={esim && renderPrimaryAction(esim)} onRefresh={refreshEsims}>
-      <QueryContent query={query} skeleton={<DetailSkeleton />}>
+    <Screen header={header} footer={footer} onRefresh={refreshEsims}>
+      <QueryContent query={query} skeleton={<EsimDetailSkeleton />}>
         {() => {
           if (!esim) {
-            return query.isFetching ? <DetailSkeleton /> : <MissingEsim />;
+            return query.isFetching ? <EsimDetailSkeleton /> : <MissingEsim />;
           }
           return (
             <>
@@ -63,43 +65,5 @@ export function EsimDetailScreen({ route, navigation }: ScreenProps<'EsimDetail'
         }}
       </QueryContent>
     </Screen>
-  );
-}
-
-/** Returns undefined when there is nothing to do, so that the screen has no footer. */
-function renderPrimaryAction(esim: EsimResponse) {
-  const plan = findCurrentPlan(esim);
-  switch (plan && getCardStatus(esim, plan)) {
-    case 'ready':
-      return <InstallButton esimId={esim.id} />;
-    case 'active':
-    case 'depleted':
-    case 'expired':
-      return plan && <AddDataButton plan={plan} />;
-    default:
-      return undefined;
-  }
-}
-
-function InstallButton({ esimId }: { esimId: string }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Button
-      icon="flash"
-      label={t('esims.actions.install')}
-      onPress={() => navigation.navigate('InstallGuide', { esimId })}
-    />
-  );
-}
-
-function DetailSkeleton() {
-  return (
-    <>
-      <Skeleton>
-        <SkeletonBlock className="h-[340px] rounded-2xl" />
-      </Skeleton>
-      <ListSkeleton rowCount={3} />
-    </>
   );
 }

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { DetailRow } from '@/components/detail-row';
 import { HomeCountryNotice } from '@/components/home-country-notice';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
 import type { EsimResponse } from '@/lib/api';
 import { getErrorMessage } from '@/lib/api/api-error';
 import { findCurrentPlan, isUsable } from '@/lib/plan-usage';
@@ -66,9 +67,9 @@ export function EsimDetail({ esim, now }: { esim: EsimResponse; now: number }) {
           onPress={loadOlderPlans}
         />
       )}
-      <Text selectable variant="caption" color="muted" className="pt-1 text-center">
-        {t('esims.detail.iccid', { iccid: esim.iccid })}
-      </Text>
+      <ListGroup>
+        <DetailRow name={t('install.details.iccid')} value={esim.iccid} />
+      </ListGroup>
     </>
   );
 }

@@ -12,6 +12,7 @@ import type { EsimResponse } from '@/lib/api';
 import { applyClockToEsim, findCurrentPlan } from '@/lib/plan-usage';
 
 import { EsimCard } from './esim-card';
+import { NewPhonePrompt } from './new-phone-prompt';
 import { PlanSection } from './plan-section';
 import { UsageBanner } from './usage-banner';
 
@@ -51,7 +52,9 @@ export const EsimSection = memo(function EsimSection(props: EsimSectionProps) {
       <UsageBanner esim={esim} plan={currentPlan} now={now} />
       {esim.installedAt && <HomeCountryNotice esim={esim} />}
       <EsimCard esim={esim} plan={currentPlan} now={now} />
-      {!isOnline && (
+      {isOnline ? (
+        <NewPhonePrompt esim={esim} />
+      ) : (
         <ListGroup>
           <TroubleshooterRow esimId={esim.id} />
         </ListGroup>

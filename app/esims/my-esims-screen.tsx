@@ -12,7 +12,6 @@ import { ShareInvitation } from '@/components/share-invitation';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { ListSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useEsims } from '@/hooks/use-esims';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -22,6 +21,7 @@ import type { EsimResponse } from '@/lib/api';
 
 import { EsimSection } from './esim-section';
 import { LastUpdated } from './last-updated';
+import { EsimListSkeleton } from './skeletons';
 import { useRefreshEsims } from './use-refresh-esims';
 
 export function MyEsimsScreen() {
@@ -30,8 +30,8 @@ export function MyEsimsScreen() {
   const refreshEsims = useRefreshEsims();
   const hasEsims = Boolean(query.data?.items.length);
   const header = (
-    <View className="min-h-[68px] flex-row items-center gap-3 pb-2 pe-4 ps-5 pt-2">
-      <View className="flex-1">
+    <View className="flex-row items-center gap-3 pb-2 pe-4 ps-5 pt-2">
+      <View className="min-h-[53px] flex-1">
         <Text role="heading" variant="title">
           {t('common.tabs.esims')}
         </Text>
@@ -53,18 +53,19 @@ export function MyEsimsScreen() {
 
 function EsimList({ esims }: { esims: EsimResponse[] }) {
   const isPreparing = usePreparingOrders().length > 0;
+  const isOnline = useIsOnline();
   const ownEsims = esims.filter(({ companion }) => !companion);
   const isGoodMomentToShare =
-    useIsOnline() && ownEsims.some(({ status }) => status === 'active' || status === 'installed');
+    isOnline && ownEsims.some(({ status }) => status === 'active' || status === 'installed');
   return (
     <>
       <OfflineBanner />
       <ClaimOffers />
       <PreparingOrders />
-      {(esims.length > 0 || isPreparing) && <PushPermissionPrompt />}
       {ownEsims.map((esim) => (
         <EsimSection key={esim.id} esim={esim} hasLabel={ownEsims.length > 1} />
       ))}
+      {isOnline && (esims.length > 0 || isPreparing) && <PushPermissionPrompt />}
       <CompanionPlans />
       {ownEsims.length === 0 && !isPreparing && <NoEsims />}
       {isGoodMomentToShare && <ShareInvitation />}
@@ -77,7 +78,7 @@ function NoEsims() {
   const navigation = useNavigation();
   const openShop = useOpenShop();
   return (
-    <EmptyState title={t('esims.empty.title')} message={t('esims.empty.message')}>
+    <EmptyState size={120} title={t('esims.empty.title')} message={t('esims.empty.message')}>
       <Button label={t('esims.empty.findDestination')} onPress={openShop} />
       <Button
         variant="link"
@@ -85,16 +86,5 @@ function NoEsims() {
         onPress={() => navigation.navigate('Compatibility')}
       />
     </EmptyState>
-  );
-}
-
-function EsimListSkeleton() {
-  return (
-    <>
-      <Skeleton>
-        <SkeletonBlock className="h-[270px] rounded-[20px]" />
-      </Skeleton>
-      <ListSkeleton rowCount={2} />
-    </>
   );
 }

@@ -101,6 +101,13 @@ describe('the card', () => {
     expect(getCard()).toHaveTextContent(/Active.*7 days left/);
   });
 
+  test('a top-up bought after the data ran out is ready, without arrival steps', async () => {
+    await renderPlans(buildQueuedTopUp(), buildDepletedPlanInstance());
+
+    expect(getCard()).toHaveTextContent(/Ready to use.*starts as soon as you use data/);
+    expect(screen.queryByRole('button', { name: 'Arrival steps' })).toBeNull();
+  });
+
   test('lists a second active plan with its own remainder', async () => {
     const europe = { ...createPlanIds(1), destination: EUROPE, usedMB: 400 };
 
@@ -153,11 +160,19 @@ describe('the banner', () => {
       { usedMB: 100, forecast: null, expiresAt: offsetNow({ hours: 9 }) },
       "It ends 2 Apr, 19:00. Add more while you're still online.",
     ],
-    [{ state: 'depleted', usedMB: 10_000 } as const, /join the Wi-Fi at a hotel/],
+    [{ state: 'depleted', usedMB: 10_000 } as const, /Add more and it connects again/],
   ])('for %j says %s', async (overrides, expectedText) => {
     await renderPlans(buildActivePlanInstance(overrides));
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('says how to get online once the data is used up and the phone is offline', async () => {
+    const { setOnline } = await renderPlans(buildDepletedPlanInstance());
+
+    await setOnline(false);
+
+    expect(screen.getByText(/join the Wi-Fi at a hotel/)).toBeOnTheScreen();
   });
 
   test('is absent while data and days are plentiful', async () => {

@@ -11,13 +11,12 @@ import type { Plan, TopUpOptions } from '@/lib/api';
 
 interface TopUpChoiceProps {
   options: TopUpOptions;
-  isTopUp: boolean;
   selectedPlan: Plan | undefined;
   onSelect: (planId: string) => void;
 }
 
 /** The plans on offer, with the suggested one first so that it shows without scrolling. */
-export function TopUpChoice({ options, isTopUp, selectedPlan, onSelect }: TopUpChoiceProps) {
+export function TopUpChoice({ options, selectedPlan, onSelect }: TopUpChoiceProps) {
   const { t } = useTranslation();
   const { formatData } = useFormatters();
   const { plans, suggestedPlanId, neededMB, planInstance } = options;
@@ -78,9 +77,6 @@ export function TopUpChoice({ options, isTopUp, selectedPlan, onSelect }: TopUpC
           />
         ))}
       </View>
-      <Text variant="caption" color="muted" className="px-1">
-        {t(isTopUp ? 'esims.topUp.startsAfterCurrent' : 'esims.topUp.sameEsim')}
-      </Text>
     </>
   );
 }

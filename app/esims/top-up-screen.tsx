@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineBanner } from '@/components/offline-banner';
 import { QueryContent } from '@/components/query-content';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import { useEsims } from '@/hooks/use-esims';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -14,6 +13,7 @@ import { useGetTopUpOptionsQuery, type Plan, type PlanInstanceResponse } from '@
 import type { ScreenProps } from '@/lib/navigation';
 import { canTopUp } from '@/lib/plan-usage';
 
+import { TopUpChoiceSkeleton } from './skeletons';
 import { TopUpChoice } from './top-up-choice';
 import { TopUpSummary } from './top-up-summary';
 
@@ -53,37 +53,29 @@ export function TopUpScreen({ route, navigation }: ScreenProps<'TopUp'>) {
       })
     : t('esims.topUp.title');
   const footer = selectedPlan && planInstance && (
-    <Button
-      label={t('esims.topUp.continue', { price: formatMoney(selectedPlan.priceCents) })}
-      disabled={!isOnline}
-      onPress={() => openReview(selectedPlan, planInstance)}
-    />
+    <>
+      <Button
+        label={t('esims.topUp.continue', { price: formatMoney(selectedPlan.priceCents) })}
+        disabled={!isOnline}
+        onPress={() => openReview(selectedPlan, planInstance)}
+      />
+      <Text variant="caption" color="muted" className="text-center">
+        {t(
+          planInstance.state === 'active'
+            ? 'esims.topUp.startsAfterCurrent'
+            : 'esims.topUp.readyAtOnce',
+        )}
+      </Text>
+    </>
   );
   return (
     <Screen header={<ScreenHeader title={title} />} footer={footer}>
-      {options && <OfflineBanner />}
       {planInstance && <TopUpSummary plan={planInstance} esim={esim} />}
-      <QueryContent query={query} skeleton={<ChoiceSkeleton />}>
+      <QueryContent query={query} skeleton={<TopUpChoiceSkeleton />}>
         {(data) => (
-          <TopUpChoice
-            options={data}
-            isTopUp={isTopUp}
-            selectedPlan={selectedPlan}
-            onSelect={setChosenPlanId}
-          />
+          <TopUpChoice options={data} selectedPlan={selectedPlan} onSelect={setChosenPlanId} />
         )}
       </QueryContent>
     </Screen>
-  );
-}
-
-function ChoiceSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock className="mt-2 h-9 w-2/3" />
-      <SkeletonBlock className="h-[116px] rounded-2xl" />
-      <SkeletonBlock className="h-[116px] rounded-2xl" />
-      <SkeletonBlock className="h-[116px] rounded-2xl" />
-    </Skeleton>
   );
 }

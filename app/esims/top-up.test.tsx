@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { buildActiveEsim, buildActivePlanInstance } from '@/dev/fixtures/esims';
 import { ESIM_ID, PLAN_INSTANCE_ID } from '@/dev/fixtures/ids';
-import { buildQueuedTopUp, buildTopUpOptions } from '@/dev/fixtures/usage';
+import {
+  buildDepletedPlanInstance,
+  buildQueuedTopUp,
+  buildTopUpOptions,
+} from '@/dev/fixtures/usage';
 import type { TopUpOptions } from '@/lib/api';
 import { press, renderApp } from '@/test/render-app';
 
@@ -53,6 +57,15 @@ test('orders a new plan for the same eSIM where a top-up is not allowed', async 
   const quoteRequest = api.getRequests('getQuote')[0]?.body;
   expect(quoteRequest).toMatchObject({ planId: 'jp-3gb-15d', esimId: ESIM_ID });
   expect(quoteRequest).not.toHaveProperty('topUpPlanInstanceId');
+});
+
+test.each([
+  [buildActivePlanInstance(), /^Starts after your current plan/],
+  [buildDepletedPlanInstance(), /^Ready right after payment/],
+])('says when the new data starts for plan %#', async (planInstance, expectedText) => {
+  await renderTopUp({ planInstance });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('says when a top-up is already queued', async () => {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsOnline } from '@/hooks/use-is-online';
 import type { EsimResponse, PlanInstanceResponse } from '@/lib/api';
 import { findNextPlan, getUsedPercent } from '@/lib/plan-usage';
 
@@ -19,6 +20,7 @@ interface UsageBannerProps {
 export function UsageBanner({ esim, plan, now }: UsageBannerProps) {
   const { t } = useTranslation();
   const { formatDateTime, formatPlanTitle, getDestinationName } = useFormatters();
+  const isOnline = useIsOnline();
   const level = useUsageLevel(plan);
   const warning = getUsageWarning(plan, level, now);
   if (!warning) {
@@ -33,10 +35,12 @@ export function UsageBanner({ esim, plan, now }: UsageBannerProps) {
     return <Notice tone="success" title={title} message={message} />;
   }
   switch (warning) {
-    case 'depleted':
-      return (
-        <Notice tone="danger" icon="wifi" title={title} message={t('esims.warning.getOnline')} />
+    case 'depleted': {
+      const message = t(
+        isOnline ? 'install.troubleshooter.problems.depleted.message' : 'esims.warning.getOnline',
       );
+      return <Notice tone="danger" title={title} message={message} />;
+    }
     case 'lastDay': {
       const message = t('esims.warning.endsAt', { time: formatDateTime(plan.expiresAt ?? now) });
       return <Notice tone="warning" icon="hourglass" title={title} message={message} />;

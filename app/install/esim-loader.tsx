@@ -56,11 +56,11 @@ function EsimSkeleton() {
           <SkeletonBlock className="h-1 flex-1" />
         </View>
         <SkeletonBlock className="h-[52px] rounded-control" />
-        <Card className="items-center gap-3">
-          <SkeletonBlock className="h-32 self-stretch rounded-xl" />
-          <SkeletonBlock className="mt-1 h-5 w-3/5" />
-          <SkeletonBlock className="mb-4 h-3 w-4/5" />
-          <SkeletonBlock className="h-[54px] self-stretch rounded-control" />
+        <Card className="items-center gap-3 overflow-hidden p-0">
+          <SkeletonBlock className="h-[132px] self-stretch rounded-none" />
+          <SkeletonBlock className="mt-2 h-5 w-3/5" />
+          <SkeletonBlock className="h-3 w-4/5" />
+          <SkeletonBlock className="m-4 h-[54px] self-stretch rounded-control" />
         </Card>
       </Skeleton>
       <ListSkeleton rowCount={3} />

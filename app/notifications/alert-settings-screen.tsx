@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { QueryContent } from '@/components/query-content';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -113,9 +115,20 @@ function RecentNotifications() {
 function SettingsSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock className="h-[70px] rounded-2xl" />
-      <SkeletonBlock className="mt-2 h-4 w-1/2" />
-      <SkeletonBlock className="h-[126px] rounded-2xl" />
+      <Card className="flex-row items-center gap-3 py-3">
+        <SkeletonBlock className="h-10 w-10 rounded-xl" />
+        <View className="flex-1 gap-2">
+          <SkeletonBlock className="h-3.5 w-1/2" />
+          <SkeletonBlock className="h-3 w-5/6" />
+        </View>
+        <SkeletonBlock className="h-8 w-12 rounded-full" />
+      </Card>
+      <SkeletonBlock className="ms-1 mt-3 h-3 w-1/2" />
+      <Card className="gap-3">
+        <SkeletonBlock className="h-11 rounded-xl" />
+        <SkeletonBlock className="h-3" />
+        <SkeletonBlock className="h-3 w-2/3" />
+      </Card>
     </Skeleton>
   );
 }

@@ -8,11 +8,11 @@ import { QueryContent } from '@/components/query-content';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListGroupSlice } from '@/components/ui/list-group';
+import { ListGroup, ListGroupSlice } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { ListSkeleton } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useNow } from '@/hooks/use-now';
@@ -48,7 +48,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     return (
       <Screen header={header} onRefresh={query.refetch}>
         <PermissionNotice />
-        <QueryContent query={query} skeleton={<ListSkeleton />}>
+        <QueryContent query={query} skeleton={<NotificationListSkeleton />}>
           {() => <NoNotifications />}
         </QueryContent>
       </Screen>
@@ -108,12 +108,33 @@ function ListHeader() {
   );
 }
 
+function NotificationListSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="mb-2 ms-1 mt-4 h-3 w-1/4" />
+      <ListGroup>
+        {Array.from({ length: 4 }, (_, index) => (
+          <View key={index} className="flex-row gap-3 py-3">
+            <SkeletonBlock className="h-10 w-10 rounded-xl" />
+            <View className="flex-1 gap-2 py-1">
+              <SkeletonBlock className="h-3.5 w-1/2" />
+              <SkeletonBlock className="h-3 w-5/6" />
+              <SkeletonBlock className="h-2.5 w-1/4" />
+            </View>
+          </View>
+        ))}
+      </ListGroup>
+    </Skeleton>
+  );
+}
+
 function NoNotifications() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <EmptyState
       icon="notifications"
+      size={112}
       title={t('notifications.empty.title')}
       message={t('notifications.empty.message')}
     >

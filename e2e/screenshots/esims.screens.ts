@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import type { FakeServices } from '@/dev/device/fake-services';
 import { buildCountry, EUROPE, GLOBAL, SOUTH_KOREA, TURKEY } from '@/dev/fixtures/catalog';
@@ -72,14 +73,19 @@ async function goOffline({ page, api }: { page: Page; api: InMemoryApi }) {
   await page.evaluate(() => window.fakeServices.network.setType('none'));
 }
 
+/** Dispatches the event, because a click would scroll to the button. */
+function declineMove({ page, t }: { page: Page; t: TFunction }) {
+  return page.getByRole('button', { name: t('esims.newPhone.dismiss') }).dispatchEvent('click');
+}
+
 const ESIMS_BY_STATE = {
   active: [midTripEsim],
   installed: [buildInstalledEsim({ planInstances: queuedPlans.slice(1) })],
   depleted: [depletedEsim],
   expired: [expiredEsim],
   refunded: [buildEsimWith(buildActivePlanInstance({ state: 'refunded', destination: TURKEY }))],
-  replacing: [buildActiveEsim({ replacementPending: true })],
   'topped-up': [buildEsimWith(buildActivePlanInstance({ usedMB: 9620 }), buildQueuedTopUp())],
+  standby: [buildEsimWith(buildQueuedTopUp(), buildDepletedPlanInstance())],
   'several-plans': [
     buildEsimWith(
       buildActivePlanInstance({
@@ -98,8 +104,20 @@ const ESIMS_BY_STATE = {
 };
 
 for (const [state, esims] of Object.entries(ESIMS_BY_STATE)) {
-  captureScreen(`esims/list-${state}`, showEsims(LIST_PATH, ...esims));
+  captureScreen(`esims/list-${state}`, { ...showEsims(LIST_PATH, ...esims), act: declineMove });
 }
+captureScreen(
+  'esims/list-new-phone',
+  showEsims(LIST_PATH, buildEsimWith(buildActivePlanInstance({ usedMB: 4000, forecast: null }))),
+);
+captureScreen(
+  'esims/list-replacing',
+  showEsims(LIST_PATH, buildActiveEsim({ replacementPending: true })),
+);
+captureScreen('esims/list-landed-offline', {
+  ...showEsims(LIST_PATH, buildInstalledEsim()),
+  act: goOffline,
+});
 captureScreen('esims/list-ready', {
   path: LIST_PATH,
   responses: { listEsims: { items: [buildEsim()] } },

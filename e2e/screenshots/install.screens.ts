@@ -21,10 +21,10 @@ function showEsim(path: string, esim: EsimResponse) {
   return { path, responses: { listEsims: { items: [esim] } } };
 }
 
-const guide = (esim = buildEsim()) => showEsim(`/install/${ESIM_ID}`, esim);
-const arrival = (esim = buildInstalledEsim()) => showEsim(`/arrival/${ESIM_ID}`, esim);
-const troubleshooter = (esim = buildActiveEsim()) => showEsim('/troubleshooter', esim);
-const reinstall = (esim = buildActiveEsim()) => showEsim(`/reinstall/${ESIM_ID}`, esim);
+const showGuide = (esim = buildEsim()) => showEsim(`/install/${ESIM_ID}`, esim);
+const showArrival = (esim = buildInstalledEsim()) => showEsim(`/arrival/${ESIM_ID}`, esim);
+const showTroubleshooter = (esim = buildActiveEsim()) => showEsim('/troubleshooter', esim);
+const showReinstall = (esim = buildActiveEsim()) => showEsim(`/reinstall/${ESIM_ID}`, esim);
 
 const companionEsim = buildEsim({
   companion: { id: COMPANION_ID, name: 'Maximiliane von Hohenberg-Schönau' },
@@ -68,17 +68,17 @@ function configurePixel({ esimInstaller }: FakeServices) {
 }
 
 captureScreen('install/one-tap', {
-  ...guide(),
+  ...showGuide(),
   configureDevice: ({ network }) => network.setType('cellular'),
 });
 
 captureScreen('install/one-tap-opened', {
-  ...guide(),
+  ...showGuide(),
   act: ({ page, t }) => pressButton(page, t('install.oneTap.install')),
 });
 
 captureScreen('install/one-tap-failed', {
-  ...guide(),
+  ...showGuide(),
   configureDevice: configurePixel,
   async act({ page, t }) {
     await pressButton(page, t('install.oneTap.install'));
@@ -87,13 +87,13 @@ captureScreen('install/one-tap-failed', {
 });
 
 captureScreen('install/one-tap-unavailable', {
-  ...guide(),
+  ...showGuide(),
   configureDevice: ({ esimInstaller }) => Object.assign(esimInstaller.phone, { osVersion: '16.7' }),
   act: ({ page, t }) => selectMethod(page, t, 'oneTap'),
 });
 
 captureScreen('install/warnings', {
-  ...guide(
+  ...showGuide(
     buildEsim({
       planInstances: [
         buildPlanInstance({ destination: TURKEY, installBeforeTravel: true }),
@@ -107,12 +107,12 @@ captureScreen('install/warnings', {
   },
 });
 
-captureScreen('install/qr', { ...guide(), act: ({ page, t }) => selectMethod(page, t, 'qr') });
+captureScreen('install/qr', { ...showGuide(), act: ({ page, t }) => selectMethod(page, t, 'qr') });
 
-captureScreen('install/qr-companion', guide(companionEsim));
+captureScreen('install/qr-companion', showGuide(companionEsim));
 
 captureScreen('install/manual', {
-  ...guide(),
+  ...showGuide(),
   async act({ page, t }) {
     await selectMethod(page, t, 'manual');
     await pressButton(page, t('common.copyNamed', { name: t('install.details.smdpAddress') }));
@@ -120,7 +120,7 @@ captureScreen('install/manual', {
 });
 
 captureScreen('install/manual-android', {
-  ...guide(
+  ...showGuide(
     buildEsim({
       smdpAddress: 'consumer-provisioning.rsp.example.com',
       activationCode: '04386AGYFTA74Y8F3F815A1B2C3D4E5F',
@@ -139,7 +139,7 @@ for (const [name, configureDevice] of [
   ['samsung', configureSamsung],
 ] as const) {
   captureScreen(`install/steps-${name}`, {
-    ...guide(),
+    ...showGuide(),
     configureDevice,
     async act({ page, t }) {
       await selectMethod(page, t, 'manual');
@@ -149,22 +149,22 @@ for (const [name, configureDevice] of [
 }
 
 captureScreen('install/phone-picker', {
-  ...guide(),
+  ...showGuide(),
   act: ({ page, t }) =>
     pressButton(page, t('install.phones.change', { phone: t('install.phones.iphone.name') })),
 });
 
-captureScreen('install/already-installed', guide(buildInstalledEsim()));
+captureScreen('install/already-installed', showGuide(buildInstalledEsim()));
 
-captureScreen('install/replacing', guide(buildEsim({ replacementPending: true })));
+captureScreen('install/replacing', showGuide(buildEsim({ replacementPending: true })));
 
-captureScreen('install/invalid-details', guide(buildEsim({ activationCode: 'K2\n4HQ' })));
+captureScreen('install/invalid-details', showGuide(buildEsim({ activationCode: 'K2\n4HQ' })));
 
 captureScreen('install/missing', { path: `/install/${ESIM_ID}` });
 
-captureScreen('install/loading', { ...guide(), arrange: (api) => api.delay('listEsims') });
+captureScreen('install/loading', { ...showGuide(), arrange: (api) => api.delay('listEsims') });
 
-captureScreen('install/error', { ...guide(), arrange: (api) => api.setReachable(false) });
+captureScreen('install/error', { ...showGuide(), arrange: (api) => api.setReachable(false) });
 
 captureScreen('install/errors', {
   ...showEsim(`/install/${ESIM_ID}/help`, buildEsim()),
@@ -184,12 +184,17 @@ captureScreen('install/preparing-card', {
   },
 });
 
-captureScreen('install/arrival', arrival());
+captureScreen('install/arrival', showArrival());
 
-captureScreen('install/arrival-not-installed', arrival(buildEsim()));
+captureScreen('install/arrival-connected', {
+  ...showArrival(buildActiveEsim()),
+  configureDevice: configurePixel,
+});
+
+captureScreen('install/arrival-not-installed', showArrival(buildEsim()));
 
 captureScreen('install/arrival-ticked', {
-  ...arrival(buildInstalledEsim({ apn: 'globaldata' })),
+  ...showArrival(buildInstalledEsim({ apn: 'globaldata' })),
   configureDevice: configureSamsung,
   async act({ page, t }) {
     await page.getByRole('checkbox', { name: t('install.stepTitles.enableLine') }).click();
@@ -222,7 +227,7 @@ captureScreen('install/troubleshooter-choice', {
 });
 
 captureScreen('install/troubleshooter-depleted', {
-  ...troubleshooter(
+  ...showTroubleshooter(
     buildActiveEsim({
       status: 'depleted',
       planInstances: [buildActivePlanInstance({ state: 'depleted', usedMB: 10_000 })],
@@ -236,24 +241,24 @@ captureScreen('install/troubleshooter-depleted', {
 
 captureScreen(
   'install/troubleshooter-coverage',
-  troubleshooter(
+  showTroubleshooter(
     buildInstalledEsim({ planInstances: [buildPlanInstance({ destination: GLOBAL })] }),
   ),
 );
 
 captureScreen('install/troubleshooter-setting', {
-  ...troubleshooter(),
+  ...showTroubleshooter(),
   act: ({ page, t }) => skipChecks(page, t, 0),
 });
 
 captureScreen('install/troubleshooter-support', {
-  ...troubleshooter(),
+  ...showTroubleshooter(),
   act: ({ page, t }) => skipChecks(page, t, 6),
 });
 
 captureScreen(
   'install/reinstall',
-  reinstall(
+  showReinstall(
     buildActiveEsim({
       planInstances: [
         buildActivePlanInstance(),
@@ -263,10 +268,10 @@ captureScreen(
   ),
 );
 
-captureScreen('install/reinstall-limit', reinstall(buildActiveEsim({ replacementsLeft: 0 })));
+captureScreen('install/reinstall-limit', showReinstall(buildActiveEsim({ replacementsLeft: 0 })));
 
 captureScreen('install/reinstall-confirm', {
-  ...reinstall(),
+  ...showReinstall(),
   configureDevice: ({ network }) => network.setType('cellular'),
   act: ({ page, t }) => pressButton(page, t('install.reinstall.start')),
 });

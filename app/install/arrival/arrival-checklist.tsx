@@ -10,6 +10,7 @@ import type { EsimResponse } from '@/lib/api';
 
 import { usePhoneFamily } from '../steps/phone-family';
 import { PhoneFamilyPicker } from '../steps/phone-family-picker';
+import { SimSettingsButton } from '../steps/sim-settings-button';
 import { StepInstruction } from '../steps/step-list';
 import { useArrivalChecklist } from './use-arrival-checklist';
 
@@ -30,6 +31,7 @@ export function ArrivalChecklist({ esim }: { esim: EsimResponse }) {
   return (
     <>
       <PhoneFamilyPicker family={family} onChange={setFamily} />
+      {!esim.companion && <SimSettingsButton />}
       <ListGroup>
         {items.map(({ step, icon }) => (
           <View key={step}>

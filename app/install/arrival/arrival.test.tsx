@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEsim, buildInstalledEsim, buildPlanInstance } from '@/dev/fixtures/esims';
+import {
+  buildActiveEsim,
+  buildEsim,
+  buildInstalledEsim,
+  buildPlanInstance,
+} from '@/dev/fixtures/esims';
 import { createId, ESIM_ID } from '@/dev/fixtures/ids';
+import { buildAndroidPhone } from '@/dev/fixtures/phones';
+import { offsetNow } from '@/dev/fixtures/time';
 import { press } from '@/test/render-app';
 import { expectHeading, renderEsimScreen } from '@/test/render-esim-screen';
 
@@ -55,6 +62,35 @@ test('an eSIM that is not installed leads to the guide', async () => {
   await press('Open the install guide');
 
   expectHeading('Add it to this iPhone');
+});
+
+test('confirms the first connection as it happens', async () => {
+  const { api, announceChange } = await renderArrival();
+  api.respond({ listEsims: { items: [buildActiveEsim()] } });
+
+  await announceChange('esims');
+
+  expectHeading('Your Japan plan has started');
+});
+
+test('a profile installed after the last attach is not shown as connected', async () => {
+  await renderArrival(buildActiveEsim({ installedAt: offsetNow() }));
+
+  expectHeading('Your eSIM is installed');
+});
+
+test('Android opens the SIM settings from the checklist', async () => {
+  const { device } = await renderEsimScreen(PATH, buildInstalledEsim(), buildAndroidPhone());
+
+  await press('Open SIM settings');
+
+  expect(device.esimInstaller.simSettingsOpenCount).toBe(1);
+});
+
+test('an iPhone has no button for the SIM settings', async () => {
+  await renderArrival();
+
+  expect(screen.queryByRole('button', { name: 'Open SIM settings' })).toBeNull();
 });
 
 test('ends on My eSIMs', async () => {

@@ -3,8 +3,6 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Emblem } from '@/components/ui/emblem';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -14,13 +12,13 @@ import { useDevice } from '@/hooks/use-device';
 import { useEsimSupport } from '@/hooks/use-esim-support';
 import type { ScreenProps } from '@/lib/navigation';
 
-import { CardHeading } from '../card-heading';
+import { IllustratedCard } from '../illustrated-card';
 import { usePhoneFamily } from '../steps/phone-family';
 import { PhoneFamilyPicker } from '../steps/phone-family-picker';
 import { StepInstruction } from '../steps/step-list';
 
-const SUPPORT_EMBLEMS = {
-  yes: { icon: 'checkmark-circle', tone: 'success' },
+const SUPPORT_BADGES = {
+  yes: { icon: 'checkmark', tone: 'success' },
   no: { icon: 'close', tone: 'warning' },
   unknown: { icon: 'help', tone: 'neutral' },
 } as const;
@@ -39,14 +37,17 @@ export function CompatibilityScreen({ navigation }: ScreenProps<'Compatibility'>
       header={<ScreenHeader title={t('install.compatibility.title')} />}
       footer={<Button label={t('install.compatibility.done')} onPress={navigation.goBack} />}
     >
-      <Card className="items-center gap-3">
-        <Emblem {...SUPPORT_EMBLEMS[support]} size={88} />
-        <CardHeading
-          title={t(`install.compatibility.${support}.title`)}
-          message={t(`install.compatibility.${support}.message`)}
-        />
-        {phone.modelName && <Badge icon="phone-portrait-outline" label={phone.modelName} />}
-      </Card>
+      <IllustratedCard
+        badge={SUPPORT_BADGES[support]}
+        title={t(`install.compatibility.${support}.title`)}
+        message={t(`install.compatibility.${support}.message`)}
+      >
+        {phone.modelName ? (
+          <View className="items-center">
+            <Badge icon="phone-portrait-outline" label={phone.modelName} />
+          </View>
+        ) : null}
+      </IllustratedCard>
       <PhoneFamilyPicker family={family} onChange={setFamily} />
       <ListGroup>
         {checks.map(({ step, icon }) => (

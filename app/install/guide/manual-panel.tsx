@@ -9,7 +9,7 @@ import type { EsimResponse } from '@/lib/api';
 
 import type { PhoneFamily } from '../steps/phone-family';
 import { ConfirmationCode } from './confirmation-code';
-import { SimSettingsButton } from './sim-settings-button';
+import { CopyAndOpenSettingsButton } from './copy-and-open-settings-button';
 
 interface ManualPanelProps {
   esim: EsimResponse;
@@ -35,7 +35,7 @@ export function ManualPanel({ esim, activationString, family }: ManualPanelProps
         <DetailRow name={t('install.details.activationString')} value={activationString} />
       </ListGroup>
       {phone.platform === 'android' && !esim.companion && (
-        <SimSettingsButton variant="secondary" activationString={activationString} />
+        <CopyAndOpenSettingsButton variant="secondary" activationString={activationString} />
       )}
       <ConfirmationCode esim={esim} />
       <SectionLabel>{t('install.manual.separateFields')}</SectionLabel>

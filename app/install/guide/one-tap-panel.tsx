@@ -1,28 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Emblem, type EmblemProps } from '@/components/ui/emblem';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDevice } from '@/hooks/use-device';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { EsimResponse } from '@/lib/api';
 
-import { CardHeading } from '../card-heading';
+import { IllustratedCard } from '../illustrated-card';
 import { buildInstallLink } from './activation-code';
+import { CopyAndOpenSettingsButton } from './copy-and-open-settings-button';
 import { selectBestMethod, type InstallMethod, type OneTapRestriction } from './install-methods';
-import { SimSettingsButton } from './sim-settings-button';
-
-const SHORT_SCREEN_HEIGHT = 700;
-
-/** Shrinks on a short screen, so that the panel's main button shows without scrolling. */
-function PanelEmblem(props: EmblemProps) {
-  const { height } = useWindowDimensions();
-  return <Emblem {...props} size={height < SHORT_SCREEN_HEIGHT ? 56 : 104} />;
-}
 
 interface OneTapPanelProps {
   esim: EsimResponse;
@@ -46,7 +35,7 @@ export function OneTapPanel({
   const { platform } = esimInstaller.phone;
   const [nextPlan] = esim.planInstances;
 
-  const install = useAsyncAction(async () => {
+  const openInstaller = useAsyncAction(async () => {
     try {
       await links.openUrl(buildInstallLink(platform, activationString));
       setAttempt('opened');
@@ -57,79 +46,75 @@ export function OneTapPanel({
   });
 
   const retryButton = (
-    <Button variant="link" label={t('install.oneTap.retry')} onPress={install.run} />
+    <Button variant="link" label={t('install.oneTap.retry')} onPress={openInstaller.run} />
   );
 
   if (attempt === 'opened') {
     return (
-      <Card className="gap-3">
-        <PanelEmblem icon="help" />
-        <CardHeading
-          title={t('install.oneTap.opened.title')}
-          message={t('install.oneTap.opened.message')}
+      <IllustratedCard
+        badge={{ icon: 'help', tone: 'neutral' }}
+        isoCodes={nextPlan?.countryCodes}
+        title={t('install.oneTap.opened.title')}
+        message={t('install.oneTap.opened.message')}
+      >
+        <Button icon="checkmark" label={t('install.oneTap.opened.yes')} onPress={onInstalled} />
+        <Button
+          variant="secondary"
+          label={t('install.oneTap.opened.no')}
+          onPress={() => setAttempt('failed')}
         />
-        <View className="gap-2">
-          <Button icon="checkmark" label={t('install.oneTap.opened.yes')} onPress={onInstalled} />
-          <Button
-            variant="secondary"
-            label={t('install.oneTap.opened.no')}
-            onPress={() => setAttempt('failed')}
-          />
-          {retryButton}
-        </View>
-      </Card>
+        {retryButton}
+      </IllustratedCard>
     );
   }
 
   if (attempt === 'failed') {
     return (
-      <Card className="gap-3">
-        <PanelEmblem icon="construct" tone="warning" />
-        <CardHeading
-          title={t('install.oneTap.failed.title')}
-          message={t(`install.oneTap.failed.${platform}`)}
-        />
-        <View className="gap-2">
-          {platform === 'android' ? (
-            <SimSettingsButton
-              activationString={activationString}
-              onPress={() => onSelectMethod('manual')}
-            />
-          ) : (
-            <Button label={t('install.use.manual')} onPress={() => onSelectMethod('manual')} />
-          )}
-          <Button
-            variant="secondary"
-            label={t('install.oneTap.failed.showedError')}
-            onPress={() => navigation.navigate('InstallErrors', { esimId: esim.id })}
+      <IllustratedCard
+        badge={{ icon: 'construct', tone: 'warning' }}
+        isoCodes={nextPlan?.countryCodes}
+        title={t('install.oneTap.failed.title')}
+        message={t(`install.oneTap.failed.${platform}`)}
+      >
+        {platform === 'android' ? (
+          <CopyAndOpenSettingsButton
+            activationString={activationString}
+            onPress={() => onSelectMethod('manual')}
           />
-          {retryButton}
-        </View>
-      </Card>
+        ) : (
+          <Button label={t('install.use.manual')} onPress={() => onSelectMethod('manual')} />
+        )}
+        <Button
+          variant="secondary"
+          label={t('install.oneTap.failed.showedError')}
+          onPress={() => navigation.navigate('InstallErrors', { esimId: esim.id })}
+        />
+        {retryButton}
+      </IllustratedCard>
     );
   }
 
   return (
-    <Card className="gap-3">
-      <PanelEmblem />
-      <CardHeading
-        title={t(`install.oneTap.title.${platform}`)}
-        message={
-          nextPlan?.state === 'queued'
-            ? t('install.oneTap.planStart', {
-                count: nextPlan.validityDays,
-                destination: getDestinationName(nextPlan.destination),
-              })
-            : t('install.oneTap.message')
-        }
-      />
+    <IllustratedCard
+      badge={{ icon: 'arrow-down', tone: 'neutral' }}
+      isoCodes={nextPlan?.countryCodes}
+      title={t(`install.oneTap.title.${platform}`)}
+      message={
+        nextPlan?.state === 'queued'
+          ? t('install.oneTap.planStart', {
+              count: nextPlan.validityDays,
+              destination: getDestinationName(nextPlan.destination),
+            })
+          : t('install.oneTap.message')
+      }
+    >
       <Button
         icon="flash"
         label={t('install.oneTap.install')}
-        onPress={install.run}
-        isLoading={install.isRunning}
+        onPress={openInstaller.run}
+        isLoading={openInstaller.isRunning}
       />
-    </Card>
+    </IllustratedCard>
   );
 }
 
@@ -141,16 +126,15 @@ export function OneTapUnavailable({ restriction, onSelectMethod }: OneTapUnavail
   const { t } = useTranslation();
   const method = selectBestMethod(restriction);
   return (
-    <Card className="gap-3">
-      <PanelEmblem icon="flash-off" />
-      <CardHeading
-        title={t('install.oneTap.unavailable')}
-        message={t(`install.oneTap.restrictions.${restriction}`)}
-      />
+    <IllustratedCard
+      badge={{ icon: 'flash-off', tone: 'warning' }}
+      title={t('install.oneTap.unavailable')}
+      message={t(`install.oneTap.restrictions.${restriction}`)}
+    >
       <Button
         label={t(method === 'qr' ? 'install.use.qr' : 'install.use.manual')}
         onPress={() => onSelectMethod(method)}
       />
-    </Card>
+    </IllustratedCard>
   );
 }

@@ -1,6 +1,7 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { useLocalEsim } from '@/hooks/use-local-esim';
 import { useStoredValue } from '@/hooks/use-stored-value';
 import type { EsimResponse } from '@/lib/api';
 import { playSuccessHaptic } from '@/lib/haptics';
@@ -13,10 +14,12 @@ export function useInstallation(esim: EsimResponse) {
   const [installations, setInstallations] = useStoredValue(pendingInstallations);
   const isInstalled = esim.installedAt !== null;
   const isAwaitingInstallationRef = useRef(false);
+  const markAsLocal = useEffectEvent(useLocalEsim(esim.id).markAsLocal);
 
   useEffect(() => {
     if (!isInstalled) {
       isAwaitingInstallationRef.current = true;
+      markAsLocal();
     } else if (isAwaitingInstallationRef.current && isFocused) {
       isAwaitingInstallationRef.current = false;
       playSuccessHaptic();

@@ -5,16 +5,16 @@ import { View } from 'react-native';
 import { DetailRow } from '@/components/detail-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Emblem } from '@/components/ui/emblem';
 import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { EsimResponse } from '@/lib/api';
 
-import { CardHeading } from '../card-heading';
+import { IllustratedCard } from '../illustrated-card';
 import type { PhoneFamily } from '../steps/phone-family';
 import { PhoneFamilyPicker } from '../steps/phone-family-picker';
+import { SimSettingsButton } from '../steps/sim-settings-button';
 import { StepInstruction } from '../steps/step-list';
 import { CoverageCheck } from './coverage-check';
 import type { Check } from './diagnosis';
@@ -62,6 +62,7 @@ export function CheckContent({ check, esim, family, onFamilyChange }: CheckConte
               <DetailRow name={t('install.details.apn')} value={esim.apn} />
             </ListGroup>
           )}
+          {!esim?.companion && <SimSettingsButton />}
           {check.step === 'enableLine' && esim && (
             <Button
               variant="link"
@@ -84,13 +85,11 @@ export function CheckContent({ check, esim, family, onFamilyChange }: CheckConte
     case 'support':
       return (
         <>
-          <Card className="gap-3">
-            <Emblem icon="chatbubbles" size={104} />
-            <CardHeading
-              title={t('install.troubleshooter.support.title')}
-              message={t('install.troubleshooter.support.message')}
-            />
-          </Card>
+          <IllustratedCard
+            badge={{ icon: 'chatbubbles', tone: 'neutral' }}
+            title={t('install.troubleshooter.support.title')}
+            message={t('install.troubleshooter.support.message')}
+          />
           {esim && (
             <ListGroup>
               <DetailRow name={t('install.details.iccid')} value={esim.iccid} />

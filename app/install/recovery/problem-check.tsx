@@ -2,19 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Emblem } from '@/components/ui/emblem';
 import { Notice } from '@/components/ui/notice';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useOpenShop } from '@/hooks/use-open-shop';
 
-import { CardHeading } from '../card-heading';
+import { IllustratedCard } from '../illustrated-card';
 import type { Problem } from './diagnosis';
 
 const PROBLEM_ICONS = {
   replacing: 'swap-horizontal',
-  notInstalled: 'download',
+  notInstalled: 'arrow-down',
   noPlan: 'cart',
   depleted: 'speedometer',
   expired: 'hourglass',
@@ -42,18 +40,18 @@ export function ProblemCheck({ esimId, problem }: { esimId: string; problem: Pro
 
   const needsPurchase = kind !== 'replacing' && kind !== 'notInstalled';
   return (
-    <Card className="gap-3">
-      <Emblem icon={PROBLEM_ICONS[kind]} tone="warning" size={104} />
-      <CardHeading
-        title={t(`install.troubleshooter.problems.${kind}.title`, { destination })}
-        message={t(`install.troubleshooter.problems.${kind}.message`)}
-      />
+    <IllustratedCard
+      badge={{ icon: PROBLEM_ICONS[kind], tone: 'warning' }}
+      isoCodes={'plan' in problem ? problem.plan.countryCodes : undefined}
+      title={t(`install.troubleshooter.problems.${kind}.title`, { destination })}
+      message={t(`install.troubleshooter.problems.${kind}.message`)}
+    >
       <Button
         label={t(needsPurchase ? 'install.troubleshooter.getData' : 'install.openGuide')}
         onPress={openFix}
         disabled={needsPurchase && !isOnline}
       />
       {!isOnline && <Notice icon="wifi" message={t('install.troubleshooter.findWifi')} />}
-    </Card>
+    </IllustratedCard>
   );
 }

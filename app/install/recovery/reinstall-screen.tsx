@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Emblem } from '@/components/ui/emblem';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -16,8 +15,8 @@ import type { EsimResponse } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation';
 import { listUsablePlans } from '@/lib/plan-usage';
 
-import { CardHeading } from '../card-heading';
 import { EsimLoader } from '../esim-loader';
+import { IllustratedCard } from '../illustrated-card';
 import { usePhoneFamily } from '../steps/phone-family';
 import { PhoneFamilyPicker } from '../steps/phone-family-picker';
 import { StepInstruction } from '../steps/step-list';
@@ -91,13 +90,11 @@ function ReinstallHelp({ esim, onReplace }: { esim: EsimResponse; onReplace: () 
           }}
         />
       )}
-      <Card className="gap-3">
-        <Emblem icon="swap-horizontal" size={88} />
-        <CardHeading
-          title={t('install.reinstall.title')}
-          message={t('install.reinstall.message')}
-        />
-      </Card>
+      <IllustratedCard
+        hasPreviousPhone
+        title={t('install.reinstall.title')}
+        message={t('install.reinstall.message')}
+      />
       {plans.length > 0 && (
         <>
           <SectionLabel>{t('install.reinstall.kept')}</SectionLabel>

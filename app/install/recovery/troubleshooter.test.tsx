@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { EUROPE } from '@/dev/fixtures/catalog';
+import { buildWaitingCompanion } from '@/dev/fixtures/companions';
 import {
   buildActiveEsim,
   buildActivePlanInstance,
@@ -69,6 +71,32 @@ test('returns to the previous step', async () => {
   await press('Previous step');
 
   expectHeading('Are you in a covered country?');
+});
+
+test("Android's back button returns to the previous step", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderEsimScreen(PATH, buildActiveEsim());
+  await press("Yes, I'm covered");
+  const pressBackButton = addEventListener.mock.lastCall?.[1];
+
+  act(() => void pressBackButton?.());
+
+  expectHeading('Are you in a covered country?');
+});
+
+test("Add destination on a companion's eSIM shops for the companion", async () => {
+  const esim = buildInstalledEsim({ companion: { id: COMPANION_ID, name: 'Mia' } });
+  await renderApp({
+    path: PATH,
+    responses: {
+      listEsims: { items: [esim] },
+      listCompanions: { items: [buildWaitingCompanion()] },
+    },
+  });
+
+  await press('Add destination');
+
+  expect(screen.getByText('Buying for Mia')).toBeOnTheScreen();
 });
 
 test('a missing line leads to Reinstall help', async () => {
