@@ -21,6 +21,9 @@ from landfall.phone_numbers import (
         "0049 151 23456789",
         "4915123456789",
         "tel:+4915123456789",
+        "Tel: +4915123456789",
+        "“+49 151 23456789”",
+        "[+49] 151 23456789",
         "\u202a+49\u00a0151\u201123456789\u202c",
         "+٤٩١٥١٢٣٤٥٦٧٨٩",
         "＋４９１５１２３４５６７８９",
@@ -28,6 +31,10 @@ from landfall.phone_numbers import (
 )
 def test_every_spelling_gives_one_number(text):
     assert normalize_mobile_phone(text) == "+4915123456789"
+
+
+def test_old_mexican_mobile_prefix_is_dropped():
+    assert normalize_mobile_phone("+52 1 (55) 1234 5678") == "+525512345678"
 
 
 def test_fixed_line_or_mobile_number_is_accepted():

@@ -14,6 +14,7 @@ from landfall.errors import ApiError
 from landfall.models import now_utc
 from landfall.rate_limits import consume_rate_limit, reset_rate_limit
 from landfall.settings import Settings
+from landfall.text_input import normalize_characters
 
 MIN_PASSWORD_LENGTH = 12
 SESSION_LIFETIME = timedelta(hours=12)
@@ -37,7 +38,7 @@ def hash_token(settings: Settings, token: str) -> str:
 
 
 def normalize_login(email: str) -> str:
-    return email.strip().lower()
+    return normalize_characters(email).strip().lower()
 
 
 def find_agent(session: Session, email: str) -> Agent | None:

@@ -2,11 +2,12 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, field_validator
 
 from landfall.auth.codes import normalize_code
 from landfall.i18n import Locale
 from landfall.phone_numbers import MobilePhone
+from landfall.referrals.codes import MAX_REFERRAL_INPUT_LENGTH
 from landfall.referrals.schemas import ReferralResult
 from landfall.schemas import RequestSchema, Schema
 
@@ -25,6 +26,14 @@ class SessionRequest(RequestSchema):
     phone: MobilePhone
     code: Annotated[str, AfterValidator(normalize_code)]
     referral_code: str | None = None
+
+    @field_validator("referral_code", mode="before")
+    @classmethod
+    def sanitize_referral_code(cls, value: object) -> object:
+        """Remove what validation would refuse, because a referral code must not block sign-in."""
+        if not isinstance(value, str):
+            return value
+        return value[:MAX_REFERRAL_INPUT_LENGTH].replace("\0", "").encode(errors="ignore").decode()
 
 
 class UserProfile(Schema):

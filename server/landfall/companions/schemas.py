@@ -9,6 +9,7 @@ from landfall.catalog.schemas import DestinationSummary
 from landfall.companions.errors import InvalidCompanionNameError
 from landfall.phone_numbers import MobilePhone
 from landfall.schemas import RequestSchema, Schema
+from landfall.text_input import JOINERS, remove_format_characters
 
 MAX_NAME_LENGTH = 60
 
@@ -59,9 +60,11 @@ class CompanionRequest(RequestSchema):
     @field_validator("name")
     @classmethod
     def normalize_name(cls, text: str) -> str:
+        # A direction override in a name would reverse the rest of a push or a receipt line.
+        text = remove_format_characters(text, keep=JOINERS)
         name = " ".join(unicodedata.normalize("NFC", text).split())
         categories = {unicodedata.category(character) for character in name}
-        is_visible = bool(categories - {"Cf", "Zs"})
+        is_visible = bool(categories - {"Cf", "Mn", "Zs"})
         if not is_visible or "Cc" in categories or len(name) > MAX_NAME_LENGTH:
             raise InvalidCompanionNameError(count=MAX_NAME_LENGTH)
         return name

@@ -7,13 +7,16 @@ from landfall.companions.models import Companion
 from landfall.encryption import compute_keyed_hash, decrypt_text, encrypt_text
 from landfall.models import now_utc
 from landfall.settings import Settings
+from landfall.text_input import normalize_characters
 
 CLAIM_LIFETIME = timedelta(days=30)
 TOKEN_SIZE_BYTES = 16
 
 
 def hash_claim_token(settings: Settings, token: str) -> str:
-    return compute_keyed_hash(settings.lookup_secret, "claim-token", token.lower())
+    """Ignore the punctuation and direction marks that a messenger includes in a link."""
+    bare_token = "".join(filter(str.isalnum, normalize_characters(token))).lower()
+    return compute_keyed_hash(settings.lookup_secret, "claim-token", bare_token)
 
 
 def rotate_claim_token(settings: Settings, companion: Companion) -> None:

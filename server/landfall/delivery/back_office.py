@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from email.message import EmailMessage
+from email.utils import format_datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -72,9 +73,10 @@ def build_invalid_profile_mail(settings: Settings, report: ReportInvalidProfile)
     message["From"] = settings.mail_sender
     message["To"] = settings.support_email
     message["Subject"] = f"Invalid activation details for {subject}"
+    message["Date"] = format_datetime(now_utc())
     message.set_content(
         f"The supplier returned a profile that cannot be installed: {report.reason}.\n"
         "The traveller is waiting. Retry the job to request a new profile:\n"
-        f"{settings.public_base_url}/admin\n"
+        f"{settings.public_base_url}/admin/problems\n"
     )
     return message

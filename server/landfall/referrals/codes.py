@@ -1,8 +1,7 @@
 import re
 import secrets
-import unicodedata
 
-from landfall.text_input import normalize_digits
+from landfall.text_input import normalize_characters
 
 # Excludes the look-alike characters 0, O, 1, I and L.
 REFERRAL_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
@@ -20,8 +19,8 @@ def generate_referral_code() -> str:
 
 def normalize_referral_code(text: str) -> str | None:
     """Return the code in `text`, a typed code or a pasted link, or None if it is malformed."""
-    uppercase_text = unicodedata.normalize("NFKC", text).upper()
+    uppercase_text = normalize_characters(text).upper()
     link_match = _LINK_PATTERN.search(uppercase_text)
     code_text = link_match[1] if link_match else uppercase_text
-    code = "".join(filter(str.isalnum, normalize_digits(code_text)))
+    code = "".join(filter(str.isalnum, code_text))
     return code if _CODE_PATTERN.fullmatch(code) else None

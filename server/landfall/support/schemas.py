@@ -1,3 +1,4 @@
+import re
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
@@ -7,9 +8,10 @@ from pydantic import AfterValidator, Field
 from landfall.errors import ApiError
 from landfall.i18n import N_
 from landfall.schemas import RequestSchema, Schema
-from landfall.text_input import remove_format_characters
+from landfall.text_input import normalize_characters
 
 MAX_MESSAGE_LENGTH = 5000
+MAILTO_PATTERN = re.compile(r"^mailto:", re.IGNORECASE)
 
 
 class InvalidEmailError(ApiError):
@@ -21,7 +23,7 @@ def normalize_email(text: str) -> str:
     """Return the ASCII form, which every mail server accepts in a Reply-To header."""
     try:
         address = validate_email(
-            remove_format_characters(text).strip().removeprefix("mailto:"),
+            MAILTO_PATTERN.sub("", normalize_characters(text).strip()).removesuffix("."),
             check_deliverability=False,
             allow_smtputf8=False,
             allow_display_name=True,

@@ -34,6 +34,12 @@ def test_sign_in_opens_the_refund_queue(browser):
     assert "No refunds are waiting" in read_page_text(response)
 
 
+def test_pasted_address_signs_in(browser):
+    browser.sign_in(email=f"\u202a{AGENT_EMAIL}\u202c")
+
+    assert is_signed_in(browser)
+
+
 def test_session_cookie_is_protected(browser):
     cookie = browser.sign_in().history[0].headers["set-cookie"]
 

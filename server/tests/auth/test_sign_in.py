@@ -1,3 +1,4 @@
+import json
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
@@ -133,6 +134,17 @@ def test_referral_code_is_applied(client, fakes, user):
 
 def test_unknown_referral_code_does_not_block_sign_in(client, fakes):
     assert sign_in(client, fakes, referralCode="no such code")["referralResult"] == "unknown"
+
+
+@pytest.mark.parametrize("text", ["x" * 2000, "a\0b", "a\ud83d"], ids=["long", "nul", "surrogate"])
+def test_malformed_referral_code_does_not_block_sign_in(client, code, text):
+    body = json.dumps({"phone": PHONE, "code": code, "referralCode": text})
+
+    response = client.post(
+        "/v1/auth/sessions", content=body, headers={"Content-Type": "application/json"}
+    )
+
+    assert response.json()["referralResult"] == "unknown"
 
 
 def test_code_whose_send_timed_out_works(client, fakes):

@@ -127,6 +127,11 @@ def test_claim_with_an_unknown_token_is_refused(client, recipient):
     assert get_error(post_claim(client, recipient, "unknown")) == (404, "claim_not_found")
 
 
+@pytest.mark.parametrize("template", ["{}.", "{})", "\u2066{}\u2069"])
+def test_token_with_pasted_punctuation_claims(client, recipient, token, template):
+    assert post_claim(client, recipient, template.format(token)).status_code == 200
+
+
 def test_link_expires_after_30_days(client, advance_clock, user, recipient, token):
     advance_clock(days=30)
 

@@ -36,6 +36,18 @@ def test_name_and_number_are_normalized(client, user):
     assert (companion["name"], companion["phone"]) == ("Zoë ليلى", "+447400123456")
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_name"),
+    [
+        ("\N{RIGHT-TO-LEFT OVERRIDE}Mia", "Mia"),
+        ("\N{ZERO WIDTH SPACE} Mia \N{POP DIRECTIONAL FORMATTING}", "Mia"),
+        ("علی\N{ZERO WIDTH NON-JOINER}رضا", "علی\N{ZERO WIDTH NON-JOINER}رضا"),
+    ],
+)
+def test_name_keeps_only_the_format_characters_of_its_spelling(client, user, text, expected_name):
+    assert add_companion(client, user, name=text)["name"] == expected_name
+
+
 def test_companion_without_a_plan_has_no_link(client, user):
     companion = add_companion(client, user)
 
@@ -47,6 +59,7 @@ def test_companion_without_a_plan_has_no_link(client, user):
     [
         ({"name": " "}, "invalid_companion_name"),
         ({"name": "\u200b"}, "invalid_companion_name"),
+        ({"name": "\u0301"}, "invalid_companion_name"),
         ({"name": "a" * 61}, "invalid_companion_name"),
         ({"phone": "12"}, "invalid_phone"),
         ({"phone": "+4930123456"}, "phone_cannot_receive_sms"),

@@ -16,6 +16,7 @@ from landfall.referrals.codes import generate_referral_code, normalize_referral_
         "https://landfall.example/r/K7M2QX9T",
         "landfall.example/r/k7m2qx9t/?utm_source=chat",
         "landfall://r/K7M2QX9T",
+        "landfall.example/r/\N{RIGHT-TO-LEFT MARK}K\N{ARABIC-INDIC DIGIT SEVEN}M2QX9T",
         "Get 10% off travel data: https://landfall.example/r/K7M2QX9T. See you there!",
     ],
 )

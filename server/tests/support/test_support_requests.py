@@ -84,7 +84,15 @@ def test_mail_outage_loses_nothing(client, context, fakes, run_jobs, clock):
 
 
 @pytest.mark.parametrize(
-    "address", ["\u200fana@example.com\u200e", "mailto:ana@example.com", "Ana <ana@example.com>"]
+    "address",
+    [
+        "\u200fana@example.com\u200e",
+        "mailto:ana@example.com",
+        "Mailto:ana@example.com",
+        "Ana <ana@example.com>",
+        "ａｎａ＠example.com",
+        "ana@example.com.",
+    ],
 )
 def test_pasted_reply_address_is_accepted(client, fakes, run_jobs, address):
     submit_form(client, replyAddress=address)
