@@ -1,5 +1,5 @@
 import { useLocales } from 'expo-localization';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -15,7 +15,7 @@ import { createEmptyPhoneInput, toInternationalNumber } from '@/lib/phone-number
 
 import { SignInHero } from './sign-in-hero';
 import { SignInInvitation } from './sign-in-invitation';
-import { useCodeRequest, type SentCode } from './use-code-request';
+import { useCodeRequest } from './use-code-request';
 
 // Keeps an error message and the button between the field and the keyboard.
 const KEYBOARD_GAP = 160;
@@ -26,7 +26,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const [locale] = useLocales();
   const [phoneInput, setPhoneInput] = useState(() => createEmptyPhoneInput(locale.regionCode));
   const [isPhoneMissing, setIsPhoneMissing] = useState(false);
-  const lastSentCodeRef = useRef<SentCode>(null);
   const requestCode = useCodeRequest();
 
   const sendCode = useAsyncAction(async () => {
@@ -34,13 +33,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       setIsPhoneMissing(true);
       return;
     }
-    const phone = toInternationalNumber(phoneInput);
-    const lastSentCode = lastSentCodeRef.current;
-    // After going back only to check the number, the code already sent is still the one to enter.
-    const isRecentlySent = lastSentCode?.phone === phone && lastSentCode.resendAt > Date.now();
-    const sentCode = isRecentlySent ? lastSentCode : await requestCode(phone);
-    lastSentCodeRef.current = sentCode;
-    navigation.navigate('SignInCode', sentCode);
+    navigation.navigate('SignInCode', await requestCode(toInternationalNumber(phoneInput)));
   });
 
   return (

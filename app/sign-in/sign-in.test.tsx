@@ -84,6 +84,18 @@ test('going back and forward again does not request another code', async () => {
   expect(api.getRequests('requestSignInCode')).toHaveLength(1);
 });
 
+test('going back and forward after a resend does not request a third code', async () => {
+  const { api } = await renderSignIn();
+  await requestCode();
+  await advanceTime(31_000);
+  await press('Send a new code');
+
+  await press('Use another number');
+  await press('Send code');
+
+  expect(api.getRequests('requestSignInCode')).toHaveLength(2);
+});
+
 test.each(['012345', '012 345', '٠١٢٣٤٥', 'Your Landfall code is 012345.'])(
   'submits the code %s, entered in one change, in one request',
   async (text) => {
@@ -105,14 +117,22 @@ test('the right code leads to the shop', async () => {
   expect(screen.getByRole('tab', { name: 'Shop', selected: true })).toBeOnTheScreen();
 });
 
-test("a wrong code shows the server's message and empties the field", async () => {
+async function enterWrongCode() {
   const { api } = await renderSignIn();
   api.refuse('createSession', 400, { code: 'wrong_code', message: "That code isn't right." });
   await requestCode();
-
   await enterText('6-digit code', '999999');
+}
+
+test("a wrong code shows the server's message", async () => {
+  await enterWrongCode();
 
   expect(screen.getByRole('alert')).toHaveTextContent("That code isn't right.");
+});
+
+test('a wrong code empties the field', async () => {
+  await enterWrongCode();
+
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
 });
 

@@ -1,4 +1,4 @@
-import { useRequestSignInCodeMutation } from '@/lib/api';
+import { useRequestSignInCodeMutation, type RequestSignInCodeApiResponse } from '@/lib/api';
 
 export interface SentCode {
   /** The number in E.164. */
@@ -7,10 +7,23 @@ export interface SentCode {
   resendAt: number;
 }
 
+/**
+ * Returns the function that sends a code to `phone`. Until a resend is allowed, it returns the code
+ * that either sign-in screen last sent to that number, and makes no request.
+ */
 export function useCodeRequest(): (phone: string) => Promise<SentCode> {
-  const [requestSignInCode] = useRequestSignInCodeMutation();
+  const [requestSignInCode, { data: lastResponse, fulfilledTimeStamp = 0 }] =
+    useRequestSignInCodeMutation({ fixedCacheKey: 'signInCode' });
   return async (phone) => {
-    const result = await requestSignInCode({ signInCodeRequest: { phone } }).unwrap();
-    return { phone: result.phone, resendAt: Date.now() + result.resendAfterSeconds * 1000 };
+    const lastCode = lastResponse && toSentCode(lastResponse, fulfilledTimeStamp);
+    if (lastCode?.phone === phone && lastCode.resendAt > Date.now()) {
+      return lastCode;
+    }
+    const response = await requestSignInCode({ signInCodeRequest: { phone } }).unwrap();
+    return toSentCode(response, Date.now());
   };
+}
+
+function toSentCode(response: RequestSignInCodeApiResponse, sentAt: number): SentCode {
+  return { phone: response.phone, resendAt: sentAt + response.resendAfterSeconds * 1000 };
 }
