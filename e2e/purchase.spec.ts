@@ -46,10 +46,12 @@ test('acceptance 3: a second plan joins the installed eSIM without an install', 
 test('a failed payment keeps the discount for the retry', async ({ page, traveller }) => {
   await traveller.openApp(page, REVIEW_PATH);
   await payThroughApp(page, 'Fail payment');
-  await page.getByRole('button', { name: 'Try again' }).click();
 
-  await expect(page.getByRole('button', { name: 'Pay €18.00' })).toBeEnabled();
-  await payThroughApp(page);
+  const popup = page.waitForEvent('popup');
+  await page.getByRole('button', { name: 'Try again' }).click();
+  const paymentPage = await popup;
+  await expect(paymentPage.getByText('18.00').first()).toBeVisible();
+  await paymentPage.getByRole('button', { name: 'Pay', exact: true }).click();
 
   await expect(page.getByRole('button', { name: 'Mark as installed' })).toBeVisible();
 });

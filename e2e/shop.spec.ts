@@ -1,27 +1,42 @@
 import { expect } from '@playwright/test';
 
-import { test } from './support/traveller';
+import { createPhoneNumber, payThroughApp, test } from './support/traveller';
 
-test('finds Turkey by an alias, and compares plans for Turkey and Greece through to Review', async ({
+test('finds Turkey by an alias, with the plans that include it', async ({ page, traveller }) => {
+  await traveller.openApp(page, '/shop');
+
+  await page.getByRole('searchbox').fill('turkiye');
+
+  await expect(page.getByRole('button', { name: /^Turkey, .* from €3.50/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Plans that include Turkey' })).toBeVisible();
+});
+
+test('a region and a country are combined when that costs least', async ({ page, traveller }) => {
+  await traveller.openApp(page, '/shop');
+
+  await page.getByRole('searchbox').fill('France, Italy, Spain, Portugal and Japan');
+  await page.getByRole('button', { name: 'Compare plans' }).click();
+
+  await expect(page.getByRole('button', { name: /^Europe, .*France, Italy, Spain/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Choose 2 plans/ })).toBeVisible();
+});
+
+test('two travellers get plans for Turkey and Greece from one checklist', async ({
   page,
   traveller,
 }) => {
+  await traveller.callApi('/companions', { name: 'Mia', phone: createPhoneNumber() });
   await traveller.openApp(page, '/shop');
-  await page.getByRole('searchbox').fill('turkiye');
-  await expect(page.getByRole('button', { name: /^Turkey, .* from €3.50/ })).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'Plans that include Turkey' })).toBeVisible();
+  await page.getByRole('searchbox').fill('Turkey and Greece');
+  await page.getByRole('button', { name: 'Compare plans' }).click();
+  await page.getByRole('button', { name: /^Choose 2 plans/ }).click();
+  await page.getByRole('checkbox', { name: 'Mia' }).click();
 
-  await page.getByRole('button', { name: 'Several countries?' }).click();
-  await page.getByRole('button', { name: 'Add countries' }).click();
-  for (const name of ['Turkey', 'Greece']) {
-    await page.getByLabel('Search a country or city').fill(name);
-    await page.getByRole('checkbox', { name }).click();
+  for (const purchase of ['Turkey', 'Greece', 'Turkey for Mia', 'Greece for Mia']) {
+    await page.getByRole('button', { name: `Next: ${purchase}`, exact: true }).click();
+    await payThroughApp(page);
   }
-  await page.getByRole('button', { name: 'Done · 2 countries' }).click();
-  await expect(page.getByText('Leaves out Turkey').first()).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Turkey, 3 GB · 15 days, €6.00' })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Global, 5 GB · 30 days, €31.50' }).click();
-  await expect(page.getByText('Global · 5 GB')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Pay €28.35' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send Mia the link' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Install my eSIM' })).toBeVisible();
 });

@@ -1,44 +1,42 @@
-import { useState } from 'react';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CompanionFormSheet } from '@/components/companion-form-sheet';
-import { Chip } from '@/components/ui/chip';
+import { TravellerChips, type AssigneeId } from '@/components/traveller-chips';
+import { Button } from '@/components/ui/button';
 import { SectionLabel } from '@/components/ui/section-label';
-import { useListCompanionsQuery } from '@/lib/api';
+import type { Plan } from '@/lib/api';
 
 interface AssigneePickerProps {
-  /** Undefined stands for the buyer. */
-  assigneeId: string | undefined;
-  onChange: (assigneeId: string | undefined) => void;
+  plan: Plan;
+  esimId: string | undefined;
+  assigneeId: AssigneeId;
+  onChange: (assigneeId: AssigneeId) => void;
 }
 
-export function AssigneePicker({ assigneeId, onChange }: AssigneePickerProps) {
+export function AssigneePicker({ plan, esimId, assigneeId, onChange }: AssigneePickerProps) {
   const { t } = useTranslation();
-  const companions = useListCompanionsQuery().data?.items ?? [];
-  const [isFormOpen, setIsFormOpen] = useState(false);
-  const options = [{ id: undefined, name: t('companions.picker.me') }, ...companions];
+  const navigation = useNavigation();
+  const isFromChecklist = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'PlanChecklist'),
+  );
+
+  function openChecklist(): void {
+    const params = { destinationIds: plan.destinationId, planIds: plan.id, esimId, assigneeId };
+    navigation.navigate('PlanChecklist', params);
+  }
+
   return (
-    <>
-      <SectionLabel>{t('companions.picker.label')}</SectionLabel>
-      <View className="flex-row flex-wrap gap-2">
-        {options.map(({ id, name }) => (
-          <Chip
-            key={id ?? 'me'}
-            role="radio"
-            label={name}
-            icon={id === assigneeId ? 'checkmark' : undefined}
-            isSelected={id === assigneeId}
-            onPress={() => onChange(id)}
-          />
-        ))}
-        <Chip icon="add" label={t('companions.picker.add')} onPress={() => setIsFormOpen(true)} />
+    <View className="-mt-2">
+      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 pe-1">
+        <View className="shrink pb-2">
+          <SectionLabel>{t('companions.picker.label')}</SectionLabel>
+        </View>
+        {!isFromChecklist && (
+          <Button variant="link" label={t('checkout.review.groupLink')} onPress={openChecklist} />
+        )}
       </View>
-      <CompanionFormSheet
-        isOpen={isFormOpen}
-        onClose={() => setIsFormOpen(false)}
-        onSaved={({ id }) => onChange(id)}
-      />
-    </>
+      <TravellerChips role="radio" selectedIds={[assigneeId]} onPress={onChange} />
+    </View>
   );
 }

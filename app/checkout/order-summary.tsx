@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { DestinationIcon } from '@/components/destination-icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -6,13 +8,18 @@ import { useFormatters } from '@/hooks/use-formatters';
 import type { Order } from '@/lib/api';
 
 export function OrderSummary({ order, note }: { order: Order; note?: string }) {
+  const { t } = useTranslation();
   const { formatDays, formatMoney, formatPlanTitle } = useFormatters();
+  const validity = formatDays(order.validityDays);
+  const terms = order.assigneeName
+    ? `${validity} · ${t('checkout.payment.forCompanion', { name: order.assigneeName })}`
+    : validity;
   return (
     <ListGroup>
       <ListRow
         leading={<DestinationIcon destination={order.destination} size={40} />}
         title={formatPlanTitle(order)}
-        subtitle={note ?? formatDays(order.validityDays)}
+        subtitle={note ?? terms}
         trailing={<Text variant="subheading">{formatMoney(order.totalCents)}</Text>}
       />
     </ListGroup>

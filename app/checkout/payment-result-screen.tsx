@@ -4,14 +4,14 @@ import { QueryContent } from '@/components/query-content';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { ListSkeleton } from '@/components/ui/skeleton';
 import type { Order } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation';
 
+import { FailedPayment } from './failed-payment';
 import { OrderSummary } from './order-summary';
 import { PendingPayment } from './pending-payment';
 import { PreparingDelivery } from './preparing-delivery';
-import { ResultLayout } from './result-layout';
+import { ResultLayout, ResultSkeleton } from './result-layout';
 import { usePolledOrder } from './use-polled-order';
 import { useResultNavigation } from './use-result-navigation';
 
@@ -20,12 +20,14 @@ type Props = ScreenProps<'PaymentResult'>;
 export function PaymentResultScreen({ route, navigation }: Props) {
   const { t } = useTranslation();
   const query = usePolledOrder(route.params.orderId);
-  if (query.currentData) {
-    return <OrderResult order={query.currentData} navigation={navigation} route={route} />;
+  const order = query.currentData;
+  if (order) {
+    // A retry replaces the order on this screen.
+    return <OrderResult key={order.id} order={order} navigation={navigation} route={route} />;
   }
   return (
     <Screen header={<ScreenHeader title={t('checkout.payment.title')} />}>
-      <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryContent query={query} skeleton={<ResultSkeleton />}>
         {() => null}
       </QueryContent>
     </Screen>
@@ -42,15 +44,12 @@ function OrderResult({ order, navigation, route }: Props & { order: Order }) {
     case 'failed':
     case 'expired':
       return (
-        <ResultLayout
-          icon={stage === 'failed' ? 'warning' : 'time'}
-          tone={stage === 'failed' ? 'danger' : 'warning'}
-          title={t(`checkout.payment.${stage}Title`)}
-          message={t(`checkout.payment.${stage}Message`)}
-          actions={<Button icon="refresh" label={t('common.retry')} onPress={returnToReview} />}
-        >
-          <OrderSummary order={order} />
-        </ResultLayout>
+        <FailedPayment
+          order={order}
+          stage={stage}
+          esimId={route.params.esimId}
+          onChangeOrder={returnToReview}
+        />
       );
     case 'addedToEsim':
       return (

@@ -1,25 +1,30 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEsim, buildInstalledEsim } from '@/dev/fixtures/esims';
+import { COMPANION_ID, createId, ESIM_ID } from '@/dev/fixtures/ids';
 import {
   buildClosedOrder,
   buildDeliveredOrder,
   buildPendingOrder,
   buildPreparingOrder,
+  buildQuote,
 } from '@/dev/fixtures/orders';
 import { offsetNow } from '@/dev/fixtures/time';
 import type { Responses } from '@/dev/in-memory-api';
+import type { Order } from '@/lib/api';
 import { advanceTime, flushUpdates, press, renderApp } from '@/test/render-app';
+
+const REVIEW_PATH = '/review/jp/jp-10gb-30d';
 
 const DELIVERED: Responses = {
   getOrder: buildDeliveredOrder(),
   listEsims: { items: [buildEsim()] },
 };
 
-async function startPayment() {
+async function startPayment(path = REVIEW_PATH) {
   const order = buildPendingOrder();
   const app = await renderApp({
-    path: '/review/jp/jp-10gb-30d',
+    path,
     responses: { createOrder: order, getOrder: order },
   });
   await press('Pay €18.00');
@@ -84,13 +89,69 @@ test('a closed payment page can be opened again', async () => {
   expect(device.paymentBrowser.openedUrls).toHaveLength(2);
 });
 
-test('a failed payment offers a retry from Review', async () => {
-  const { announceOrder } = await startPayment();
-  await announceOrder({ getOrder: buildClosedOrder('failed') });
+describe('after a failed payment', () => {
+  const NEW_ORDER = buildPendingOrder({
+    id: createId(301),
+    paymentUrl: 'https://pay.example.com/2',
+  });
 
-  await press('Try again');
+  async function failPayment(overrides: Partial<Order> = {}, path?: string) {
+    const app = await startPayment(path);
+    await app.announceOrder({ getOrder: { ...buildClosedOrder('failed'), ...overrides } });
+    app.api.respond({ createOrder: NEW_ORDER });
+    return app;
+  }
 
-  expect(screen.getByRole('button', { name: 'Pay €18.00' })).toBeEnabled();
+  test("Try again opens a new order's payment page", async () => {
+    const { device } = await failPayment();
+
+    await press('Try again');
+
+    expect(device.paymentBrowser.openedUrls[1]).toBe('https://pay.example.com/2');
+  });
+
+  test('Try again repeats the choices and the total of the failed order', async () => {
+    const { api } = await failPayment({
+      assigneeId: COMPANION_ID,
+      creditUsedCents: 300,
+      totalCents: 1500,
+    });
+
+    await press('Try again');
+
+    expect(api.getRequests('createOrder')[1]?.body).toMatchObject({
+      planId: 'jp-10gb-30d',
+      assigneeId: COMPANION_ID,
+      useCredit: true,
+      expectedTotalCents: 1500,
+    });
+  });
+
+  test('Try again keeps the eSIM that the purchase started from', async () => {
+    const { api } = await failPayment({}, `${REVIEW_PATH}?esimId=${ESIM_ID}`);
+
+    await press('Try again');
+
+    expect(api.getRequests('createOrder')[1]?.body).toMatchObject({ esimId: ESIM_ID });
+  });
+
+  test('Try again asks before it pays a changed total', async () => {
+    const { api } = await failPayment();
+    const quote = buildQuote({ totalCents: 1980 });
+    api.refuse('createOrder', 409, { code: 'price_changed', message: 'Changed.', quote });
+
+    await press('Try again');
+
+    expect(screen.getByRole('button', { name: 'Pay €19.80' })).toBeOnTheScreen();
+  });
+
+  test('Change order returns to Review', async () => {
+    await failPayment();
+
+    await press('Change order');
+
+    expect(screen.getByRole('button', { name: 'Pay €18.00' })).toBeEnabled();
+  });
 });
 
 test('a cancelled payment returns to Review', async () => {
@@ -159,14 +220,23 @@ test('going back after a payment leads to My eSIMs', async () => {
   expect(screen.getByRole('tab', { name: 'My eSIMs', selected: true })).toBeOnTheScreen();
 });
 
-test('acceptance 3: a plan for an installed eSIM is added without an install', async () => {
+async function deliverToInstalledEsim() {
   const { announceOrder } = await startPayment();
-
   await announceOrder({
     getOrder: buildDeliveredOrder({ esimInstalled: true }),
     listEsims: { items: [buildInstalledEsim()] },
   });
+}
+
+test('acceptance 3: a plan for an installed eSIM is added without an install', async () => {
+  await deliverToInstalledEsim();
+
   expect(screen.getByText(/added automatically/)).toBeOnTheScreen();
+});
+
+test('My eSIMs opens 4 seconds after a plan was added to an installed eSIM', async () => {
+  await deliverToInstalledEsim();
+
   await advanceTime(4000);
 
   expect(screen.getByRole('tab', { name: 'My eSIMs', selected: true })).toBeOnTheScreen();

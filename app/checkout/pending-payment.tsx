@@ -36,7 +36,7 @@ export function PendingPayment({ order }: { order: Order }) {
             disabled={!isOnline || order.paymentUrl === null}
           />
           <Button
-            variant="secondary"
+            variant="link"
             label={t('checkout.payment.cancelOrder')}
             onPress={cancellation.run}
             isLoading={cancellation.isRunning}

@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { useEsims } from '@/hooks/use-esims';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { useTheme } from '@/hooks/use-theme';
@@ -14,6 +13,7 @@ import type { Order } from '@/lib/api';
 import { isDeliveryDelayed } from '@/lib/delivery';
 
 import { ResultLayout } from './result-layout';
+import { useNeedsInstall } from './use-needs-install';
 
 const STEP_ICON_SIZE = 24;
 
@@ -32,10 +32,8 @@ export function PreparingDelivery({
   const { colors } = useTheme();
   const { formatMoney, formatPlanTitle, formatTimeAgo } = useFormatters();
   const now = useNow(5000);
-  const esims = useEsims().data?.items ?? [];
   const isDelayed = isDeliveryDelayed(order, now);
-  const needsInstall =
-    order.assigneeId !== null || !esims.some((esim) => !esim.companion && esim.installedAt);
+  const needsInstall = useNeedsInstall(order.assigneeId);
   return (
     <ResultLayout
       title={t(needsInstall ? 'checkout.delivery.preparingEsim' : 'checkout.delivery.addingPlan')}
@@ -49,7 +47,7 @@ export function PreparingDelivery({
           />
           {isDelayed && (
             <Button
-              variant="secondary"
+              variant="link"
               icon="chatbubble-ellipses-outline"
               label={t('checkout.delivery.contactSupport')}
               onPress={onContactSupport}
@@ -58,6 +56,7 @@ export function PreparingDelivery({
         </>
       }
     >
+      {isDelayed && <PushPermissionPrompt />}
       <ListGroup>
         <ListRow
           leading={<Icon name="checkmark-circle" size={STEP_ICON_SIZE} color="success" />}
@@ -91,7 +90,6 @@ export function PreparingDelivery({
           )}
         />
       </ListGroup>
-      {isDelayed && <PushPermissionPrompt />}
     </ResultLayout>
   );
 }

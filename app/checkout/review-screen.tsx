@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { PlanUnavailable } from '@/components/plan-unavailable';
 import { QueryError } from '@/components/query-error';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ListSkeleton } from '@/components/ui/skeleton';
@@ -12,7 +11,7 @@ import type { ScreenProps } from '@/lib/navigation';
 import { QuoteSkeleton } from './quote-card';
 import { ReviewForm } from './review-form';
 
-export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
+export function ReviewScreen({ route }: ScreenProps<'Review'>) {
   const { t } = useTranslation();
   const { destinationId, planId, ...target } = route.params;
   const destinations = useListDestinationsQuery();
@@ -42,15 +41,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
         />
       );
     }
-    return (
-      <EmptyState
-        icon="pricetags"
-        title={t('checkout.review.unavailableTitle')}
-        message={t('checkout.review.unavailableMessage')}
-      >
-        <Button label={t('checkout.review.choosePlan')} onPress={navigation.goBack} />
-      </EmptyState>
-    );
+    return <PlanUnavailable />;
   }
 
   return (

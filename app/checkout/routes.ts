@@ -13,7 +13,8 @@ declare global {
         topUpPlanInstanceId?: string;
         assigneeId?: string;
       };
-      PaymentResult: { orderId: string };
+      /** `esimId` is the eSIM that the purchase started from, which a retry needs. */
+      PaymentResult: { orderId: string; esimId?: string };
     }
   }
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
@@ -8,15 +7,11 @@ import { showErrorToast } from '@/components/ui/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { cacheOrder } from '@/hooks/use-order';
 import { useAppDispatch } from '@/hooks/use-store';
-import {
-  useCreateOrderMutation,
-  type Order,
-  type OrderRequest,
-  type QuoteRequest,
-} from '@/lib/api';
+import type { QuoteRequest } from '@/lib/api';
 import { getErrorBody, getErrorMessage } from '@/lib/api/api-error';
 import { vQuote } from '@/lib/api/generated/schemas';
 
+import { useOrderPlacement } from './use-order-placement';
 import { usePaymentPage } from './use-payment-page';
 
 export interface PriceChange {
@@ -26,25 +21,7 @@ export interface PriceChange {
 
 const PriceChangedSchema = v.object({ code: v.literal('price_changed'), quote: vQuote });
 
-/** Places an order once, however often the same request is repeated. */
-function useOrderPlacement(): (orderRequest: OrderRequest) => Promise<Order> {
-  const [createOrder] = useCreateOrderMutation();
-  const idempotencyKeysRef = useRef(new Map<string, string>());
-
-  return async function placeOrder(orderRequest): Promise<Order> {
-    const requestText = JSON.stringify(orderRequest);
-    const earlierKey = idempotencyKeysRef.current.get(requestText);
-    const key = earlierKey ?? randomUUID();
-    idempotencyKeysRef.current.set(requestText, key);
-    const order = await createOrder({ 'Idempotency-Key': key, orderRequest }).unwrap();
-    if (earlierKey && (order.status === 'failed' || order.status === 'cancelled')) {
-      idempotencyKeysRef.current.delete(requestText);
-      return placeOrder(orderRequest);
-    }
-    return order;
-  };
-}
-
+/** Orders `request` and opens its payment page, unless the total differs from the confirmed one. */
 export function useCheckout(request: QuoteRequest) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -58,7 +35,10 @@ export function useCheckout(request: QuoteRequest) {
     try {
       const order = await placeOrder({ ...request, expectedTotalCents });
       dispatch(cacheOrder(order));
-      navigation.navigate('PaymentResult', { orderId: order.id });
+      navigation.navigate('PaymentResult', {
+        orderId: order.id,
+        esimId: request.esimId ?? undefined,
+      });
       openPaymentPage(order).catch((error) => showErrorToast(getErrorMessage(error, t)));
     } catch (error) {
       const body = getErrorBody(error);

@@ -3,8 +3,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showSuccessToast } from '@/components/ui/toast';
+import { useAppDispatch } from '@/hooks/use-store';
 import { useStoredValue } from '@/hooks/use-stored-value';
-import type { Order } from '@/lib/api';
+import { api, type Order } from '@/lib/api';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 import type { ScreenProps } from '@/lib/navigation';
 
@@ -13,16 +14,24 @@ import { unfinishedOrderId } from './stored-values';
 
 const ADDED_MESSAGE_DURATION_MS = 4000;
 
-/** Moves on from the payment result as the order advances, and returns the manual ways out. */
+/** Moves on from the payment result as the order advances, and returns the user's exits. */
 export function useResultNavigation(
   { navigation, route }: ScreenProps<'PaymentResult'>,
   order: Order,
 ) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [unfinishedId, setUnfinishedId] = useStoredValue(unfinishedOrderId);
   const isFocused = useIsFocused();
   const handledStageRef = useRef<OrderStage>(undefined);
   const stage = getOrderStage(order);
+
+  function listChecklistRoutes() {
+    return navigation
+      .getState()
+      .routes.filter(({ name }) => name === 'PlanChecklist')
+      .map(({ key, name, params }) => ({ key, name, params }));
+  }
 
   function openEsims(): void {
     navigation.popTo('Tabs', { screen: 'MyEsims' });
@@ -38,12 +47,14 @@ export function useResultNavigation(
     navigation.popTo('Review', params, { merge: true });
   }
 
-  /** After a payment, going back leads to My eSIMs rather than to another Pay button. */
+  /** After a payment, going back leads to the checklist or My eSIMs, not to another Pay button. */
   function removePurchaseScreens(): void {
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'Tabs', params: { screen: 'MyEsims' } }, route],
-    });
+    const routes = [
+      { name: 'Tabs' as const, params: { screen: 'MyEsims' } },
+      ...listChecklistRoutes(),
+      route,
+    ];
+    navigation.reset({ index: routes.length - 1, routes });
   }
 
   const handleStage = useEffectEvent((currentStage: OrderStage) => {
@@ -53,6 +64,11 @@ export function useResultNavigation(
     if (order.status === 'paid') {
       playSuccessHaptic();
       removePurchaseScreens();
+      if (currentStage !== 'preparing' && listChecklistRoutes().length > 0) {
+        // The checklist reads both lists, and only a live update would refresh them otherwise.
+        dispatch(api.util.invalidateTags(['esims', 'companions']));
+        return navigation.goBack();
+      }
     }
     switch (currentStage) {
       case 'readyToInstall':

@@ -11,10 +11,14 @@ const CATALOG = [...['ML', 'TN', 'UA'].map((isoCode) => buildCountry(isoCode)), 
 
 function searchCatalog(query: string, language: Language = 'en', destinations = CATALOG) {
   const formatters = createFormatters(language, i18next.getFixedT(language));
-  const { matches, country } = createDestinationSearch(destinations, formatters)(query);
+  const { matches, country, namedIsoCodes } = createDestinationSearch(
+    destinations,
+    formatters,
+  )(query);
   return {
     matchIds: matches.map(({ id }) => id),
     isoCode: country?.isoCode,
+    namedIsoCodes,
     coveringIds: country?.coveredBy.map(({ id }) => id),
   };
 }
@@ -64,7 +68,7 @@ test.each<[Language, string, string]>([
 test.each([
   ['an alias before the start of a name', 'uk', ['gb', 'ua']],
   ['a featured country before another', 'tu', ['tr', 'tn']],
-  ['no similar name beside an exact place', 'bali', ['id']],
+  ['no similar name beside an exact place name', 'bali', ['id']],
 ])('ranks %s', (_rule, query, expectedIds) => {
   expect(searchCatalog(query).matchIds).toEqual(expectedIds);
 });
@@ -87,6 +91,14 @@ test('names a country that no plan covers', () => {
   expect(searchCatalog('north korea')).toEqual({ matchIds: [], isoCode: 'KP', coveringIds: [] });
 });
 
+test.each([
+  ['Turkey and Greece', ['TR', 'GR']],
+  ['paris, london', ['FR', 'GB']],
+  ['papua new guinea + fiji', ['PG', 'FJ']],
+])('%j names the countries %j', (query, expectedIsoCodes) => {
+  expect(searchCatalog(query).namedIsoCodes).toEqual(expectedIsoCodes);
+});
+
 test.each(['narnia', '.*', '?', '🙂'])('finds nothing for %j', (query) => {
-  expect(searchCatalog(query)).toEqual({ matchIds: [] });
+  expect(searchCatalog(query)).toEqual({ matchIds: [], namedIsoCodes: [] });
 });

@@ -2,7 +2,12 @@ import countryNames from '@/assets/data/country-names.json';
 import type { Destination } from '@/lib/api';
 import type { Formatters } from '@/lib/formatters';
 import { getCountryTerms } from '@/lib/search/country-terms';
-import { buildSearchIndex, searchIndex, type SearchTerms } from '@/lib/search/search-index';
+import {
+  buildSearchIndex,
+  findNamedItems,
+  searchIndex,
+  type SearchTerms,
+} from '@/lib/search/search-index';
 
 export const ALL_ISO_CODES = Object.keys(countryNames.en);
 
@@ -27,6 +32,8 @@ export interface DestinationSearchResult {
   matches: Destination[];
   /** The best match, if it is a country, with the regional and global destinations that cover it. */
   country?: { isoCode: string; coveredBy: Destination[] };
+  /** When nothing matches the whole query: the countries that its parts name. */
+  namedIsoCodes?: string[];
 }
 
 type Names = Pick<Formatters, 'getCountryName' | 'getDestinationName'>;
@@ -74,6 +81,10 @@ export function createDestinationSearch(destinations: Destination[], names: Name
 
   return function searchDestinations(query: string): DestinationSearchResult {
     const candidates = searchIndex(index, query);
+    if (candidates.length === 0) {
+      const namedIsoCodes = findNamedItems(index, query).flatMap(({ isoCode }) => isoCode ?? []);
+      return { matches: [], namedIsoCodes };
+    }
     const matches = candidates.flatMap(({ destination }) => destination ?? []);
     const bestCandidate =
       candidates.find(

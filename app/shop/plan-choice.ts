@@ -6,11 +6,19 @@ export interface DataNeed {
   days: number;
 }
 
-/** The cheapest plan with enough data and validity. At the same price, the larger one wins. */
-export function findCheapestFit(plans: Plan[], { dataMB, days }: DataNeed): Plan | undefined {
+export function meetsNeed(plan: Plan, { dataMB, days }: DataNeed): boolean {
+  return plan.dataMB >= dataMB && plan.validityDays >= days;
+}
+
+/** Sorts the cheapest plan first. At the same price, the larger one comes first. */
+export function comparePlansByPrice(first: Plan, second: Plan): number {
+  return first.priceCents - second.priceCents || second.dataMB - first.dataMB;
+}
+
+export function findCheapestFit(plans: Plan[], need: DataNeed): Plan | undefined {
   return plans
-    .filter((plan) => plan.dataMB >= dataMB && plan.validityDays >= days)
-    .sort((first, second) => first.priceCents - second.priceCents || second.dataMB - first.dataMB)
+    .filter((plan) => meetsNeed(plan, need))
+    .sort(comparePlansByPrice)
     .at(0);
 }
 

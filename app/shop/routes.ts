@@ -1,5 +1,6 @@
 import type { RouteDefinition } from '@/lib/navigation';
 
+import { ChecklistScreen } from './checklist/checklist-screen';
 import { DestinationScreen } from './destination/destination-screen';
 import { TripScreen } from './trip/trip-screen';
 import type { PurchaseTarget } from './use-purchase-target';
@@ -9,6 +10,8 @@ declare global {
     interface RootParamList {
       Destination: { destinationId: string } & PurchaseTarget;
       Trip: PurchaseTarget | undefined;
+      /** Both lists are comma-separated. */
+      PlanChecklist: { destinationIds: string; planIds: string } & PurchaseTarget;
     }
   }
 }
@@ -16,4 +19,5 @@ declare global {
 export const shopRoutes: RouteDefinition[] = [
   { name: 'Destination', component: DestinationScreen, path: 'destinations/:destinationId' },
   { name: 'Trip', component: TripScreen, path: 'trip' },
+  { name: 'PlanChecklist', component: ChecklistScreen, path: 'checklist/:destinationIds/:planIds' },
 ];

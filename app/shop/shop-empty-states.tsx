@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 
+import { MIN_TRIP_COUNTRY_COUNT } from './trip/trip-comparison';
+import { useCountryListFormatter } from './use-country-list-formatter';
+
 interface EmptySegmentProps {
   isRefreshing: boolean;
   onRefresh: () => void;
@@ -31,12 +34,33 @@ interface NoSearchResultsProps {
   query: string;
   /** Set when `query` names a country that no plan covers. */
   countryName?: string;
+  /** The countries that `query` names. */
+  isoCodes: string[];
   onClear: () => void;
   onOpenTrip: () => void;
 }
 
-export function NoSearchResults({ query, countryName, onClear, onOpenTrip }: NoSearchResultsProps) {
+export function NoSearchResults({
+  query,
+  countryName,
+  isoCodes,
+  onClear,
+  onOpenTrip,
+}: NoSearchResultsProps) {
   const { t } = useTranslation();
+  const formatCountries = useCountryListFormatter();
+  if (isoCodes.length >= MIN_TRIP_COUNTRY_COUNT) {
+    return (
+      <EmptyState
+        icon="map"
+        size={112}
+        title={formatCountries(isoCodes)}
+        message={t('shop.search.trip.message')}
+      >
+        <Button label={t('shop.search.trip.compare')} onPress={onOpenTrip} />
+      </EmptyState>
+    );
+  }
   const reason = countryName ? 'notCovered' : 'noMatch';
   return (
     <EmptyState

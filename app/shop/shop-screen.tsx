@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { ClaimOffers } from '@/components/companion-plans';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryContent } from '@/components/query-content';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { ListSkeleton } from '@/components/ui/skeleton';
+import { ListSkeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { useStoredValue } from '@/hooks/use-stored-value';
 import type { DestinationType } from '@/lib/api';
 
 import { DestinationList } from './destination-list';
@@ -15,8 +16,10 @@ import { FirstOrderBanner } from './first-order-banner';
 import { PurchaseTargetNotice } from './purchase-target-notice';
 import { EmptySegment, NoSearchResults } from './shop-empty-states';
 import { ShopHero } from './shop-hero';
+import { storedTripCountries } from './stored-trip';
 import { useDestinations } from './use-destinations';
 import { usePurchaseTarget } from './use-purchase-target';
+import { useSearchText } from './use-search-text';
 import { useShopSections } from './use-shop-sections';
 
 const SEGMENTS = ['country', 'regional', 'global'] as const;
@@ -27,17 +30,25 @@ export function ShopScreen() {
   const target = usePurchaseTarget();
   const catalog = useDestinations();
   const [segment, setSegment] = useState<DestinationType>('country');
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useSearchText();
   // The field shows a keystroke before the list renders its results.
   const query = useDeferredValue(searchText.trim());
-  const { sections, countryName } = useShopSections(catalog.data?.items, segment, query);
+  const { sections, countryName, isoCodes } = useShopSections(catalog.data?.items, segment, query);
+  const [tripIsoCodes, setTripIsoCodes] = useStoredValue(storedTripCountries);
   const hasFailed = catalog.isError && catalog.data === undefined;
 
   const openDestination = useCallback(
     (destinationId: string) => navigation.navigate('Destination', { destinationId, ...target }),
     [navigation, target],
   );
-  const openTrip = useCallback(() => navigation.navigate('Trip', target), [navigation, target]);
+  const openTrip = useCallback(() => {
+    const isInSavedTrip = isoCodes.every((isoCode) => tripIsoCodes.includes(isoCode));
+    if (!isInSavedTrip) {
+      setTripIsoCodes(isoCodes);
+    }
+    Keyboard.dismiss();
+    navigation.navigate('Trip', target);
+  }, [isoCodes, navigation, setTripIsoCodes, target, tripIsoCodes]);
 
   const header = (
     <View className="gap-3">
@@ -46,7 +57,7 @@ export function ShopScreen() {
       {query === '' && !hasFailed && (
         <>
           <ClaimOffers />
-          <FirstOrderBanner />
+          {catalog.data?.items.length !== 0 && <FirstOrderBanner />}
           <SegmentedControl
             options={SEGMENTS.map((value) => ({ value, label: t(`shop.segments.${value}`) }))}
             value={segment}
@@ -61,7 +72,8 @@ export function ShopScreen() {
     <QueryContent
       query={catalog}
       skeleton={
-        <View className="pt-11">
+        <View>
+          <SkeletonBlock className="mx-1 my-4 h-3 w-20" />
           <ListSkeleton rowCount={7} />
         </View>
       }
@@ -73,6 +85,7 @@ export function ShopScreen() {
           <NoSearchResults
             query={query}
             countryName={countryName}
+            isoCodes={isoCodes}
             onClear={() => setSearchText('')}
             onOpenTrip={openTrip}
           />

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { BackHandler, RefreshControl } from 'react-native';
 
 import { buildCountry, JAPAN } from '@/dev/fixtures/catalog';
 import { createDefaultResponses } from '@/dev/fixtures/default-responses';
@@ -160,10 +160,46 @@ describe('search', () => {
     expect(screen.getByText('No plans for North Korea')).toBeOnTheScreen();
   });
 
+  test('says when nothing matches', async () => {
+    await renderApp();
+
+    await enterText(SEARCH_LABEL, 'narnia');
+
+    expect(screen.getByText('Nothing for “narnia”')).toBeOnTheScreen();
+  });
+
+  test('leads from a search for two countries to their comparison', async () => {
+    await renderApp();
+    await enterText(SEARCH_LABEL, 'Turkey and Greece');
+
+    await press('Compare plans');
+
+    expect(screen.getByRole('button', { name: 'Choose 2 plans · €16.00' })).toBeOnTheScreen();
+  });
+
+  test('starts a trip with the country that was searched for', async () => {
+    await renderApp();
+    await enterText(SEARCH_LABEL, 'Turkey');
+
+    await press('Several countries?');
+
+    expect(screen.getByRole('button', { name: 'Remove Turkey' })).toBeOnTheScreen();
+  });
+
+  test("Android's back button clears the search", async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp();
+    await enterText(SEARCH_LABEL, 'Turkey');
+    const handleBackPress = addEventListener.mock.lastCall?.[1] as () => boolean;
+
+    act(() => void handleBackPress());
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
+  });
+
   test('leads from a search without a match back to all destinations', async () => {
     await renderApp();
     await enterText(SEARCH_LABEL, 'narnia');
-    expect(screen.getByText('Nothing for “narnia”')).toBeOnTheScreen();
 
     await press('Browse all destinations');
 

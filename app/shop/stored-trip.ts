@@ -4,8 +4,6 @@ import { defineStoredValue } from '@/lib/store/stored-values';
 
 import { HABIT_IDS } from './estimate/data-estimate';
 
-// The trip is saved, because buying separate plans for it takes several visits to its screen.
-
 const PositiveIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 
 export const storedTripCountries = defineStoredValue({

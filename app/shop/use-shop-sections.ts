@@ -17,6 +17,8 @@ interface ShopSections {
   sections: ShopSection[];
   /** The name of the country that the search found, whether or not a plan covers it. */
   countryName?: string;
+  /** The countries that the search names or found. */
+  isoCodes: string[];
 }
 
 /** The search results for `query`, or the destinations of `segment` while `query` is empty. */
@@ -49,19 +51,21 @@ export function useShopSections(
       const title = t(`shop.sections.${segment}`);
       if (segment !== 'country') {
         const featuredFirst = [...new Set([...featured, ...inSegment])];
-        return { sections: [{ id: segment, title, destinations: featuredFirst }] };
+        return { isoCodes: [], sections: [{ id: segment, title, destinations: featuredFirst }] };
       }
       return {
+        isoCodes: [],
         sections: [
           { id: 'featured', title: t('shop.sections.featured'), destinations: featured },
           { id: segment, title, destinations: inSegment },
         ],
       };
     }
-    const { matches, country } = searchDestinations(query);
+    const { matches, country, namedIsoCodes = [] } = searchDestinations(query);
     const countryName = country && formatters.getCountryName(country.isoCode);
     return {
       countryName,
+      isoCodes: country ? [country.isoCode] : namedIsoCodes,
       sections: [
         { id: 'matches', title: t('shop.sections.matches'), destinations: matches },
         {

@@ -12,6 +12,7 @@ import { offsetNow } from '@/dev/fixtures/time';
 import { captureScreen } from './capture-screen';
 
 const reviewPath = '/review/jp/jp-10gb-30d';
+const serverError = { code: 'internal_error', message: 'Something went wrong on our side.' };
 
 captureScreen('checkout/review', {
   path: reviewPath,
@@ -36,6 +37,11 @@ captureScreen('checkout/review-notices', {
 captureScreen('checkout/review-loading', {
   path: reviewPath,
   arrange: (api) => api.delay('getQuote'),
+});
+
+captureScreen('checkout/review-error', {
+  path: reviewPath,
+  arrange: (api) => api.refuse('getQuote', 500, serverError),
 });
 
 captureScreen('checkout/review-offline', {
@@ -74,6 +80,16 @@ for (const [name, order] of Object.entries(ORDERS)) {
     responses: { getOrder: order },
   });
 }
+
+captureScreen('checkout/payment-loading', {
+  path: `/payments/${ORDER_ID}`,
+  arrange: (api) => api.delay('getOrder'),
+});
+
+captureScreen('checkout/payment-error', {
+  path: `/payments/${ORDER_ID}`,
+  arrange: (api) => api.refuse('getOrder', 500, serverError),
+});
 
 captureScreen('checkout/payment-added', {
   path: `/payments/${ORDER_ID}`,

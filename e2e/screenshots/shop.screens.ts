@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { buildPlan, GLOBAL } from '@/dev/fixtures/catalog';
+import { buildWaitingCompanion } from '@/dev/fixtures/companions';
+import { buildEsim } from '@/dev/fixtures/esims';
 import { buildReturningUser } from '@/dev/fixtures/user';
 
 import { captureScreen } from './capture-screen';
@@ -10,6 +13,7 @@ interface Context {
   t: TFunction;
 }
 
+const SHEET_ANIMATION_MS = 1000;
 const SERVER_ERROR = { code: 'internal_error', message: 'Something went wrong on our side.' };
 
 function searchShop(query: string) {
@@ -27,6 +31,8 @@ function openEstimate({ page, t }: Context) {
 
 async function pickCountries({ page, t }: Context, names: string[]) {
   await page.getByRole('button', { name: t('shop.trip.addCountries') }).click();
+  // Filling a field that is still sliding in makes the browser scroll the sheet's container.
+  await page.waitForTimeout(SHEET_ANIMATION_MS);
   for (const name of names) {
     await page.getByRole('dialog').getByRole('searchbox').fill(name);
     await page.getByRole('checkbox').first().click();
@@ -65,6 +71,8 @@ captureScreen('shop/error', {
 captureScreen('shop/offline', { path: '/shop', act: goOffline });
 
 captureScreen('shop/search', { path: '/shop', act: searchShop('Bosnia') });
+
+captureScreen('shop/search-trip', { path: '/shop', act: searchShop('Turkey and Greece') });
 
 captureScreen('shop/search-no-match', { path: '/shop', act: searchShop('Narnia') });
 
@@ -137,9 +145,51 @@ captureScreen('shop/trip', { path: '/trip', act: planTrip('Turkey', 'Greece') })
 captureScreen('shop/trip-results', {
   path: '/trip',
   async act(context) {
-    await planTrip('Turkey', 'Greece', 'Austria')(context);
+    await planTrip('Turkey', 'Belgium', 'Austria')(context);
     await scrollToText(context, context.t('shop.trip.singleSection'));
   },
 });
 
 captureScreen('shop/trip-uncovered', { path: '/trip', act: planTrip('Japan', 'North Korea') });
+
+captureScreen('shop/trip-too-large', {
+  path: '/trip',
+  responses: { listPlans: { items: [buildPlan({ dataMB: 1000 }, GLOBAL)] } },
+  act: planTrip('Austria', 'Brazil'),
+});
+
+captureScreen('shop/trip-loading', {
+  path: '/trip',
+  arrange: (api) => api.delay('listPlans'),
+  act: planTrip('Turkey', 'Greece'),
+});
+
+captureScreen('shop/trip-error', {
+  path: '/trip',
+  arrange: (api) => api.refuse('listPlans', 500, SERVER_ERROR),
+  act: planTrip('Turkey', 'Greece'),
+});
+
+const CHECKLIST_PATH = '/checklist/jp,kr/jp-10gb-30d,kr-3gb-15d';
+
+const checklistWithCompanion = {
+  responses: {
+    listEsims: { items: [buildEsim()] },
+    listCompanions: { items: [buildWaitingCompanion()] },
+  },
+  act: ({ page }: Context) => page.getByRole('checkbox', { name: 'Mia' }).click(),
+};
+
+captureScreen('shop/checklist', { path: CHECKLIST_PATH, ...checklistWithCompanion });
+
+captureScreen('shop/checklist-complete', {
+  path: '/checklist/jp/jp-10gb-30d',
+  ...checklistWithCompanion,
+});
+
+captureScreen('shop/checklist-loading', {
+  path: CHECKLIST_PATH,
+  arrange: (api) => api.delay('listPlans'),
+});
+
+captureScreen('shop/checklist-offline', { path: CHECKLIST_PATH, act: goOffline });

@@ -76,6 +76,24 @@ export function buildSearchIndex<Item>(
   });
 }
 
+/** Returns the items that `text` names in full, such as both of `Turkey and Greece`, in its order. */
+export function findNamedItems<Item>(index: SearchEntry<Item>[], text: string): Item[] {
+  const query = ` ${normalizeSearchText(text)} `;
+  const mentions = index.flatMap(({ item, name, aliases, places }) =>
+    [name, ...aliases, ...places]
+      .map((term) => ({ item, term: ` ${term} ` }))
+      .filter(({ term }) => query.includes(term)),
+  );
+  // `Papua New Guinea` does not also name Guinea.
+  const isPartOfLongerTerm = (term: string) =>
+    mentions.some((other) => other.term !== term && other.term.includes(term));
+  const items = mentions
+    .filter(({ term }) => !isPartOfLongerTerm(term))
+    .sort((first, second) => query.indexOf(first.term) - query.indexOf(second.term))
+    .map(({ item }) => item);
+  return [...new Set(items)];
+}
+
 /** Returns the best matches first, and equal ones in index order. Tolerates a typo if none match. */
 export function searchIndex<Item>(index: SearchEntry<Item>[], text: string): Item[] {
   const query = normalizeSearchText(text);

@@ -10,12 +10,12 @@ export const HABIT_IDS = [
 
 export type HabitId = (typeof HABIT_IDS)[number];
 
-/** Rough figures for the durations that `shop.estimate.assumptions` states. */
+/** For the durations in `shop.estimate.assumptions`. docs/shopping.md lists the sources. */
 export const DAILY_MB_BY_HABIT: Record<HabitId, number> = {
   maps: 50,
   browsing: 100,
   social: 500,
-  music: 80,
+  music: 100,
   videoCalls: 300,
   video: 700,
   hotspot: 800,

@@ -1,35 +1,29 @@
-import type { Destination, Plan } from '@/lib/api';
+import type { Destination } from '@/lib/api';
 
-import { findCheapestFit, type DataNeed } from '../plan-choice';
+import { sumPriceCents, type Offer } from '../offer';
+import { comparePlansByPrice, meetsNeed, type DataNeed } from '../plan-choice';
 
 export interface Trip extends DataNeed {
   isoCodes: string[];
 }
 
-export interface Offer {
-  destination: Destination;
-  plan: Plan;
+export interface TripOffer extends Offer {
+  /** The countries of the trip that the plan covers. */
+  isoCodes: string[];
 }
 
-/** A regional or global destination that covers some of the trip, but has no plan for all of it. */
+/** A regional or global destination that covers some of the trip, but is not part of a result. */
 export interface RejectedRegion {
   destination: Destination;
   /** Empty when a plan covers every country, but has too little data or validity. */
   missingIsoCodes: string[];
 }
 
-export interface SeparatePlans {
-  /** What each country's plan must provide: an even share of the trip. */
-  share: DataNeed;
-  countries: { isoCode: string; offer: Offer | undefined }[];
-  /** Undefined when a country has no plan of its own that fits. */
-  totalCents: number | undefined;
-}
-
 export interface TripComparison {
   /** The cheapest fitting plan of each destination that covers every country, cheapest first. */
-  singlePlans: Offer[];
-  separatePlans: SeparatePlans;
+  singlePlans: TripOffer[];
+  /** The cheapest two or more plans that cover the trip together. Empty if there are none. */
+  separatePlans: TripOffer[];
   rejectedRegions: RejectedRegion[];
   /** The countries that no plan covers. */
   uncoveredIsoCodes: string[];
@@ -38,86 +32,110 @@ export interface TripComparison {
 export const MIN_TRIP_COUNTRY_COUNT = 2;
 const SHARE_ROUNDING_STEP_MB = 100;
 
-function listMissing(isoCodes: string[], coveredIsoCodes: string[]): string[] {
+function listMissingIsoCodes(isoCodes: string[], coveredIsoCodes: string[]): string[] {
   return isoCodes.filter((isoCode) => !coveredIsoCodes.includes(isoCode));
 }
 
-function findCountryDestination(destinations: Destination[], isoCode: string) {
-  return destinations.find(({ type, isoCodes }) => type === 'country' && isoCodes[0] === isoCode);
-}
-
-/** The destinations whose plans `compareTrip` needs. */
+/** The destinations whose offers `compareTrip` needs. */
 export function listCandidateIds(destinations: Destination[], isoCodes: string[]): string[] {
   return destinations
-    .filter((destination) =>
-      destination.type === 'country'
-        ? isoCodes.includes(destination.isoCodes[0] ?? '')
-        : listMissing(isoCodes, destination.isoCodes).length === 0,
-    )
+    .filter((destination) => isoCodes.some((isoCode) => destination.isoCodes.includes(isoCode)))
     .map(({ id }) => id);
 }
 
-/** A destination's `isoCodes` combine those of its plans, so each plan may cover fewer. */
-function evaluateRegion(
-  trip: Trip,
-  destination: Destination,
-  plans: Plan[],
-): Offer | RejectedRegion {
-  const listMissingInPlan = (plan: Plan) => listMissing(trip.isoCodes, plan.countryCodes);
-  const coveringPlans = plans.filter((plan) => listMissingInPlan(plan).length === 0);
-  const plan = findCheapestFit(coveringPlans, trip);
-  if (plan) {
-    return { destination, plan };
-  }
-  const [fewestMissing] = plans
-    .map(listMissingInPlan)
-    .sort((first, second) => first.length - second.length);
-  const missingIsoCodes = fewestMissing ?? listMissing(trip.isoCodes, destination.isoCodes);
-  return { destination, missingIsoCodes };
-}
-
-function findSeparatePlans(trip: Trip, destinations: Destination[], plans: Plan[]): SeparatePlans {
-  const countryCount = trip.isoCodes.length;
-  const share = {
-    dataMB: Math.ceil(trip.dataMB / countryCount / SHARE_ROUNDING_STEP_MB) * SHARE_ROUNDING_STEP_MB,
-    days: Math.ceil(trip.days / countryCount),
-  };
-  const countries = trip.isoCodes.map((isoCode) => {
-    const destination = findCountryDestination(destinations, isoCode);
-    const ownPlans = plans.filter(({ destinationId }) => destinationId === destination?.id);
-    const plan = findCheapestFit(ownPlans, share);
-    return { isoCode, offer: destination && plan && { destination, plan } };
-  });
-  const prices = countries.flatMap(({ offer }) => offer?.plan.priceCents ?? []);
-  const totalCents =
-    prices.length === countryCount ? prices.reduce((total, cents) => total + cents, 0) : undefined;
-  return { share, countries, totalCents };
-}
-
-/** `plans` holds the plans of the destinations that `listCandidateIds` returns for the trip. */
-export function compareTrip(
-  trip: Trip,
-  destinations: Destination[],
-  plans: Plan[],
-): TripComparison {
-  const regionResults = destinations
-    .filter(({ type }) => type !== 'country')
-    .filter(({ isoCodes }) => trip.isoCodes.some((isoCode) => isoCodes.includes(isoCode)))
-    .map((destination) => {
-      const ownPlans = plans.filter(({ destinationId }) => destinationId === destination.id);
-      return evaluateRegion(trip, destination, ownPlans);
-    });
+/** What `countryCount` of the trip's countries need when the trip is split evenly, rounded up. */
+export function getTripShare({ isoCodes, dataMB, days }: Trip, countryCount: number): DataNeed {
+  const stepCount = (dataMB * countryCount) / (isoCodes.length * SHARE_ROUNDING_STEP_MB);
   return {
-    singlePlans: regionResults
-      .filter((result) => 'plan' in result)
-      .sort((first, second) => first.plan.priceCents - second.plan.priceCents),
-    separatePlans: findSeparatePlans(trip, destinations, plans),
-    rejectedRegions: regionResults
-      .filter((result) => 'missingIsoCodes' in result)
-      .sort((first, second) => first.missingIsoCodes.length - second.missingIsoCodes.length),
-    uncoveredIsoCodes: listMissing(
+    dataMB: Math.ceil(stepCount) * SHARE_ROUNDING_STEP_MB,
+    days: Math.ceil((days * countryCount) / isoCodes.length),
+  };
+}
+
+function keepFirstByKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
+  const keys = items.map(getKey);
+  return items.filter((item, index) => keys.indexOf(getKey(item)) === index);
+}
+
+/**
+ * Returns the cheapest fitting offer for each destination and set of countries, cheapest first.
+ * An active plan is used in every country that it covers, so it needs the share of them all.
+ */
+function listFittingOffers(trip: Trip, offers: TripOffer[]): TripOffer[] {
+  const fittingOffers = offers
+    .filter(({ plan, isoCodes }) => meetsNeed(plan, getTripShare(trip, isoCodes.length)))
+    .sort((first, second) => comparePlansByPrice(first.plan, second.plan));
+  return keepFirstByKey(fittingOffers, ({ plan, isoCodes }) => `${plan.destinationId}:${isoCodes}`);
+}
+
+/** Solves the weighted set cover exactly. At the same total, fewer plans win. */
+function findCheapestCover(tripIsoCodes: string[], offers: TripOffer[]): TripOffer[] | undefined {
+  const coversByIsoCodes = new Map<string, TripOffer[] | undefined>();
+
+  function findCover(isoCodes: string[]): TripOffer[] | undefined {
+    const [firstIsoCode] = isoCodes;
+    if (firstIsoCode === undefined) {
+      return [];
+    }
+    const key = isoCodes.join();
+    if (!coversByIsoCodes.has(key)) {
+      const covers = offers
+        .filter((offer) => offer.isoCodes.includes(firstIsoCode))
+        .flatMap((offer) => {
+          const otherOffers = findCover(listMissingIsoCodes(isoCodes, offer.isoCodes));
+          return otherOffers ? [[offer, ...otherOffers]] : [];
+        })
+        .sort(
+          (first, second) =>
+            sumPriceCents(first) - sumPriceCents(second) || first.length - second.length,
+        );
+      coversByIsoCodes.set(key, covers[0]);
+    }
+    return coversByIsoCodes.get(key);
+  }
+
+  return findCover(tripIsoCodes);
+}
+
+/** Describes each region by its plan that covers the most countries, best coverage first. */
+function listRejectedRegions(trip: Trip, offers: TripOffer[], results: Offer[]): RejectedRegion[] {
+  const resultIds = results.map(({ destination }) => destination.id);
+  const rejectedOffers = offers
+    .filter(({ destination: { id, type } }) => type !== 'country' && !resultIds.includes(id))
+    .sort((first, second) => second.isoCodes.length - first.isoCodes.length);
+  return keepFirstByKey(rejectedOffers, ({ destination }) => destination.id).map((offer) => ({
+    destination: offer.destination,
+    missingIsoCodes: listMissingIsoCodes(trip.isoCodes, offer.isoCodes),
+  }));
+}
+
+export function compareTrip(trip: Trip, offers: Offer[]): TripComparison {
+  const tripOffers = offers
+    .map((offer) => ({
+      ...offer,
+      isoCodes: trip.isoCodes.filter((isoCode) => offer.plan.countryCodes.includes(isoCode)),
+    }))
+    .filter(({ isoCodes }) => isoCodes.length > 0);
+  const fittingOffers = listFittingOffers(trip, tripOffers);
+  const coversWholeTrip = ({ isoCodes }: TripOffer) => isoCodes.length === trip.isoCodes.length;
+  const singlePlans = fittingOffers.filter(coversWholeTrip);
+  const partialOffers = fittingOffers.filter((offer) => !coversWholeTrip(offer));
+  const separatePlans = findCheapestCover(trip.isoCodes, partialOffers) ?? [];
+  return {
+    singlePlans,
+    separatePlans,
+    rejectedRegions: listRejectedRegions(trip, tripOffers, [...singlePlans, ...separatePlans]),
+    uncoveredIsoCodes: listMissingIsoCodes(
       trip.isoCodes,
-      destinations.flatMap(({ isoCodes }) => isoCodes),
+      tripOffers.flatMap(({ isoCodes }) => isoCodes),
     ),
   };
+}
+
+/** The plans to buy for the lowest total. One plan wins a tie. Empty if no plans fit. */
+export function listCheapestOffers({ singlePlans, separatePlans }: TripComparison): TripOffer[] {
+  const [cheapestOffers = []] = [singlePlans.slice(0, 1), separatePlans]
+    .filter((offers) => offers.length > 0)
+    .sort((first, second) => sumPriceCents(first) - sumPriceCents(second));
+  return cheapestOffers;
 }

@@ -1,120 +1,119 @@
 import { useTranslation } from 'react-i18next';
 
 import { DestinationIcon } from '@/components/destination-icon';
-import { Flag } from '@/components/flag';
-import { QueryContent } from '@/components/query-content';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SectionLabel } from '@/components/ui/section-label';
-import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useIsOnline } from '@/hooks/use-is-online';
-import type { Destination, Plan } from '@/lib/api';
 
+import { sumPriceCents, type Offer } from '../offer';
+import { OFFER_ICON_SIZE, OfferRow } from '../offer-row';
+import { useCountryListFormatter } from '../use-country-list-formatter';
 import { PriceSummary } from './price-summary';
-import type { Offer, RejectedRegion, SeparatePlans, Trip } from './trip-comparison';
-import { useTripComparison } from './use-trip-comparison';
+import {
+  getTripShare,
+  listCheapestOffers,
+  type RejectedRegion,
+  type Trip,
+  type TripComparison,
+  type TripOffer,
+} from './trip-comparison';
 
-const ICON_SIZE = 38;
-
-interface ChoiceProps {
-  onChoose: (plan: Plan) => void;
-}
-
-interface TripResultsProps extends ChoiceProps {
+interface TripResultsProps {
   trip: Trip;
-  destinations: Destination[];
+  comparison: TripComparison;
+  onChoose: (offers: Offer[]) => void;
   onRemoveCountry: (isoCode: string) => void;
 }
 
-export function TripResults({ trip, destinations, onChoose, onRemoveCountry }: TripResultsProps) {
+export function TripResults({ trip, comparison, onChoose, onRemoveCountry }: TripResultsProps) {
   const { t } = useTranslation();
   const { getCountryName } = useFormatters();
-  const query = useTripComparison(trip, destinations);
-  return (
-    <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>
-      {({ singlePlans, separatePlans, rejectedRegions, uncoveredIsoCodes }) =>
-        uncoveredIsoCodes.length > 0 ? (
-          uncoveredIsoCodes.map((isoCode) => (
-            <Notice
-              key={isoCode}
-              tone="warning"
-              title={t('shop.trip.uncovered.title', { country: getCountryName(isoCode) })}
-              message={t('shop.search.notCovered.message')}
-              action={{
-                label: t('shop.trip.uncovered.remove'),
-                onPress: () => onRemoveCountry(isoCode),
-              }}
-            />
-          ))
-        ) : (
-          <>
-            <PriceSummary
-              singleCents={singlePlans[0]?.plan.priceCents}
-              separateCents={separatePlans.totalCents}
-            />
-            {singlePlans.length > 0 && (
-              <>
-                <SectionLabel>{t('shop.trip.singleSection')}</SectionLabel>
-                <ListGroup>
-                  {singlePlans.map((offer) => (
-                    <OfferRow key={offer.plan.id} offer={offer} onChoose={onChoose} />
-                  ))}
-                </ListGroup>
-              </>
-            )}
-            <SeparatePlanList separatePlans={separatePlans} onChoose={onChoose} />
-            <RejectedRegionList regions={rejectedRegions} />
-          </>
-        )
-      }
-    </QueryContent>
-  );
-}
+  const { singlePlans, separatePlans, rejectedRegions, uncoveredIsoCodes } = comparison;
+  const cheapestOffers = listCheapestOffers(comparison);
 
-function OfferRow({ offer: { destination, plan }, onChoose }: ChoiceProps & { offer: Offer }) {
-  const { formatData, formatDays, formatMoney, getDestinationName } = useFormatters();
-  const isOnline = useIsOnline();
-  const name = getDestinationName(destination);
-  const terms = `${formatData(plan.dataMB)} · ${formatDays(plan.validityDays)}`;
-  const price = formatMoney(plan.priceCents);
-  return (
-    <ListRow
-      title={name}
-      subtitle={terms}
-      accessibilityLabel={[name, terms, price].join(', ')}
-      leading={<DestinationIcon destination={destination} size={ICON_SIZE} />}
-      trailing={<Text variant="subheading">{price}</Text>}
-      disabled={!isOnline}
-      onPress={() => onChoose(plan)}
-    />
-  );
-}
+  if (uncoveredIsoCodes.length > 0) {
+    return uncoveredIsoCodes.map((isoCode) => (
+      <Notice
+        key={isoCode}
+        tone="warning"
+        title={t('shop.trip.uncovered.title', { country: getCountryName(isoCode) })}
+        message={t('shop.search.notCovered.message')}
+        action={{ label: t('shop.trip.uncovered.remove'), onPress: () => onRemoveCountry(isoCode) }}
+      />
+    ));
+  }
+  if (cheapestOffers.length === 0) {
+    return (
+      <Notice
+        tone="warning"
+        title={t('shop.trip.tooLarge.title')}
+        message={t('shop.trip.tooLarge.message')}
+      />
+    );
+  }
 
-function SeparatePlanList({
-  separatePlans: { share, countries },
-  onChoose,
-}: ChoiceProps & { separatePlans: SeparatePlans }) {
-  const { t } = useTranslation();
-  const { formatData, getCountryName } = useFormatters();
+  const sections = [
+    <SinglePlanList key="single" offers={singlePlans} onChoose={onChoose} />,
+    <SeparatePlanList key="separate" trip={trip} offers={separatePlans} onChoose={onChoose} />,
+  ];
   return (
     <>
-      <SectionLabel>{t('shop.trip.separateSection')}</SectionLabel>
+      <PriceSummary
+        singleCents={singlePlans[0]?.plan.priceCents}
+        separateCents={separatePlans.length > 0 ? sumPriceCents(separatePlans) : undefined}
+      />
+      {cheapestOffers.length > 1 ? sections.reverse() : sections}
+      <RejectedRegionList regions={rejectedRegions} />
+    </>
+  );
+}
+
+interface PlanListProps extends Pick<TripResultsProps, 'onChoose'> {
+  offers: TripOffer[];
+}
+
+function SinglePlanList({ offers, onChoose }: PlanListProps) {
+  const { t } = useTranslation();
+  if (offers.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionLabel>{t('shop.trip.singleSection')}</SectionLabel>
       <ListGroup>
-        {countries.map(({ isoCode, offer }) =>
-          offer ? (
-            <OfferRow key={isoCode} offer={offer} onChoose={onChoose} />
-          ) : (
-            <ListRow
-              key={isoCode}
-              title={getCountryName(isoCode)}
-              subtitle={t('shop.trip.noCountryPlan')}
-              leading={<Flag isoCode={isoCode} size={ICON_SIZE} />}
-            />
-          ),
-        )}
+        {offers.map((offer) => (
+          <OfferRow key={offer.plan.id} offer={offer} onPress={() => onChoose([offer])} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+function SeparatePlanList({ trip, offers, onChoose }: PlanListProps & { trip: Trip }) {
+  const { t } = useTranslation();
+  const { formatData } = useFormatters();
+  const formatCountries = useCountryListFormatter();
+  const share = getTripShare(trip, 1);
+  if (offers.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionLabel>{t('shop.trip.separate')}</SectionLabel>
+      <ListGroup>
+        {offers.map((offer) => (
+          <OfferRow
+            key={offer.plan.id}
+            offer={offer}
+            note={
+              offer.destination.type === 'country' ? undefined : formatCountries(offer.isoCodes)
+            }
+            onPress={() => onChoose(offers)}
+          />
+        ))}
       </ListGroup>
       <Text variant="caption" color="muted" className="px-1">
         {t('shop.trip.share', { count: share.days, data: formatData(share.dataMB) })}
@@ -125,26 +124,25 @@ function SeparatePlanList({
 
 function RejectedRegionList({ regions }: { regions: RejectedRegion[] }) {
   const { t } = useTranslation();
-  const { getCountryName, getDestinationName } = useFormatters();
+  const { getDestinationName } = useFormatters();
+  const formatCountries = useCountryListFormatter();
   if (regions.length === 0) {
     return null;
   }
-
-  function describeRejection({ missingIsoCodes }: RejectedRegion): string {
-    const countries = missingIsoCodes.map(getCountryName).join(t('shop.trip.listSeparator'));
-    return countries ? t('shop.trip.leavesOut', { countries }) : t('shop.trip.noFittingPlan');
-  }
-
   return (
     <>
       <SectionLabel>{t('shop.trip.rejectedSection')}</SectionLabel>
       <ListGroup>
-        {regions.map((region) => (
+        {regions.map(({ destination, missingIsoCodes }) => (
           <ListRow
-            key={region.destination.id}
-            title={getDestinationName(region.destination)}
-            subtitle={describeRejection(region)}
-            leading={<DestinationIcon destination={region.destination} size={ICON_SIZE} />}
+            key={destination.id}
+            title={getDestinationName(destination)}
+            subtitle={
+              missingIsoCodes.length > 0
+                ? t('shop.trip.leavesOut', { countries: formatCountries(missingIsoCodes) })
+                : t('shop.trip.noFittingPlan')
+            }
+            leading={<DestinationIcon destination={destination} size={OFFER_ICON_SIZE} />}
           />
         ))}
       </ListGroup>

@@ -1,57 +1,107 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryContent } from '@/components/query-content';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { ListSkeleton } from '@/components/ui/skeleton';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useStoredValue } from '@/hooks/use-stored-value';
-import type { Plan } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation';
 
+import { sumPriceCents, type Offer } from '../offer';
+import { OfferListSkeleton } from '../offer-list-skeleton';
 import { storedTripCountries, storedTripDataMB, storedTripDays } from '../stored-trip';
 import { toggleItem } from '../toggle-item';
 import { useDestinations } from '../use-destinations';
-import { MIN_TRIP_COUNTRY_COUNT } from './trip-comparison';
+import { useOffers } from '../use-offers';
+import {
+  compareTrip,
+  listCandidateIds,
+  listCheapestOffers,
+  MIN_TRIP_COUNTRY_COUNT,
+} from './trip-comparison';
 import { TripCountries } from './trip-countries';
 import { TripNeeds } from './trip-needs';
 import { TripResults } from './trip-results';
 
 export function TripScreen({ navigation, route }: ScreenProps<'Trip'>) {
   const { t } = useTranslation();
-  const catalog = useDestinations();
+  const { formatMoney } = useFormatters();
+  const isOnline = useIsOnline();
   const [isoCodes, setIsoCodes] = useStoredValue(storedTripCountries);
   const [dataMB, setDataMB] = useStoredValue(storedTripDataMB);
   const [days] = useStoredValue(storedTripDays);
+  const destinations = useDestinations().data?.items;
+  const candidateIds = useMemo(
+    () => listCandidateIds(destinations ?? [], isoCodes),
+    [destinations, isoCodes],
+  );
+  const offersQuery = useOffers(candidateIds);
 
-  function openReview({ id, destinationId }: Plan): void {
-    navigation.navigate('Review', { destinationId, planId: id, ...route.params });
+  const trip = { isoCodes, dataMB, days };
+  const hasEnoughCountries = isoCodes.length >= MIN_TRIP_COUNTRY_COUNT;
+  const comparison = offersQuery.currentData && compareTrip(trip, offersQuery.currentData);
+  const cheapestOffers = hasEnoughCountries && comparison ? listCheapestOffers(comparison) : [];
+
+  function continueWithOffers(offers: Offer[]): void {
+    const plans = offers.map(({ plan }) => plan);
+    const [firstPlan] = plans;
+    if (firstPlan && plans.length === 1) {
+      const { destinationId, id: planId } = firstPlan;
+      navigation.navigate('Review', { destinationId, planId, ...route.params });
+      return;
+    }
+    navigation.navigate('PlanChecklist', {
+      destinationIds: plans.map(({ destinationId }) => destinationId).join(),
+      planIds: plans.map(({ id }) => id).join(),
+      ...route.params,
+    });
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('shop.trip.title')} />}>
+    <Screen
+      header={<ScreenHeader title={t('shop.trip.title')} />}
+      footer={
+        cheapestOffers.length > 0 && (
+          <Button
+            label={t('shop.trip.choosePlans', {
+              count: cheapestOffers.length,
+              price: formatMoney(sumPriceCents(cheapestOffers)),
+            })}
+            disabled={!isOnline}
+            onPress={() => continueWithOffers(cheapestOffers)}
+          />
+        )
+      }
+    >
       <OfflineBanner />
       <TripCountries isoCodes={isoCodes} onChange={setIsoCodes} />
-      <TripNeeds dataMB={dataMB} onChangeDataMB={setDataMB} />
-      {isoCodes.length < MIN_TRIP_COUNTRY_COUNT ? (
+      {hasEnoughCountries && <TripNeeds dataMB={dataMB} onChangeDataMB={setDataMB} />}
+      {hasEnoughCountries ? (
+        <QueryContent
+          query={{ ...offersQuery, currentData: comparison }}
+          skeleton={<OfferListSkeleton />}
+        >
+          {(loadedComparison) => (
+            <TripResults
+              trip={trip}
+              comparison={loadedComparison}
+              onChoose={continueWithOffers}
+              onRemoveCountry={(isoCode) => setIsoCodes(toggleItem(isoCodes, isoCode))}
+            />
+          )}
+        </QueryContent>
+      ) : (
         <EmptyState
           icon="map"
           size={112}
           title={t('shop.trip.empty.title')}
           message={t('shop.trip.empty.message')}
         />
-      ) : (
-        <QueryContent query={catalog} skeleton={<ListSkeleton rowCount={3} />}>
-          {({ items }) => (
-            <TripResults
-              trip={{ isoCodes, dataMB, days }}
-              destinations={items}
-              onChoose={openReview}
-              onRemoveCountry={(isoCode) => setIsoCodes(toggleItem(isoCodes, isoCode))}
-            />
-          )}
-        </QueryContent>
       )}
     </Screen>
   );

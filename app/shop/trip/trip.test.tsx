@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPlans, GLOBAL } from '@/dev/fixtures/catalog';
+import { buildPlan, buildPlans, GLOBAL } from '@/dev/fixtures/catalog';
 import { enterText, press, renderApp } from '@/test/render-app';
 
 async function chooseCountries(...names: string[]) {
@@ -69,12 +69,39 @@ test('compares for the estimated data', async () => {
   expect(screen.getByRole('button', { name: /^Global, 3 GB/ })).toBeOnTheScreen();
 });
 
-test('opens Review for the chosen plan', async () => {
+test('opens Review for a single plan', async () => {
   const { api } = await renderTrip('Turkey', 'Greece');
 
-  await press(/^Greece, 3 GB/);
+  await press(/^Global, 10 GB/);
 
-  expect(api.getRequests('getQuote')[0]?.body).toMatchObject({ planId: 'gr-3gb-15d' });
+  expect(api.getRequests('getQuote')[0]?.body).toMatchObject({ planId: 'global-10gb-30d' });
+});
+
+test('opens the checklist for separate plans', async () => {
+  await renderTrip('Turkey', 'Greece');
+
+  await press('Choose 2 plans · €16.00');
+
+  expect(screen.getByText('0 of 2 bought')).toBeOnTheScreen();
+});
+
+test('names the countries that a regional plan is for', async () => {
+  await renderTrip('Austria', 'Belgium', 'Japan');
+
+  expect(
+    screen.getByRole('button', { name: 'Europe, 10 GB · 30 days, Austria, Belgium, €20.00' }),
+  ).toBeOnTheScreen();
+});
+
+test('says what to do when no plan is large enough', async () => {
+  await renderApp({
+    path: '/trip',
+    responses: { listPlans: { items: [buildPlan({ dataMB: 1000 }, GLOBAL)] } },
+  });
+
+  await chooseCountries('Austria', 'Brazil');
+
+  expect(screen.getByText(/Choose less data or fewer days/)).toBeOnTheScreen();
 });
 
 test('keeps the trip after a restart', async () => {

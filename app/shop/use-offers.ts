@@ -2,20 +2,21 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useEffect, useMemo } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { api, type Destination } from '@/lib/api';
+import { api } from '@/lib/api';
 
-import { compareTrip, listCandidateIds, type Trip } from './trip-comparison';
+import { listOffers } from './offer';
+import { useDestinations } from './use-destinations';
 
 const { listPlans } = api.endpoints;
 
-/** Loads the plans of every candidate destination, and combines the queries for `QueryContent`. */
-export function useTripComparison(trip: Trip, destinations: Destination[]) {
+/**
+ * Loads the plans of several destinations, as one query for `QueryContent`. It has no data until
+ * all have loaded. `destinationIds` must be memoised.
+ */
+export function useOffers(destinationIds: string[]) {
   const dispatch = useAppDispatch();
-  const destinationIds = useMemo(
-    () => listCandidateIds(destinations, trip.isoCodes),
-    [destinations, trip.isoCodes],
-  );
-  const selectQueries = useMemo(
+  const catalog = useDestinations();
+  const selectPlanQueries = useMemo(
     () =>
       createSelector(
         destinationIds.map((destinationId) => listPlans.select({ destinationId })),
@@ -23,7 +24,7 @@ export function useTripComparison(trip: Trip, destinations: Destination[]) {
       ),
     [destinationIds],
   );
-  const queries = useAppSelector(selectQueries);
+  const planQueries = useAppSelector(selectPlanQueries);
 
   useEffect(() => {
     const subscriptions = destinationIds.map((destinationId) =>
@@ -33,17 +34,17 @@ export function useTripComparison(trip: Trip, destinations: Destination[]) {
   }, [destinationIds, dispatch]);
 
   function refetch(): void {
+    void catalog.refetch();
     for (const destinationId of destinationIds) {
       void dispatch(listPlans.initiate({ destinationId }, { subscribe: false }));
     }
   }
 
-  // A comparison without some of the plans could name the wrong one as the cheapest.
-  const incompleteQueries = queries.filter(({ data }) => data === undefined);
-  const plans = queries.flatMap(({ data }) => data?.items ?? []);
+  const incompleteQueries = [catalog, ...planQueries].filter(({ data }) => data === undefined);
+  const plans = planQueries.flatMap(({ data }) => data?.items ?? []);
   return {
     currentData:
-      incompleteQueries.length === 0 ? compareTrip(trip, destinations, plans) : undefined,
+      incompleteQueries.length === 0 ? listOffers(catalog.data?.items ?? [], plans) : undefined,
     error: incompleteQueries.find(({ isError }) => isError)?.error,
     isFetching: incompleteQueries.some(({ isLoading }) => isLoading),
     refetch,
