@@ -22,7 +22,7 @@ test('a code typed on Review is applied', async () => {
   await applyCode('h4rw 8nzc');
 
   expect(api.getRequests('applyReferralCode')).toMatchObject([{ body: { code: 'H4RW8NZC' } }]);
-  expect(screen.getByText(/^Invitation applied/)).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Invitation applied' })).toBeOnTheScreen();
 });
 
 test('a refused code stays in the field, with the reason', async () => {

@@ -1,3 +1,4 @@
+import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -36,6 +37,17 @@ export function InviteCodeForm({ initialCode = '', submitLabel, onSubmit }: Invi
     }
   });
 
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setRefusal(undefined);
+    submit.clearError();
+  }
+
+  const paste = useAsyncAction(async () => {
+    const clipboardText = await getStringAsync();
+    changeText(parseReferralCode(clipboardText) ?? clipboardText);
+  });
+
   return (
     <>
       <Text color="muted">{t('referrals.code.explanation')}</Text>
@@ -47,11 +59,12 @@ export function InviteCodeForm({ initialCode = '', submitLabel, onSubmit }: Invi
         autoCorrect={false}
         returnKeyType="done"
         value={text}
-        onChangeText={(nextText) => {
-          setText(nextText);
-          setRefusal(undefined);
-          submit.clearError();
-        }}
+        onChangeText={changeText}
+        trailing={
+          text === '' && (
+            <Button variant="link" label={t('referrals.code.paste')} onPress={paste.run} />
+          )
+        }
         onSubmitEditing={() => submit.run()}
         error={refusal ? t(`referrals.refusals.${refusal}`) : submit.errorMessage}
       />

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { loadNextPage, NextPageFooter } from '@/components/next-page-footer';
-import { QueryContent } from '@/components/query-content';
 import { ListGroup, ListGroupSlice } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import { SectionLabel } from '@/components/ui/section-label';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useReferralOffer } from '@/hooks/use-referral-offer';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useCreditHistoryPagesInfiniteQuery } from '@/lib/api';
+import { getErrorMessage } from '@/lib/api/api-error';
 
 import { CreditHistoryRow } from './credit-history-row';
 import { ReferralSteps } from './referral-steps';
@@ -29,6 +30,17 @@ export function CreditHistoryList({ header, onRefresh }: CreditHistoryListProps)
   const refreshControl = useRefreshControl(() => Promise.all([onRefresh(), query.refetch()]));
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+
+  function renderPlaceholder() {
+    if (pages) {
+      return <EmptyHistory />;
+    }
+    if (query.isError && !query.isFetching) {
+      return <HistoryError error={query.error} onRetry={query.refetch} />;
+    }
+    return <CreditHistorySkeleton />;
+  }
+
   return (
     <FlashList
       data={items}
@@ -44,11 +56,7 @@ export function CreditHistoryList({ header, onRefresh }: CreditHistoryListProps)
           {items.length > 0 && <SectionLabel>{t('referrals.history.title')}</SectionLabel>}
         </View>
       }
-      ListEmptyComponent={
-        <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>
-          {() => <EmptyHistory />}
-        </QueryContent>
-      }
+      ListEmptyComponent={<View className="gap-3">{renderPlaceholder()}</View>}
       ListFooterComponent={<NextPageFooter query={query} />}
       onEndReached={() => loadNextPage(query)}
       // The default keeps the first row in position, which would scroll the header out of view.
@@ -59,11 +67,35 @@ export function CreditHistoryList({ header, onRefresh }: CreditHistoryListProps)
   );
 }
 
+export function CreditHistorySkeleton() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionLabel>{t('referrals.history.title')}</SectionLabel>
+      <ListSkeleton rowCount={3} />
+    </>
+  );
+}
+
+function HistoryError({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionLabel>{t('referrals.history.title')}</SectionLabel>
+      <Notice
+        tone="danger"
+        message={getErrorMessage(error, t)}
+        action={{ label: t('common.retry'), onPress: () => onRetry() }}
+      />
+    </>
+  );
+}
+
 function EmptyHistory() {
   const { t } = useTranslation();
   const offer = useReferralOffer();
   return (
-    <View className="gap-3">
+    <>
       {offer && (
         <>
           <SectionLabel>{t('referrals.steps.title')}</SectionLabel>
@@ -78,6 +110,6 @@ function EmptyHistory() {
           subtitle={t('referrals.history.empty')}
         />
       </ListGroup>
-    </View>
+    </>
   );
 }

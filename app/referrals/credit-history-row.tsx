@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
@@ -36,24 +37,28 @@ export function CreditHistoryRow({ item }: { item: CreditHistoryItem }) {
   const { formatDate, formatMoney, formatPlanTitle } = useFormatters();
   const { kind, amountCents, friendPhoneSuffix, destination, dataMB, orderId } = item;
   const { icon, tone, amountColor, amountFormat } = APPEARANCES[kind];
-  const title = t(`referrals.history.${kind}.title`, {
-    friend: friendPhoneSuffix
-      ? t('referrals.history.friend', { digits: friendPhoneSuffix })
-      : t('referrals.history.formerFriend'),
-    plan:
-      destination && dataMB
-        ? formatPlanTitle({ destination, dataMB })
-        : t('referrals.history.unknownPlan'),
-  });
+  const plan =
+    destination && dataMB
+      ? formatPlanTitle({ destination, dataMB })
+      : t('referrals.history.unknownPlan');
+
+  function formatTitle(friendKey: 'friend' | 'friendLabel'): string {
+    const friend = friendPhoneSuffix
+      ? t(`referrals.history.${friendKey}`, { digits: friendPhoneSuffix })
+      : t('referrals.history.formerFriend');
+    return t(`referrals.history.${kind}.title`, { friend, plan });
+  }
+
   const detail = t(`referrals.history.${kind}.detail`, { date: formatDate(item.createdAt) });
   const amount = t(`referrals.history.${amountFormat}`, {
     amount: formatMoney(Math.abs(amountCents)),
   });
-  return (
+  const label = [formatTitle('friendLabel'), detail, amount].join(', ');
+  const row = (
     <ListRow
       icon={icon}
       tone={tone}
-      title={title}
+      title={formatTitle('friend')}
       subtitle={detail}
       trailing={
         <Text weight="bold" color={amountColor}>
@@ -62,7 +67,15 @@ export function CreditHistoryRow({ item }: { item: CreditHistoryItem }) {
       }
       onPress={orderId ? () => navigation.navigate('OrderDetail', { orderId }) : undefined}
       hasChevron={false}
-      accessibilityLabel={[title, detail, amount].join(', ')}
+      accessibilityLabel={label}
     />
+  );
+  // A row without `onPress` is otherwise three screen reader stops, one with four spoken dots.
+  return orderId ? (
+    row
+  ) : (
+    <View accessible role="group" aria-label={label}>
+      {row}
+    </View>
   );
 }

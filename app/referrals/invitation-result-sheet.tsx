@@ -1,37 +1,35 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InviteCodeForm, type ReferralRefusal } from '@/components/invite-code-form';
+import { InviteCodeApplication } from '@/components/invite-code-application';
+import type { ReferralRefusal } from '@/components/invite-code-form';
 import { Button } from '@/components/ui/button';
 import { Emblem } from '@/components/ui/emblem';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useReferralCodeSubmission } from '@/hooks/use-referral-code-submission';
 import { useReferralOffer } from '@/hooks/use-referral-offer';
-import { useAppDispatch } from '@/hooks/use-store';
 import { useStoredValue } from '@/hooks/use-stored-value';
 import { api } from '@/lib/api';
-import { invitationOutcome, showReferralResult } from '@/lib/store/invitation';
+import { invitationResult } from '@/lib/store/invitation';
 
 /** Shows the server's answer to an invitation, on any screen, until the user dismisses it. */
 export function InvitationResultSheet() {
   const { t } = useTranslation();
-  const [outcome, setOutcome] = useStoredValue(invitationOutcome);
-  if (!outcome) {
+  const [result, setResult] = useStoredValue(invitationResult);
+  if (!result) {
     return null;
   }
-  const { result, isDismissed } = outcome;
-  const dismissOutcome = () => setOutcome({ result, isDismissed: true });
+  const dismissResult = () => setResult(null);
   return (
     <Sheet
-      isOpen={!isDismissed}
-      onClose={dismissOutcome}
+      isOpen
+      onClose={dismissResult}
       title={t(result === 'applied' ? 'referrals.result.applied' : 'referrals.result.refused')}
     >
       {result === 'applied' ? (
-        <AppliedInvitation onClose={dismissOutcome} />
+        <AppliedInvitation onClose={dismissResult} />
       ) : (
-        <RefusedInvitation refusal={result} onClose={dismissOutcome} />
+        <RefusedInvitation refusal={result} onClose={dismissResult} />
       )}
     </Sheet>
   );
@@ -44,7 +42,7 @@ function AppliedInvitation({ onClose }: { onClose: () => void }) {
     <>
       <Emblem icon="gift" tone="accent" size={120} />
       <Text color="muted" className="pb-1 text-center">
-        {offer ? t('referrals.result.offer', offer) : t('referrals.code.applied')}
+        {offer ? t('referrals.result.offer', offer) : t('referrals.result.reward')}
       </Text>
       <Button label={t('referrals.result.continue')} onPress={onClose} />
     </>
@@ -58,21 +56,13 @@ interface RefusedInvitationProps {
 
 function RefusedInvitation({ refusal, onClose }: RefusedInvitationProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { data: user } = api.endpoints.getMe.useQueryState();
-  const submitCode = useReferralCodeSubmission();
   const [isEditing, setIsEditing] = useState(false);
-
-  async function applyCode(code: string) {
-    const result = await submitCode(code);
-    if (result !== 'applied') {
-      return result;
-    }
-    dispatch(showReferralResult(result));
-  }
+  // The other refusals concern the account or the friend, which retyping does not change.
+  const canRetype = refusal === 'unknown' && user?.canApplyReferralCode;
 
   if (isEditing) {
-    return <InviteCodeForm submitLabel={t('referrals.code.apply')} onSubmit={applyCode} />;
+    return <InviteCodeApplication />;
   }
   return (
     <>
@@ -80,14 +70,14 @@ function RefusedInvitation({ refusal, onClose }: RefusedInvitationProps) {
       <Text color="muted" className="pb-1 text-center">
         {t(`referrals.refusals.${refusal}`)}
       </Text>
-      <Button label={t('referrals.result.continue')} onPress={onClose} />
-      {user?.canApplyReferralCode && (
-        <Button
-          variant="secondary"
-          label={t('referrals.result.enterAnother')}
-          onPress={() => setIsEditing(true)}
-        />
+      {canRetype && (
+        <Button label={t('referrals.result.enterAnother')} onPress={() => setIsEditing(true)} />
       )}
+      <Button
+        variant={canRetype ? 'secondary' : 'primary'}
+        label={t('referrals.result.continue')}
+        onPress={onClose}
+      />
     </>
   );
 }

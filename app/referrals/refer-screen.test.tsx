@@ -129,6 +129,29 @@ test('spent credit opens its order', async () => {
   expect(api.getRequests('getOrder')[0]?.params).toEqual({ order_id: ORDER_ID });
 });
 
+test('a screen reader hears a history entry as one phrase', async () => {
+  await renderHistory(buildFriendEntry());
+
+  const label = 'Friend with the number ending in 0923 ordered, 30 Mar, +€3.00';
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
+});
+
+test('spendable credit leads to the shop', async () => {
+  await renderRefer({ getReferralSummary: buildReferralSummary({ spendableCents: 600 }) });
+
+  await press(/^Spend your €6.00/);
+
+  expect(screen.getByRole('tab', { name: 'Shop', selected: true })).toBeOnTheScreen();
+});
+
+test("a user who has not ordered can enter a friend's code", async () => {
+  await renderRefer();
+
+  await press('I have an invite code');
+
+  expect(screen.getByLabelText('Invite code or link')).toBeOnTheScreen();
+});
+
 test('explains a balance that is owed after a reversal', async () => {
   await renderRefer({ getReferralSummary: buildReferralSummary({ owedCents: 300 }) });
 

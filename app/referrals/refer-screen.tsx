@@ -1,20 +1,18 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { QueryError } from '@/components/query-error';
 import { Hero } from '@/components/ui/hero';
-import { IconButton } from '@/components/ui/icon-button';
 import { NavyGradient } from '@/components/ui/navy-gradient';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useReferralOffer } from '@/hooks/use-referral-offer';
 import { useGetReferralSummaryQuery } from '@/lib/api';
 
 import { CreditBalance, CreditBalanceSkeleton } from './credit-balance';
-import { CreditHistoryList } from './credit-history-list';
-import { ReferralOverview, ReferralOverviewSkeleton } from './referral-overview';
-import { ReferralSteps } from './referral-steps';
+import { CreditHistoryList, CreditHistorySkeleton } from './credit-history-list';
+import { ReferralLinkCardSkeleton } from './referral-link-card';
+import { ReferralOverview } from './referral-overview';
+import { ReferralStepsButton } from './referral-steps-button';
 
 // On a shorter screen, or with larger text, a fixed balance would leave no room for the list.
 const MIN_SCALED_HEIGHT_FOR_FIXED_BALANCE = 660;
@@ -26,35 +24,47 @@ export function ReferScreen() {
   const query = useGetReferralSummaryQuery();
   const summary = query.currentData;
   const isBalanceFixed = height / fontScale >= MIN_SCALED_HEIGHT_FOR_FIXED_BALANCE;
-  const offerText = offer && t('referrals.offer', offer);
+
+  const offerAndBalance = (
+    <View className="gap-3">
+      {offer && (
+        <Text variant={isBalanceFixed ? 'body' : 'caption'} color="mist">
+          {t('referrals.offer', offer)}
+        </Text>
+      )}
+      {summary ? (
+        <CreditBalance summary={summary} />
+      ) : (
+        query.isFetching && <CreditBalanceSkeleton />
+      )}
+    </View>
+  );
+  const scrollingBalance = !isBalanceFixed && (
+    <View className="overflow-hidden rounded-2xl p-3">
+      <NavyGradient />
+      {offerAndBalance}
+    </View>
+  );
+
   return (
     <View className="flex-1 bg-background">
       <Hero>
         <View className="gap-0.5">
-          <ReferTitle />
-          {isBalanceFixed && offerText && <Text color="mist">{offerText}</Text>}
+          <View className="min-h-11 flex-row items-center gap-3">
+            <Text role="heading" variant="title" color="white" className="flex-1">
+              {t('referrals.title')}
+            </Text>
+            {offer && <ReferralStepsButton offer={offer} />}
+          </View>
+          {isBalanceFixed && offerAndBalance}
         </View>
-        {isBalanceFixed && summary && <CreditBalance summary={summary} />}
-        {isBalanceFixed && !summary && query.isFetching && <CreditBalanceSkeleton />}
       </Hero>
       {summary ? (
         <CreditHistoryList
           onRefresh={query.refetch}
           header={
             <>
-              {!isBalanceFixed && (
-                <>
-                  <View className="overflow-hidden rounded-2xl">
-                    <NavyGradient />
-                    <CreditBalance summary={summary} />
-                  </View>
-                  {offerText && (
-                    <Text variant="caption" color="muted" className="px-1">
-                      {offerText}
-                    </Text>
-                  )}
-                </>
-              )}
+              {scrollingBalance}
               <ReferralOverview summary={summary} fetchedAt={query.fulfilledTimeStamp} />
             </>
           }
@@ -64,39 +74,13 @@ export function ReferScreen() {
           {query.isError && !query.isFetching ? (
             <QueryError error={query.error} onRetry={query.refetch} />
           ) : (
-            <ReferralOverviewSkeleton />
+            <>
+              {scrollingBalance}
+              <ReferralLinkCardSkeleton />
+              <CreditHistorySkeleton />
+            </>
           )}
         </ScrollView>
-      )}
-    </View>
-  );
-}
-
-function ReferTitle() {
-  const { t } = useTranslation();
-  const offer = useReferralOffer();
-  const [areStepsOpen, setAreStepsOpen] = useState(false);
-  return (
-    <View className="min-h-11 flex-row items-center gap-3">
-      <Text role="heading" variant="title" color="white" className="flex-1">
-        {t('referrals.title')}
-      </Text>
-      {offer && (
-        <>
-          <IconButton
-            icon="help"
-            variant="translucent"
-            label={t('referrals.steps.title')}
-            onPress={() => setAreStepsOpen(true)}
-          />
-          <Sheet
-            isOpen={areStepsOpen}
-            onClose={() => setAreStepsOpen(false)}
-            title={t('referrals.steps.title')}
-          >
-            <ReferralSteps offer={offer} />
-          </Sheet>
-        </>
       )}
     </View>
   );

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useCopy } from '@/hooks/use-copy';
@@ -44,6 +45,20 @@ export function ReferralLinkCard({ summary }: { summary: ReferralSummary }) {
   );
 }
 
+export function ReferralLinkCardSkeleton() {
+  return (
+    <Skeleton>
+      <Card className="gap-3">
+        <SkeletonBlock className="h-[52px] rounded-control" />
+        <View className="flex-row gap-2">
+          <SkeletonBlock className="h-[54px] flex-1 rounded-control" />
+          <SkeletonBlock className="h-[54px] w-[54px] rounded-control" />
+        </View>
+      </Card>
+    </Skeleton>
+  );
+}
+
 function CopyableLink({ link, code }: { link: string; code: string }) {
   const { t } = useTranslation();
   const { copyText, isCopied } = useCopy(link);
@@ -53,7 +68,7 @@ function CopyableLink({ link, code }: { link: string; code: string }) {
       label={t('referrals.share.copy')}
       onPress={copyText}
       className={mergeClassNames(
-        'min-h-[52px] flex-row items-center gap-3 rounded-control border border-dashed px-3.5',
+        'min-h-[52px] flex-row items-center gap-3 rounded-control border border-dashed px-3.5 py-1',
         isCopied ? 'border-success bg-successSoft' : 'border-outline bg-background',
       )}
     >
@@ -62,13 +77,11 @@ function CopyableLink({ link, code }: { link: string; code: string }) {
           {t('referrals.share.copied')}
         </Text>
       ) : (
-        <View className="flex-1 flex-row items-baseline" style={{ direction: 'ltr' }}>
-          <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
+        <View className="flex-1 flex-row flex-wrap items-baseline" style={{ direction: 'ltr' }}>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
             {linkPrefix}
           </Text>
-          <Text weight="extrabold" className="shrink-0">
-            {code}
-          </Text>
+          <Text weight="extrabold">{code}</Text>
         </View>
       )}
       <Icon

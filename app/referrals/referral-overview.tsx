@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/card';
+import { InviteCodeEntry } from '@/components/invite-code-entry';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
-import { ListSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useOpenShop } from '@/hooks/use-open-shop';
 import type { ReferralSummary } from '@/lib/api';
 
 import { ReferralLinkCard } from './referral-link-card';
@@ -15,12 +17,13 @@ interface ReferralOverviewProps {
   fetchedAt: number | undefined;
 }
 
-/** The link, under whatever the balance needs explained. */
+/** Everything between the balance and the history. */
 export function ReferralOverview({ summary, fetchedAt }: ReferralOverviewProps) {
   const { t } = useTranslation();
   const { formatDateTime, formatMoney } = useFormatters();
   const isOnline = useIsOnline();
-  const amount = formatMoney(summary.owedCents);
+  const openShop = useOpenShop();
+  const owedAmount = formatMoney(summary.owedCents);
   return (
     <>
       {!isOnline && fetchedAt !== undefined && (
@@ -33,25 +36,23 @@ export function ReferralOverview({ summary, fetchedAt }: ReferralOverviewProps) 
         <Notice
           tone="warning"
           icon="information-circle"
-          title={t('referrals.balance.owedTitle', { amount })}
-          message={t('referrals.balance.owed', { amount })}
+          title={t('referrals.balance.owedTitle', { amount: owedAmount })}
+          message={t('referrals.balance.owed', { amount: owedAmount })}
         />
       )}
       <ReferralLinkCard summary={summary} />
-    </>
-  );
-}
-
-export function ReferralOverviewSkeleton() {
-  return (
-    <>
-      <Skeleton>
-        <Card className="gap-3">
-          <SkeletonBlock className="h-[52px] rounded-control" />
-          <SkeletonBlock className="h-[54px] rounded-control" />
-        </Card>
-      </Skeleton>
-      <ListSkeleton rowCount={3} />
+      {summary.spendableCents > 0 && (
+        <ListGroup>
+          <ListRow
+            icon="wallet"
+            tone="accent"
+            title={t('referrals.spend.title', { amount: formatMoney(summary.spendableCents) })}
+            subtitle={t('referrals.spend.message')}
+            onPress={openShop}
+          />
+        </ListGroup>
+      )}
+      <InviteCodeEntry />
     </>
   );
 }

@@ -27,7 +27,7 @@ export function usePendingCodeSubmission(): void {
     }
   });
 
-  // A code that arrived during the sign-in request is not restricted to this account yet.
+  // A code that arrived during the sign-in request is still stored for the device.
   useEffect(() => {
     if (userId && pendingCode) {
       savePendingReferralCode(store, pendingCode);

@@ -25,6 +25,7 @@ function buildHistory(...entries: CreditHistoryItem[]) {
 }
 
 const content: Responses = {
+  getMe: buildReturningUser(),
   getReferralSummary: buildReferralSummary({
     spendableCents: 600,
     joinedCount: 4,
@@ -79,6 +80,7 @@ captureScreen('referrals/offline', {
 captureScreen('referrals/owed', {
   path,
   responses: {
+    getMe: buildReturningUser(),
     getReferralSummary: buildReferralSummary({
       owedCents: 300,
       joinedCount: 128,
@@ -106,6 +108,11 @@ captureScreen('referrals/steps', {
 });
 
 captureScreen('referrals/sign-in-with-code', { path: linkPath, isSignedIn: false });
+
+captureScreen('referrals/code-form', {
+  path,
+  act: ({ page, t }) => pressButton(page, t('referrals.code.open')),
+});
 
 captureScreen('referrals/malformed-code', {
   path: '/sign-in',
