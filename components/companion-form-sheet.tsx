@@ -47,6 +47,7 @@ export function CompanionFormSheet({
         label={t('companions.form.name')}
         placeholder={t('companions.form.namePlaceholder')}
         autoCapitalize="words"
+        autoComplete="off"
         autoCorrect={false}
         value={values.name}
         onChangeText={(name) => changeValues({ name })}
@@ -54,6 +55,8 @@ export function CompanionFormSheet({
       />
       <PhoneField
         label={t('companions.form.phone')}
+        // Autofill would offer the buyer's own number.
+        autoComplete="off"
         editable={companion?.canEditPhone ?? true}
         value={values.phone}
         onChange={(phone) => changeValues({ phone })}

@@ -8,7 +8,7 @@ import {
   type CompanionResponse,
 } from '@/lib/api';
 import { getErrorBody } from '@/lib/api/api-error';
-import { playSuccessHaptic } from '@/lib/haptics';
+import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 import { createEmptyPhoneInput, parsePhoneInput, toInternationalNumber } from '@/lib/phone-number';
 
 import { useAsyncAction } from './use-async-action';
@@ -38,12 +38,15 @@ export function useCompanionForm(
     phone: companion ? parsePhoneInput(companion.phone, emptyPhone.country) : emptyPhone,
   };
   const [edits, setEdits] = useState<Partial<typeof initialValues>>({});
-  const [emptyField, setEmptyField] = useState<Field>();
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const values = { ...initialValues, ...edits };
+  const isNameMissing = values.name.trim() === '';
+  const isPhoneMissing = values.phone.number === '';
 
   const save = useAsyncAction(async () => {
-    if (values.name.trim() === '' || values.phone.number === '') {
-      setEmptyField(values.name.trim() === '' ? 'name' : 'phone');
+    setHasSubmitted(true);
+    if (isNameMissing || isPhoneMissing) {
+      playErrorHaptic();
       return;
     }
     const companionRequest = { name: values.name, phone: toInternationalNumber(values.phone) };
@@ -53,19 +56,20 @@ export function useCompanionForm(
     const savedCompanion = await request.unwrap();
     playSuccessHaptic();
     setEdits({});
+    setHasSubmitted(false);
     onSaved(savedCompanion);
   });
 
   function changeValues(changes: typeof edits): void {
     setEdits({ ...edits, ...changes });
-    setEmptyField(undefined);
     save.clearError();
   }
 
-  const errorField =
-    emptyField ?? FIELDS_BY_ERROR_CODE[getErrorBody(save.error)?.code ?? ''] ?? 'form';
+  const errorField = FIELDS_BY_ERROR_CODE[getErrorBody(save.error)?.code ?? ''] ?? 'form';
   const errors: Partial<Record<Field | 'form', string>> = {
-    [errorField]: emptyField ? t(`companions.form.${emptyField}Missing`) : save.errorMessage,
+    name: hasSubmitted && isNameMissing ? t('companions.form.nameMissing') : undefined,
+    phone: hasSubmitted && isPhoneMissing ? t('companions.form.phoneMissing') : undefined,
+    [errorField]: save.errorMessage,
   };
   return { values, errors, changeValues, save };
 }

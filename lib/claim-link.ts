@@ -10,10 +10,10 @@ export const pendingClaimToken = defineStoredValue({
   defaultValue: null,
 });
 
-/** The token of the last link that was claimed on this phone. */
+/** The token of the last link that the user claimed. */
 export const claimedToken = defineStoredValue({
   key: 'claimedToken',
-  scope: 'device',
+  scope: 'user',
   schema: v.nullable(v.string()),
   defaultValue: null,
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClaimStatusBadge, type CompanionPlanStatus } from '@/components/claim-status-badge';
 import { DestinationIcon } from '@/components/destination-icon';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -21,7 +22,13 @@ export function AssignedPlanList({ companion }: { companion: CompanionResponse }
   const navigation = useNavigation();
   const { formatDate, formatDays, formatPlanTitle } = useFormatters();
   if (companion.plans.length === 0) {
-    return null;
+    return (
+      <EmptyState
+        size={96}
+        title={t('companions.detail.noPlanTitle')}
+        message={t('companions.detail.noPlanMessage')}
+      />
+    );
   }
   return (
     <>

@@ -14,45 +14,45 @@ import { useReissueClaimLinkMutation, type CompanionResponse } from '@/lib/api';
 
 interface ClaimLinkCardProps {
   companion: CompanionResponse;
-  /** True right after the purchase, when the link has not been shared yet. */
-  isFirstShare?: boolean;
+  /** Also offers to replace a link that has not expired. */
+  canReplaceLink?: boolean;
 }
 
-/** Where a companion's claim stands, with the ways to hand the eSIM over. */
-export function ClaimLinkCard({ companion, isFirstShare = false }: ClaimLinkCardProps) {
+/** The ways to hand an unclaimed eSIM over. Renders nothing when there is none. */
+export function ClaimLinkCard({ companion, canReplaceLink = false }: ClaimLinkCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { shareSheet } = useDevice();
   const { formatDate } = useFormatters();
   const isOnline = useIsOnline();
   const [reissueClaimLink] = useReissueClaimLinkMutation();
-  const { id, name, claimStatus, claimUrl, claimExpiresAt, claimedAt, esimId } = companion;
+  const { id, name, claimStatus, claimUrl, claimExpiresAt, esimId } = companion;
 
-  const share = useAsyncAction(() =>
-    shareSheet.shareText(t('companions.link.shareMessage', { link: claimUrl })),
-  );
+  function shareLink(link: string | null): Promise<void> {
+    return shareSheet.shareText(t('companions.link.shareMessage', { link }));
+  }
+
+  const share = useAsyncAction(() => shareLink(claimUrl));
   const reissue = useAsyncAction(async () => {
-    await reissueClaimLink({ companionId: id }).unwrap();
+    const updatedCompanion = await reissueClaimLink({ companionId: id }).unwrap();
     showSuccessToast(t('companions.link.reissued'));
+    await shareLink(updatedCompanion.claimUrl);
   });
 
-  if (claimStatus === 'claimed' && claimedAt) {
-    return (
-      <Card className="py-1">
-        <ListRow
-          icon="checkmark-circle"
-          tone="success"
-          title={t('companions.link.claimedTitle', { date: formatDate(claimedAt) })}
-          subtitle={t('companions.link.claimedMessage', { name })}
-        />
-      </Card>
-    );
-  }
   if ((claimStatus !== 'waiting' && claimStatus !== 'expired') || !claimExpiresAt) {
     return null;
   }
   const isExpired = claimStatus === 'expired';
   const errorMessage = share.errorMessage ?? reissue.errorMessage;
+  const reissueButton = (
+    <Button
+      variant={isExpired ? 'primary' : 'link'}
+      label={t('companions.link.reissue')}
+      onPress={reissue.run}
+      isLoading={reissue.isRunning}
+      disabled={!isOnline}
+    />
+  );
   return (
     <Card className="gap-2 pt-1">
       <ListRow
@@ -65,13 +65,15 @@ export function ClaimLinkCard({ companion, isFirstShare = false }: ClaimLinkCard
         })}
       />
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      {!isExpired && !claimUrl && !isOnline && (
+      {!claimUrl && !isOnline && (
         <Notice icon="cloud-offline" message={t('companions.link.offline')} />
       )}
-      {!isExpired && (
+      {isExpired ? (
+        reissueButton
+      ) : (
         <Button
           icon="share-outline"
-          label={t(isFirstShare ? 'companions.link.share' : 'companions.link.shareAgain')}
+          label={t('companions.link.share')}
           onPress={share.run}
           disabled={!claimUrl || reissue.isRunning}
         />
@@ -84,15 +86,7 @@ export function ClaimLinkCard({ companion, isFirstShare = false }: ClaimLinkCard
           onPress={() => navigation.navigate('InstallGuide', { esimId })}
         />
       )}
-      {!isFirstShare && (
-        <Button
-          variant={isExpired ? 'primary' : 'link'}
-          label={t('companions.link.reissue')}
-          onPress={reissue.run}
-          isLoading={reissue.isRunning}
-          disabled={!isOnline}
-        />
-      )}
+      {canReplaceLink && !isExpired && reissueButton}
     </Card>
   );
 }

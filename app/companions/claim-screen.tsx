@@ -1,97 +1,69 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { MyEsimsButton } from '@/components/my-esims-button';
 import { QueryError } from '@/components/query-error';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import type { IconName } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { showSuccessToast } from '@/components/ui/toast';
 import { useEsims } from '@/hooks/use-esims';
 import { useTheme } from '@/hooks/use-theme';
-import type { ScreenProps } from '@/lib/navigation';
 
-import { SwitchNumberAction } from './switch-number-action';
-import { useClaim, type RefusalCode } from './use-claim';
+import { ClaimRefusal } from './claim-refusal';
+import { useClaim, type ClaimTarget } from './use-claim';
 
-const REFUSAL_ICONS: Record<RefusalCode, IconName> = {
-  claim_already_claimed: 'people',
-  claim_expired: 'time',
-  claim_not_found: 'unlink',
-  claim_refunded: 'arrow-undo',
-  claim_wrong_number: 'call',
-};
-
-export function ClaimScreen({ route, navigation }: ScreenProps<'Claim'>) {
+export function ClaimScreen({ route: { params: target } }: { route: { params: ClaimTarget } }) {
   const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={t('companions.claim.header')} />}>
+      {/* A second link changes the parameters of this screen, and needs a state of its own. */}
+      <Claim key={'token' in target ? target.token : target.claimId} target={target} />
+    </Screen>
+  );
+}
+
+function Claim({ target }: { target: ClaimTarget }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { colors } = useTheme();
-  const { claim, result, refusalCode } = useClaim(route.params);
+  const { claim, result, refusalCode } = useClaim(target);
   const isListed = useEsims().data?.items.some(({ id }) => id === result?.esimId);
   const readyEsimId = result && (result.isEsimReady || isListed) ? result.esimId : undefined;
 
   useEffect(() => {
     if (readyEsimId) {
-      navigation.replace('InstallGuide', { esimId: readyEsimId });
+      showSuccessToast(t('companions.claim.claimed'));
+      navigation.dispatch(StackActions.replace('InstallGuide', { esimId: readyEsimId }));
     }
-  }, [navigation, readyEsimId]);
+  }, [navigation, readyEsimId, t]);
 
-  const exitButton = (
-    <Button
-      label={t('companions.claim.goToEsims')}
-      onPress={() => navigation.popTo('Tabs', { screen: 'MyEsims' })}
-    />
-  );
-
-  function renderState() {
-    if (refusalCode) {
-      const { params } = route;
-      return (
-        <EmptyState
-          icon={REFUSAL_ICONS[refusalCode]}
-          tone="warning"
-          title={t(`companions.claim.titles.${refusalCode}`)}
-          message={claim.errorMessage ?? ''}
-        >
-          {refusalCode === 'claim_wrong_number' && 'token' in params ? (
-            <SwitchNumberAction token={params.token} />
-          ) : (
-            exitButton
-          )}
-          <Button
-            variant="link"
-            label={t('companions.claim.contactSupport')}
-            onPress={() => navigation.navigate('ContactSupport')}
-          />
-        </EmptyState>
-      );
-    }
-    if (claim.error !== undefined) {
-      return <QueryError error={claim.error} onRetry={claim.run} />;
-    }
-    if (result && !result.isEsimReady) {
-      return (
-        <EmptyState
-          tone="success"
-          title={t('companions.claim.preparingTitle')}
-          message={t('companions.claim.preparingMessage')}
-        >
-          {exitButton}
-        </EmptyState>
-      );
-    }
+  if (refusalCode) {
+    return <ClaimRefusal code={refusalCode} message={claim.errorMessage ?? ''} target={target} />;
+  }
+  if (claim.error !== undefined) {
+    return <QueryError error={claim.error} onRetry={claim.run} />;
+  }
+  if (result && !result.isEsimReady) {
     return (
       <EmptyState
-        icon="gift"
-        title={t('companions.claim.claimingTitle')}
-        message={t('companions.claim.claimingMessage')}
+        tone="success"
+        title={t('companions.claim.preparingTitle')}
+        message={t('companions.claim.preparingMessage')}
       >
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+        <MyEsimsButton />
       </EmptyState>
     );
   }
-
   return (
-    <Screen header={<ScreenHeader title={t('companions.claim.header')} />}>{renderState()}</Screen>
+    <EmptyState
+      icon="gift"
+      title={t('companions.claim.claimingTitle')}
+      message={t('companions.claim.claimingMessage')}
+    >
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+    </EmptyState>
   );
 }

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import type { FakeServices } from '@/dev/device/fake-services';
 import { JAPAN } from '@/dev/fixtures/catalog';
 import { buildEsim } from '@/dev/fixtures/esims';
 import { createId, ESIM_ID } from '@/dev/fixtures/ids';
@@ -20,6 +21,11 @@ async function signIn() {
   await enterText('Your mobile number', '+447400123456');
   await press('Send code');
   await enterText('6-digit code', '012345');
+  await flushUpdates();
+}
+
+async function openLink(device: FakeServices, url: string) {
+  act(() => device.links.receiveUrl(url));
   await flushUpdates();
 }
 
@@ -56,9 +62,30 @@ test('the link survives a restart before sign-in', async () => {
 test('a link that arrives while the app runs is claimed', async () => {
   const { device } = await renderApp({ responses: RESPONSES });
 
-  act(() => device.links.receiveUrl('landfall://claim/a1_B2-c3'));
+  await openLink(device, 'landfall://claim/a1_B2-c3');
 
   await expectInstallGuide();
+});
+
+test('a second link that arrives during the first request is claimed too', async () => {
+  const { api, device } = await renderApp({ responses: RESPONSES });
+  const releaseResponses = api.delay('claimEsim');
+  await openLink(device, LINK);
+  await openLink(device, 'landfall://claim/second');
+
+  releaseResponses();
+  await flushUpdates();
+
+  expect(api.getRequests('claimEsim').map(({ body }) => body)).toEqual([
+    { token: 'a1_B2-c3' },
+    { token: 'second' },
+  ]);
+});
+
+test('an address without a token or a claim id opens the tabs', async () => {
+  await renderApp({ path: '/claims' });
+
+  expect(screen.getByRole('tab', { name: 'Shop', selected: true })).toBeOnTheScreen();
 });
 
 test('a link opened offline is claimed after a restart', async () => {
@@ -84,6 +111,14 @@ test.each([
   await renderRefusedClaim(code);
 
   expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test('an expired link offers a message that asks the buyer for a new one', async () => {
+  const { device } = await renderRefusedClaim('claim_expired');
+
+  await press('Ask for a new link');
+
+  expect(device.shareSheet.sharedTexts).toEqual([expect.stringContaining('send me a new one')]);
 });
 
 test('a refused link does not come back after a restart', async () => {

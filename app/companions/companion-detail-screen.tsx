@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { CompanionAvatar } from '@/components/companion-avatar';
-import { CompanionFormSheet } from '@/components/companion-form-sheet';
+import { OfflineBanner } from '@/components/offline-banner';
 import { QueryContent } from '@/components/query-content';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -12,15 +9,16 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { ListSkeleton } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
+import { ListSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useListCompanionsQuery, type CompanionResponse } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation';
-import { formatPhoneNumber } from '@/lib/phone-number';
 
 import { AssignedPlanList } from './assigned-plan-list';
 import { ClaimLinkCard } from './claim-link-card';
-import { DeleteCompanionSheet } from './delete-companion-sheet';
+import { CompanionProfileCard } from './companion-profile-card';
+import { DeleteCompanionRow } from './delete-companion-row';
 
 export function CompanionDetailScreen({ route, navigation }: ScreenProps<'CompanionDetail'>) {
   const { t } = useTranslation();
@@ -29,9 +27,10 @@ export function CompanionDetailScreen({ route, navigation }: ScreenProps<'Compan
   return (
     <Screen
       header={<ScreenHeader title={t('companions.detail.title')} />}
+      footer={companion && <BuyPlanButton companion={companion} />}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryContent query={query} skeleton={<CompanionDetailSkeleton />}>
         {() =>
           companion ? (
             <CompanionDetail companion={companion} />
@@ -52,57 +51,55 @@ export function CompanionDetailScreen({ route, navigation }: ScreenProps<'Compan
 
 function CompanionDetail({ companion }: { companion: CompanionResponse }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [isEditing, setIsEditing] = useState(false);
-  const [isDeleting, setIsDeleting] = useState(false);
-  const { id, name, phone } = companion;
+  const { formatDate } = useFormatters();
+  const { name, claimStatus, claimedAt } = companion;
   return (
     <>
-      <View className="items-center gap-1 py-2">
-        <CompanionAvatar name={name} size={72} />
-        <Text role="heading" variant="heading" className="mt-2 text-center">
-          {name}
-        </Text>
-        <Text color="muted">{formatPhoneNumber(phone)}</Text>
-      </View>
-      <ClaimLinkCard companion={companion} />
+      <OfflineBanner />
+      <CompanionProfileCard companion={companion} />
+      {claimStatus === 'claimed' && claimedAt && (
+        <ListGroup>
+          <ListRow
+            icon="checkmark-circle"
+            tone="success"
+            title={t('companions.link.claimedTitle', { date: formatDate(claimedAt) })}
+            subtitle={t('companions.link.claimedMessage', { name })}
+          />
+        </ListGroup>
+      )}
+      <ClaimLinkCard companion={companion} canReplaceLink />
       <AssignedPlanList companion={companion} />
-      <ListGroup>
-        <ListRow
-          icon="globe"
-          title={t('companions.detail.buyPlan', { name })}
-          onPress={() =>
-            navigation.navigate(
-              'Tabs',
-              { screen: 'Shop', params: { assigneeId: id } },
-              { pop: true },
-            )
-          }
-        />
-        <ListRow
-          icon="create"
-          title={t('companions.form.editTitle')}
-          onPress={() => setIsEditing(true)}
-        />
-        <ListRow
-          icon="trash"
-          tone="danger"
-          title={t('companions.detail.delete')}
-          hasChevron={false}
-          onPress={() => setIsDeleting(true)}
-        />
-      </ListGroup>
-      <CompanionFormSheet
-        companion={companion}
-        isOpen={isEditing}
-        onClose={() => setIsEditing(false)}
-      />
-      <DeleteCompanionSheet
-        companion={companion}
-        isOpen={isDeleting}
-        onClose={() => setIsDeleting(false)}
-        onDeleted={navigation.goBack}
-      />
+      <DeleteCompanionRow companion={companion} />
+    </>
+  );
+}
+
+function BuyPlanButton({ companion }: { companion: CompanionResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { id, claimStatus } = companion;
+  const hasUnclaimedPlan = claimStatus === 'waiting' || claimStatus === 'expired';
+  return (
+    <Button
+      variant={hasUnclaimedPlan ? 'secondary' : 'primary'}
+      icon="add"
+      label={t('companions.detail.buyPlan')}
+      disabled={!isOnline}
+      onPress={() =>
+        navigation.navigate('Tabs', { screen: 'Shop', params: { assigneeId: id } }, { pop: true })
+      }
+    />
+  );
+}
+
+function CompanionDetailSkeleton() {
+  return (
+    <>
+      <Skeleton>
+        <SkeletonBlock className="h-[92px] rounded-2xl" />
+      </Skeleton>
+      <ListSkeleton rowCount={2} />
     </>
   );
 }

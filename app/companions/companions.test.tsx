@@ -15,7 +15,6 @@ function renderDetail(companion: CompanionResponse) {
     responses: {
       listCompanions: { items: [companion] },
       updateCompanion: companion,
-      reissueClaimLink: companion,
       deleteCompanion: null,
     },
   });
@@ -66,6 +65,15 @@ test.each([
   await submitForm(name, phone);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expected);
+});
+
+test('an empty form shows the errors of both fields', async () => {
+  await renderApp({ path: '/companions' });
+  await press('Add a companion');
+
+  await press('Save');
+
+  expect(screen.getAllByRole('alert')).toHaveLength(2);
 });
 
 test("a refused number shows the server's message and keeps the name", async () => {
@@ -119,19 +127,28 @@ test('a waiting claim shows when its link expires', async () => {
   expect(screen.getByText(/The link works until 30 Apr/)).toBeOnTheScreen();
 });
 
-test('an expired link can be reissued', async () => {
-  const { api } = await renderDetail(
+test('an expired link is replaced and shared in one press', async () => {
+  const { api, device } = await renderDetail(
     buildWaitingCompanion({
       claimStatus: 'expired',
       claimUrl: null,
       claimExpiresAt: offsetNow({ days: -1 }),
     }),
   );
-  api.respond({ listCompanions: { items: [buildWaitingCompanion()] } });
+  const claimUrl = 'https://landfall.example/claim/token-2';
+  api.respond({ reissueClaimLink: buildWaitingCompanion({ claimUrl }) });
 
-  await press('Make a new link');
+  await press('Send a new link');
 
-  expect(screen.getByRole('button', { name: 'Share again' })).toBeEnabled();
+  expect(device.shareSheet.sharedTexts).toEqual([expect.stringContaining(claimUrl)]);
+});
+
+test('buying a plan opens the shop for the companion', async () => {
+  await renderDetail(buildCompanion());
+
+  await press('Buy them a plan');
+
+  expect(screen.getByText('Buying for Mia')).toBeOnTheScreen();
 });
 
 test('editing only the name keeps the number', async () => {
@@ -147,21 +164,38 @@ test('editing only the name keeps the number', async () => {
   });
 });
 
-test('deleting asks first', async () => {
+test('deleting sends no request before the confirmation', async () => {
   const { api } = await renderDetail(buildCompanion());
 
   await press('Delete companion');
+
   expect(api.getRequests('deleteCompanion')).toHaveLength(0);
+});
+
+test('a confirmed deletion is sent', async () => {
+  const { api } = await renderDetail(buildCompanion());
+  await press('Delete companion');
+
   await press('Delete');
 
   expect(api.getRequests('deleteCompanion')).toHaveLength(1);
 });
 
-test('a companion with an unclaimed plan cannot be deleted, and the sheet says what to do', async () => {
+test('a companion with an unclaimed plan cannot be deleted', async () => {
   await renderDetail(buildWaitingCompanion());
 
   await press('Delete companion');
 
   expect(screen.getByText(/Ask them to open the link, or refund the plan/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
+});
+
+test('a blocked deletion leads to the order that can be refunded', async () => {
+  const { api } = await renderDetail(buildWaitingCompanion());
+  api.respond({ getOrder: buildDeliveredOrder() });
+  await press('Delete companion');
+
+  await press('Go to the order');
+
+  expect(screen.getByRole('button', { name: 'Request refund' })).toBeOnTheScreen();
 });

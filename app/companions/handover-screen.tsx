@@ -9,7 +9,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { ListSkeleton } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useOrder } from '@/hooks/use-order';
@@ -36,7 +36,7 @@ export function HandoverScreen({ route, navigation }: ScreenProps<'CompanionHand
         />
       }
     >
-      <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryContent query={query} skeleton={<HandoverSkeleton />}>
         {(order) => (
           <>
             <View className="gap-2 px-2 py-2">
@@ -52,9 +52,7 @@ export function HandoverScreen({ route, navigation }: ScreenProps<'CompanionHand
                 )}
               </Text>
             </View>
-            {companion && !order.esimClaimed && (
-              <ClaimLinkCard companion={companion} isFirstShare />
-            )}
+            {companion && !order.esimClaimed && <ClaimLinkCard companion={companion} />}
             <ListGroup>
               <ListRow
                 leading={<DestinationIcon destination={order.destination} size={40} />}
@@ -72,5 +70,18 @@ export function HandoverScreen({ route, navigation }: ScreenProps<'CompanionHand
         )}
       </QueryContent>
     </Screen>
+  );
+}
+
+function HandoverSkeleton() {
+  return (
+    <Skeleton>
+      <View className="items-center gap-3 py-2">
+        <SkeletonBlock className="h-28 w-28 rounded-full" />
+        <SkeletonBlock className="h-7 w-2/3" />
+        <SkeletonBlock className="h-9 w-5/6" />
+      </View>
+      <SkeletonBlock className="h-56 rounded-2xl" />
+    </Skeleton>
   );
 }

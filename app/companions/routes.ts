@@ -11,8 +11,9 @@ declare global {
       Companions: undefined;
       CompanionDetail: { companionId: string };
       CompanionHandover: { orderId: string };
-      /** Claims by a link's `token`, or by the id of a claim that waits for the user's number. */
-      Claim: { token: string } | { claimId: string };
+      ClaimByLink: { token: string };
+      /** Claims an eSIM that waits for the user's number, without its link. */
+      ClaimById: { claimId: string };
     }
   }
 }
@@ -21,5 +22,6 @@ export const companionRoutes: RouteDefinition[] = [
   { name: 'Companions', component: CompanionsScreen, path: 'companions' },
   { name: 'CompanionDetail', component: CompanionDetailScreen, path: 'companions/:companionId' },
   { name: 'CompanionHandover', component: HandoverScreen, path: 'handovers/:orderId' },
-  { name: 'Claim', component: ClaimScreen, path: 'claims' },
+  { name: 'ClaimByLink', component: ClaimScreen, path: 'claim-links/:token' },
+  { name: 'ClaimById', component: ClaimScreen, path: 'claims/:claimId' },
 ];

@@ -17,19 +17,21 @@ export function useClaimLinks(): void {
   useIncomingLinks((url, isLaunchLink) => {
     const linkToken = parseClaimToken(url);
     // The phone reports the launch link again after a reload, and when Android restores the task.
-    if (isLaunchLink && linkToken === lastClaimedToken) {
+    const isRepeatedLaunchLink = isLaunchLink && linkToken === lastClaimedToken;
+    if (!linkToken || isRepeatedLaunchLink) {
       return;
     }
-    if (linkToken && linkToken === token && isSignedIn) {
-      navigation.navigate('Claim', { token });
-    } else if (linkToken) {
+    if (isSignedIn && linkToken === token) {
+      // Saving an unchanged token would not run the effect below.
+      navigation.navigate('ClaimByLink', { token });
+    } else {
       setToken(linkToken);
     }
   });
 
   useEffect(() => {
     if (isSignedIn && token !== null) {
-      navigation.navigate('Claim', { token });
+      navigation.navigate('ClaimByLink', { token });
     }
   }, [isSignedIn, navigation, token]);
 }

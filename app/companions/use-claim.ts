@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useStoredValue } from '@/hooks/use-stored-value';
+import { useAppStore } from '@/hooks/use-store';
 import { useAcceptPendingClaimMutation, useClaimEsimMutation, type ClaimResult } from '@/lib/api';
 import { getErrorBody } from '@/lib/api/api-error';
 import { claimedToken, pendingClaimToken } from '@/lib/claim-link';
-import { playSuccessHaptic } from '@/lib/haptics';
 import type { RootParamList } from '@/lib/navigation';
+import { selectStoredValue, setStoredValue } from '@/lib/store/stored-values';
 
 const REFUSAL_CODES = [
   'claim_already_claimed',
@@ -18,35 +18,44 @@ const REFUSAL_CODES = [
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 
+export type ClaimTarget = RootParamList['ClaimByLink' | 'ClaimById'];
+
 function findRefusalCode(error: unknown): RefusalCode | undefined {
   return REFUSAL_CODES.find((code) => code === getErrorBody(error)?.code);
 }
 
 /** Claims at once. The saved token stays until the server accepts or refuses it for good. */
-export function useClaim(target: RootParamList['Claim']) {
+export function useClaim(target: ClaimTarget) {
+  const store = useAppStore();
   const [claimEsim] = useClaimEsimMutation();
   const [acceptPendingClaim] = useAcceptPendingClaimMutation();
-  const [, setPendingToken] = useStoredValue(pendingClaimToken);
-  const [, setClaimedToken] = useStoredValue(claimedToken);
   const [result, setResult] = useState<ClaimResult>();
 
-  const claim = useAsyncAction(async () => {
-    const request =
-      'token' in target ? claimEsim({ claimRequest: target }) : acceptPendingClaim(target);
+  /** Keeps the token of a different link that has arrived since. */
+  function removePendingToken(token: string): void {
+    if (selectStoredValue(store.getState(), pendingClaimToken) === token) {
+      store.dispatch(setStoredValue(pendingClaimToken, null));
+    }
+  }
+
+  async function claimByToken(token: string): Promise<ClaimResult> {
     try {
-      const claimResult = await request.unwrap();
-      playSuccessHaptic();
-      setPendingToken(null);
-      if ('token' in target) {
-        setClaimedToken(target.token);
-      }
-      setResult(claimResult);
+      const claimResult = await claimEsim({ claimRequest: { token } }).unwrap();
+      removePendingToken(token);
+      store.dispatch(setStoredValue(claimedToken, token));
+      return claimResult;
     } catch (error) {
       if (findRefusalCode(error)) {
-        setPendingToken(null);
+        removePendingToken(token);
       }
       throw error;
     }
+  }
+
+  const claim = useAsyncAction(async () => {
+    const request =
+      'token' in target ? claimByToken(target.token) : acceptPendingClaim(target).unwrap();
+    setResult(await request);
   });
 
   const startClaim = useEffectEvent(claim.run);

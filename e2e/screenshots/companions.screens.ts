@@ -44,18 +44,47 @@ captureScreen('companions/form', {
   act: ({ page, t }) => page.getByRole('button', { name: t('companions.add') }).click(),
 });
 
-for (const [name, companion] of Object.entries({ waiting, expired, claimed })) {
+captureScreen('companions/form-errors', {
+  path: '/companions',
+  async act({ page, t }) {
+    await page.getByRole('button', { name: t('companions.add') }).click();
+    await page.getByRole('button', { name: t('companions.form.save') }).click();
+  },
+});
+
+for (const [name, companion] of Object.entries({
+  waiting,
+  expired,
+  claimed,
+  'no-plan': buildCompanion(),
+  'long-name': { ...claimed, name: longName },
+})) {
   captureScreen(`companions/detail-${name}`, {
     path: detailPath,
     responses: { listCompanions: { items: [companion] } },
   });
 }
 
-captureScreen('companions/delete', {
+captureScreen('companions/detail-loading', {
   path: detailPath,
-  responses: { listCompanions: { items: [claimed] } },
-  act: ({ page, t }) => page.getByRole('button', { name: t('companions.detail.delete') }).click(),
+  arrange: (api) => api.delay('listCompanions'),
 });
+
+captureScreen('companions/detail-offline', {
+  path: detailPath,
+  responses: { listCompanions: { items: [{ ...waiting, claimUrl: null }] } },
+  configureDevice: ({ network }) => network.setType('none'),
+});
+
+captureScreen('companions/detail-deleted', { path: detailPath });
+
+for (const [name, companion] of Object.entries({ delete: claimed, 'delete-blocked': waiting })) {
+  captureScreen(`companions/${name}`, {
+    path: detailPath,
+    responses: { listCompanions: { items: [companion] } },
+    act: ({ page, t }) => page.getByRole('button', { name: t('companions.detail.delete') }).click(),
+  });
+}
 
 captureScreen('companions/handover', {
   path: `/handovers/${ORDER_ID}`,
@@ -63,6 +92,11 @@ captureScreen('companions/handover', {
     getOrder: buildDeliveredOrder({ assigneeId: COMPANION_ID, assigneeName: 'Mia' }),
     listCompanions: { items: [waiting] },
   },
+});
+
+captureScreen('companions/handover-loading', {
+  path: `/handovers/${ORDER_ID}`,
+  arrange: (api) => api.delay('getOrder'),
 });
 
 captureScreen('companions/my-esims', {
@@ -83,6 +117,16 @@ captureScreen('companions/my-esims', {
 });
 
 captureScreen('companions/claim-sign-in', { path: '/claim/token', isSignedIn: false });
+
+captureScreen('companions/claim-loading', {
+  path: '/claim/token',
+  arrange: (api) => api.delay('claimEsim'),
+});
+
+captureScreen('companions/claim-error', {
+  path: '/claim/token',
+  arrange: (api) => api.fail('claimEsim', 'timeout'),
+});
 
 captureScreen('companions/claim-preparing', {
   path: '/claim/token',
