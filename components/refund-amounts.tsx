@@ -3,12 +3,11 @@ import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Order } from '@/lib/api';
-import { mergeClassNames } from '@/lib/class-names';
 
 import { Text } from './ui/text';
 
 /** What a refund of `order` returns to the payment method and to the credit balance. */
-export function RefundAmounts({ order, className }: { order: Order; className?: string }) {
+export function RefundAmounts({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const amounts = [
@@ -16,12 +15,7 @@ export function RefundAmounts({ order, className }: { order: Order; className?: 
     { label: t('orders.refund.toCredit'), cents: order.creditUsedCents },
   ].filter(({ cents }) => cents > 0);
   return (
-    <View
-      className={mergeClassNames(
-        'gap-2 rounded-control border border-border bg-background px-4 py-3.5',
-        className,
-      )}
-    >
+    <View className="gap-2 rounded-control border border-border bg-background px-4 py-3.5">
       {amounts.map(({ label, cents }) => (
         <View key={label} accessible className="flex-row gap-3">
           <Text color="muted" className="flex-1">

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -7,7 +8,7 @@ import { cacheOrder, useOrder } from '@/hooks/use-order';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useRequestRefundMutation, type Order } from '@/lib/api';
 import { playSuccessHaptic } from '@/lib/haptics';
-import { getRefundStage } from '@/lib/refund-stage';
+import { describeRefundStage, getRefundStage } from '@/lib/refund-stage';
 
 import { OfflineBanner } from './offline-banner';
 import { QueryContent } from './query-content';
@@ -63,6 +64,8 @@ function RefundRequest({ order, onClose }: RefundContentProps) {
   const submit = useAsyncAction(async () => {
     dispatch(cacheOrder(await requestRefund({ orderId: order.id }).unwrap()));
     playSuccessHaptic();
+    // The focused button disappears, and VoiceOver ignores `aria-live`.
+    AccessibilityInfo.announceForAccessibility(t('orders.refund.requested.title'));
   });
   const name = order.assigneeName;
   return (
@@ -109,7 +112,7 @@ function RefundProgress({ order, onClose }: RefundContentProps) {
         tone={isRefunded ? 'success' : 'neutral'}
       />
       <Text aria-live="polite" color="muted" className="text-center">
-        {t(`orders.refund.${stage}.message`)}
+        {describeRefundStage(order, t)}
       </Text>
       {stage !== 'unpaid' && <RefundAmounts order={order} />}
       <Button label={t('orders.refund.done')} onPress={onClose} />

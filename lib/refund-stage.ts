@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import type { Order } from '@/lib/api';
 
 export type RefundStage = 'unpaid' | 'available' | 'requested' | 'approved' | 'refunded';
@@ -15,4 +17,12 @@ export function getRefundStage({ status, refundApprovedAt }: Order): RefundStage
     case 'cancelled':
       return 'unpaid';
   }
+}
+
+/** Returns the sentence that explains the refund stage of `order`. */
+export function describeRefundStage(order: Order, t: TFunction): string {
+  const stage = getRefundStage(order);
+  return stage === 'refunded' && order.totalCents === 0
+    ? t('orders.refund.refunded.creditMessage')
+    : t(`orders.refund.${stage}.message`);
 }

@@ -2,31 +2,29 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryContent } from '@/components/query-content';
-import { RefundAmounts } from '@/components/refund-amounts';
-import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionLabel } from '@/components/ui/section-label';
-import { ListSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useOrder } from '@/hooks/use-order';
 import type { Order } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation';
 
 import { OrderActions } from './order-actions';
+import { OrderAgainButton } from './order-again-button';
 import { OrderNotice } from './order-notice';
-import { OrderSummaryCard } from './order-summary-card';
+import { OrderSummaryCard, OrderSummarySkeleton } from './order-summary-card';
 import { OrderTimeline } from './order-timeline';
 import { PendingOrderActions } from './pending-order-actions';
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
-  const { orderId } = route.params;
-  const query = useOrder(orderId);
+  const query = useOrder(route.params.orderId);
   return (
     <Screen
       header={<ScreenHeader title={t('orders.detail.title')} />}
-      footer={query.currentData?.status === 'pending' && <PendingOrderActions orderId={orderId} />}
+      footer={query.currentData && renderFooter(query.currentData)}
       onRefresh={query.refetch}
     >
       <QueryContent query={query} skeleton={<OrderDetailSkeleton />}>
@@ -36,6 +34,14 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
   );
 }
 
+function renderFooter(order: Order) {
+  if (order.status === 'pending') {
+    return <PendingOrderActions orderId={order.id} />;
+  }
+  const isClosed = order.status === 'failed' || order.status === 'cancelled';
+  return isClosed && <OrderAgainButton order={order} />;
+}
+
 function OrderDetail({ order }: { order: Order }) {
   const { t } = useTranslation();
   return (
@@ -43,12 +49,6 @@ function OrderDetail({ order }: { order: Order }) {
       <OfflineBanner />
       <OrderNotice order={order} />
       <OrderSummaryCard order={order} />
-      {order.refundRequestedAt && (
-        <>
-          <SectionLabel>{t('orders.detail.refund')}</SectionLabel>
-          <RefundAmounts order={order} className="rounded-2xl bg-surface" />
-        </>
-      )}
       <OrderActions order={order} />
       <SectionLabel>{t('orders.timeline.title')}</SectionLabel>
       <OrderTimeline order={order} />
@@ -64,15 +64,8 @@ function OrderDetail({ order }: { order: Order }) {
 function OrderDetailSkeleton() {
   return (
     <>
-      <Skeleton>
-        <Card className="gap-3">
-          <SkeletonBlock className="h-11 w-2/3" />
-          <SkeletonBlock className="h-4" />
-          <SkeletonBlock className="h-4" />
-          <SkeletonBlock className="h-7" />
-        </Card>
-      </Skeleton>
-      <ListSkeleton rowCount={3} />
+      <OrderSummarySkeleton />
+      <ListSkeleton rowCount={4} />
     </>
   );
 }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/notice';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Order } from '@/lib/api';
-import { getRefundStage } from '@/lib/refund-stage';
+
+import { RefundStatusCard } from './refund-status-card';
 
 /** Says where the order's money or plan stands. Renders nothing for a paid, delivered order. */
 export function OrderNotice({ order }: { order: Order }) {
@@ -42,8 +43,7 @@ export function OrderNotice({ order }: { order: Order }) {
     case 'cancelled':
       return <Notice message={describeClosedOrder()} />;
     case 'refundRequested':
-      return <Notice icon="time" message={t(`orders.refund.${getRefundStage(order)}.message`)} />;
     case 'refunded':
-      return <Notice tone="success" message={t('orders.refund.refunded.message')} />;
+      return <RefundStatusCard order={order} />;
   }
 }

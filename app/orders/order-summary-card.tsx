@@ -5,6 +5,7 @@ import { DestinationIcon } from '@/components/destination-icon';
 import { PriceBreakdown } from '@/components/price-breakdown';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Order } from '@/lib/api';
@@ -34,5 +35,26 @@ export function OrderSummaryCard({ order }: { order: Order }) {
       <Divider />
       <PriceBreakdown breakdown={order} />
     </Card>
+  );
+}
+
+export function OrderSummarySkeleton() {
+  return (
+    <Skeleton>
+      <Card className="gap-3.5">
+        <View className="flex-row items-center gap-3">
+          <SkeletonBlock className="h-[46px] w-[46px] rounded-full" />
+          <View className="flex-1 gap-2">
+            <SkeletonBlock className="h-4 w-1/2" />
+            <SkeletonBlock className="h-3 w-1/4" />
+          </View>
+        </View>
+        <Divider />
+        <SkeletonBlock className="h-4" />
+        <SkeletonBlock className="h-4" />
+        <Divider />
+        <SkeletonBlock className="h-6" />
+      </Card>
+    </Skeleton>
   );
 }

@@ -13,7 +13,7 @@ import { ListGroupSlice } from '@/components/ui/list-group';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionLabel } from '@/components/ui/section-label';
-import { ListSkeleton } from '@/components/ui/skeleton';
+import { ListSkeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useOrderPagesInfiniteQuery } from '@/lib/api';
@@ -36,7 +36,7 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
   if (items.length === 0) {
     return (
       <Screen header={header} onRefresh={query.refetch}>
-        <QueryContent query={query} skeleton={<ListSkeleton />}>
+        <QueryContent query={query} skeleton={<OrderListSkeleton />}>
           {() => (
             <EmptyState
               icon="receipt"
@@ -85,5 +85,14 @@ function OrderListEntry({ order, isFirstOfMonth, isLastOfMonth }: OrderListItem)
         <OrderRow order={order} />
       </ListGroupSlice>
     </View>
+  );
+}
+
+function OrderListSkeleton() {
+  return (
+    <>
+      <SkeletonBlock className="mx-1 mt-3.5 h-3 w-16" />
+      <ListSkeleton />
+    </>
   );
 }

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { TURKEY } from '@/dev/fixtures/catalog';
-import { createId, ORDER_ID } from '@/dev/fixtures/ids';
+import { buildWaitingCompanion } from '@/dev/fixtures/companions';
+import { COMPANION_ID, createId, ORDER_ID } from '@/dev/fixtures/ids';
 import { buildClosedOrder, buildDeliveredOrder, buildPendingOrder } from '@/dev/fixtures/orders';
 import type { ApiRequest } from '@/dev/in-memory-api';
 import type { Order } from '@/lib/api';
@@ -150,6 +151,28 @@ describe('the detail', () => {
     await renderOrder({ ...buildClosedOrder('failed'), creditUsedCents: 300 });
 
     expect(screen.getByText(/€3.00 of credit went back to your balance/)).toBeOnTheScreen();
+  });
+
+  test.each(['failed', 'cancelled'] as const)('a %s order can be placed again', async (status) => {
+    const { api } = await renderOrder(buildClosedOrder(status));
+
+    await press('Order it again');
+
+    expect(api.getRequests('getQuote')).toMatchObject([{ body: { planId: 'jp-10gb-30d' } }]);
+  });
+
+  test("a companion's order leads to their claim link", async () => {
+    await renderApp({
+      path: `/orders/${ORDER_ID}`,
+      responses: {
+        getOrder: buildDeliveredOrder({ assigneeId: COMPANION_ID, assigneeName: 'Mia' }),
+        listCompanions: { items: [buildWaitingCompanion()] },
+      },
+    });
+
+    await press('Mia, Not claimed');
+
+    expect(screen.getByRole('button', { name: 'Share the link' })).toBeOnTheScreen();
   });
 
   test.each([

@@ -42,29 +42,40 @@ async function confirmRefund() {
   await flushUpdates();
 }
 
-test('acceptance 8: the order of a depleted plan moves to requested, then is refunded in full', async () => {
-  const planInstances = [buildActivePlanInstance({ state: 'depleted', usedMB: 10_000 })];
-  const { api, announceChange } = await renderApp({
-    path: `/esims/${ESIM_ID}`,
-    responses: {
-      getOrder: PAID_ORDER,
-      requestRefund: REQUESTED_ORDER,
-      listEsims: { items: [buildInstalledEsim({ status: 'depleted', planInstances })] },
-    },
+describe('acceptance 8: a depleted plan', () => {
+  async function requestRefundOfDepletedPlan() {
+    const planInstances = [buildActivePlanInstance({ state: 'depleted', usedMB: 10_000 })];
+    const app = await renderApp({
+      path: `/esims/${ESIM_ID}`,
+      responses: {
+        getOrder: PAID_ORDER,
+        requestRefund: REQUESTED_ORDER,
+        listEsims: { items: [buildInstalledEsim({ status: 'depleted', planInstances })] },
+      },
+    });
+    await press(/^Request refund/);
+    app.api.respond({ getOrder: REQUESTED_ORDER });
+    await confirmRefund();
+    return app;
+  }
+
+  test('can have its refund requested', async () => {
+    const { api } = await requestRefundOfDepletedPlan();
+
+    expect(api.getRequests('requestRefund')).toMatchObject([{ params: { order_id: ORDER_ID } }]);
+    expect(screen.getByRole('heading', { name: 'Refund requested' })).toBeOnTheScreen();
   });
-  await press(/^Request refund/);
 
-  api.respond({ getOrder: REQUESTED_ORDER });
-  await confirmRefund();
-  expect(api.getRequests('requestRefund')).toMatchObject([{ params: { order_id: ORDER_ID } }]);
-  expect(screen.getByRole('heading', { name: 'Refund requested' })).toBeOnTheScreen();
+  test('shows the full amount as returned after the approval', async () => {
+    const { api, announceChange } = await requestRefundOfDepletedPlan();
+    api.respond({ getOrder: REFUNDED_ORDER });
 
-  api.respond({ getOrder: REFUNDED_ORDER });
-  await announceChange('orders');
-  expect(screen.getByRole('heading', { name: 'Refund complete' })).toBeOnTheScreen();
-  expect(screen.getByLabelText('Refund complete')).toHaveTextContent(
-    /To your payment method€15.00To your credit€3.00/,
-  );
+    await announceChange('orders');
+
+    expect(screen.getByLabelText('Refund complete')).toHaveTextContent(
+      /To your payment method€15.00To your credit€3.00/,
+    );
+  });
 });
 
 test('says what returns where before the request', async () => {
@@ -141,6 +152,12 @@ test('an approved refund says that it is on its way', async () => {
   await renderOrder({ ...REQUESTED_ORDER, refundApprovedAt: offsetNow() });
 
   expect(screen.getByText(/It's approved/)).toBeOnTheScreen();
+});
+
+test('a refund to credit alone mentions no bank', async () => {
+  await renderOrder({ ...REFUNDED_ORDER, creditUsedCents: 1800, totalCents: 0 });
+
+  expect(screen.getByText(/^Everything is back in your credit/)).toBeOnTheScreen();
 });
 
 test.each([buildClosedOrder('cancelled'), REQUESTED_ORDER, REFUNDED_ORDER])(

@@ -2,9 +2,11 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { buildCountry, EUROPE, TURKEY } from '@/dev/fixtures/catalog';
-import { createId, ORDER_ID } from '@/dev/fixtures/ids';
+import { buildWaitingCompanion } from '@/dev/fixtures/companions';
+import { COMPANION_ID, createId, ORDER_ID } from '@/dev/fixtures/ids';
 import { buildClosedOrder, buildDeliveredOrder, buildPendingOrder } from '@/dev/fixtures/orders';
 import { offsetNow } from '@/dev/fixtures/time';
+import type { Responses } from '@/dev/in-memory-api';
 import type { Order } from '@/lib/api';
 
 import { captureScreen } from './capture-screen';
@@ -30,10 +32,12 @@ const refundedOrder: Order = {
   refundApprovedAt: offsetNow({ hours: -1 }),
   refundedAt: offsetNow({ minutes: -59 }),
 };
+const companionName = 'Maximiliane von Hohenberg-Lichtenstein';
 const companionOrder: Order = {
   ...paidOrder,
   destination: buildCountry('VC'),
-  assigneeName: 'Maximiliane von Hohenberg-Lichtenstein',
+  assigneeId: COMPANION_ID,
+  assigneeName: companionName,
 };
 
 const orders: Order[] = [
@@ -50,6 +54,10 @@ const listOrders = {
   nextCursor: null,
 };
 
+const listResponses: Responses = {
+  listOrders: ({ params }) => (params.status ? { items: [], nextCursor: null } : listOrders),
+};
+
 function pressRefundButton({ page, t }: { page: Page; t: TFunction }) {
   return page
     .getByRole('button', { name: t('orders.refund.request') })
@@ -59,9 +67,13 @@ function pressRefundButton({ page, t }: { page: Page; t: TFunction }) {
 
 captureScreen('orders/list', {
   path: '/orders',
-  responses: {
-    listOrders: ({ params }) => (params.status ? { items: [], nextCursor: null } : listOrders),
-  },
+  responses: listResponses,
+});
+
+captureScreen('orders/list-offline', {
+  path: '/orders',
+  responses: listResponses,
+  configureDevice: ({ network }) => network.setType('none'),
 });
 
 captureScreen('orders/list-empty', { path: '/orders' });
@@ -80,12 +92,19 @@ for (const [name, getOrder] of Object.entries({
   paid: paidOrder,
   pending: buildPendingOrder(),
   failed: buildClosedOrder('failed'),
-  companion: companionOrder,
   requested: requestedOrder,
   refunded: refundedOrder,
 })) {
   captureScreen(`orders/detail-${name}`, { path: detailPath, responses: { getOrder } });
 }
+
+captureScreen('orders/detail-companion', {
+  path: detailPath,
+  responses: {
+    getOrder: companionOrder,
+    listCompanions: { items: [buildWaitingCompanion({ name: companionName })] },
+  },
+});
 
 captureScreen('orders/detail-loading', {
   path: detailPath,
