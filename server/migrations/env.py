@@ -7,7 +7,9 @@ from sqlalchemy import NullPool, create_engine
 
 from landfall.metadata import metadata
 
-database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
+database_url = context.config.attributes.get("database_url") or os.environ.get("DATABASE_URL")
+if not database_url:
+    raise SystemExit("DATABASE_URL is not set.")
 
 with create_engine(database_url, poolclass=NullPool).connect() as connection:
     context.configure(connection=connection, target_metadata=metadata)

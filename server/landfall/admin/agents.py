@@ -3,6 +3,7 @@
 import secrets
 from datetime import timedelta
 
+from email_validator import validate_email
 from passlib.context import CryptContext
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
@@ -51,7 +52,11 @@ def disable_agent(session: Session, agent: Agent) -> None:
 
 
 def save_agent(session: Session, email: str, password: str) -> Agent:
-    """Create the agent, or replace their password and end their sessions."""
+    """Create the agent, or replace their password and end their sessions.
+
+    Raises `ValueError` for an invalid `email` or a short `password`.
+    """
+    validate_email(normalize_login(email), check_deliverability=False)
     if len(password) < MIN_PASSWORD_LENGTH:
         raise ValueError(f"password must have at least {MIN_PASSWORD_LENGTH} characters")
     if agent := find_agent(session, email):

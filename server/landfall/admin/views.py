@@ -2,15 +2,17 @@
 
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Depends, Response
+from sqlalchemy import func, select
 
 from landfall.admin import queries
-from landfall.admin.access import AgentContextDep
+from landfall.admin.access import AgentContextDep, require_agent
 from landfall.admin.models import AuditAction, AuditEntry
-from landfall.admin.rendering import PageRoute, render_admin_page
+from landfall.admin.rendering import PageRoute, redirect_to, render_admin_page
 from landfall.delivery.back_office import list_stalled_deliveries
 from landfall.dependencies import ContextDep
 from landfall.errors import NotFoundError
+from landfall.esims.models import Esim, PlanInstance
 from landfall.esims.status import apply_expiry
 from landfall.jobs.models import Job
 from landfall.orders.models import Order, Payout
@@ -79,6 +81,20 @@ def show_customer(
             companions=queries.list_customer_companions(session, user_id),
             entries=entries,
         )
+
+
+@router.get("/esims/{esim_id}", dependencies=[Depends(require_agent)])
+def show_esim_customer(esim_id: UUID, context: ContextDep) -> Response:
+    """Redirect to the eSIM's owner, or to its buyer once the owner has deleted their account."""
+    with context.database.connect() as connection:
+        user_id = connection.scalar(
+            select(func.coalesce(Esim.owner_user_id, PlanInstance.buyer_user_id))
+            .join_from(Esim, PlanInstance)
+            .where(Esim.id == esim_id)
+        )
+    if user_id is None:
+        raise NotFoundError
+    return redirect_to(f"/admin/customers/{user_id}")
 
 
 @router.get("/orders/{order_id}")

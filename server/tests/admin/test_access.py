@@ -130,6 +130,12 @@ def test_command_refuses_a_short_password(run_command):
     assert "at least 12 characters" in result.output
 
 
+def test_command_refuses_an_invalid_address(run_command):
+    result = run_command("create-agent", "new", input="a long password\n" * 2)
+
+    assert result.exit_code == 2
+
+
 def test_disabled_agent_cannot_sign_in(agent, run_command):
     run_command("disable-agent", AGENT_EMAIL)
 

@@ -112,6 +112,16 @@ def test_agent_replaces_a_profile_once_per_page(agent, client, run_jobs, user, q
     assert get_only_esim(client, user)["iccid"] != queued_plan.iccid
 
 
+def test_failed_replacement_links_to_its_customer(agent, fakes, run_jobs, user, queued_plan):
+    fakes.preset_next_profile(activation_string="invalid")
+    agent.submit(f"esims/{queued_plan.esim_id}/replace-profile", iccid=queued_plan.iccid)
+    run_jobs()
+
+    [path] = re.findall(r'href="(/admin/esims/\S+)"', agent.get("/admin/problems").text)
+
+    assert agent.get(path).url.path == f"/admin/customers/{user.id}"
+
+
 def test_agent_changes_a_companions_number(agent, client, user):
     companion = add_companion(client, user)
 

@@ -74,7 +74,11 @@
   <li class="stack">
     <div class="row">
       <div class="grow">
-        <h3>{{ job.name.rpartition(".")[2].replace("_", " ") | capitalize }}{% if order_id %} · {{ order_link(order_id) }}{% endif %}</h3>
+        <h3>
+          {{ job.name.rpartition(".")[2].replace("_", " ") | capitalize }}
+          {% if order_id %} · {{ order_link(order_id) }}
+          {% elif "esim_id" in job.payload %} · <a href="/admin/esims/{{ job.payload.esim_id }}">Customer</a>{% endif %}
+        </h3>
         <p class="caption">Stopped {{ age(job.finished_at) }} ago, on attempt {{ job.attempt_count }}. {{ job.last_error }}</p>
       </div>
       {% call action_form("jobs/%s/retry" % job.id) %}<button class="small">Retry</button>{% endcall %}
