@@ -76,7 +76,7 @@ class CommitPublisher:
         if not effects.job_delays and not effects.topics_by_user:
             return
         if self._queue_slots.acquire(blocking=False):
-            self._executor.submit(self._publish, effects)
+            self._executor.submit(self._publish_effects, effects)
         else:
             logger.warning("commit_effects_dropped")
 
@@ -84,7 +84,7 @@ class CommitPublisher:
         self._executor.shutdown()
         self._celery.close()
 
-    def _publish(self, effects: CommitEffects) -> None:
+    def _publish_effects(self, effects: CommitEffects) -> None:
         try:
             if effects.topics_by_user:
                 self._redis.publish(self._channel, to_json(effects.topics_by_user))

@@ -20,20 +20,20 @@ def handle_job(
 ) -> Callable[[JobHandler[PayloadT]], JobHandler[PayloadT]]:
     """Register a job's handler. It may run more than once, so it must be idempotent."""
 
-    def register(handler: JobHandler[PayloadT]) -> JobHandler[PayloadT]:
+    def register_handler(handler: JobHandler[PayloadT]) -> JobHandler[PayloadT]:
         if payload_class.job_name in job_handlers:
             raise ValueError(f"job_name {payload_class.job_name!r} already has a handler")
         job_handlers[payload_class.job_name] = (payload_class, handler)
         return handler
 
-    return register
+    return register_handler
 
 
 def run_periodically(interval: timedelta) -> Callable[[PeriodicTask], PeriodicTask]:
     """Register a task that beat starts every `interval`. Runs may overlap or be skipped."""
 
-    def register(task: PeriodicTask) -> PeriodicTask:
+    def register_task(task: PeriodicTask) -> PeriodicTask:
         periodic_tasks[task] = interval
         return task
 
-    return register
+    return register_task

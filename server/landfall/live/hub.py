@@ -74,13 +74,13 @@ class LiveHub:
     async def _listen_forever(self) -> None:
         while True:
             try:
-                await self._listen()
+                await self._receive_changes()
             except RedisError:
                 logger.warning("live_subscription_lost", exc_info=True)
             self.is_listening.clear()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
-    async def _listen(self) -> None:
+    async def _receive_changes(self) -> None:
         redis = Redis.from_url(
             self._settings.redis_url,
             client_name=get_change_channel(self._settings),
@@ -93,12 +93,14 @@ class LiveHub:
                 match await pubsub.get_message(timeout=HEALTH_CHECK_INTERVAL_SECONDS):
                     case {"type": "subscribe"}:
                         # Changes published while the subscription was down are lost.
-                        self._notify(dict.fromkeys(self._subscribers_by_user, tuple(Topic)))
+                        self._notify_subscribers(
+                            dict.fromkeys(self._subscribers_by_user, tuple(Topic))
+                        )
                         self.is_listening.set()
                     case {"type": "message", "data": data}:
-                        self._notify(changes_adapter.validate_json(data))
+                        self._notify_subscribers(changes_adapter.validate_json(data))
 
-    def _notify(self, topics_by_user: Mapping[UUID, Iterable[str]]) -> None:
+    def _notify_subscribers(self, topics_by_user: Mapping[UUID, Iterable[str]]) -> None:
         for user_id, topics in topics_by_user.items():
             for subscriber in self._subscribers_by_user.get(user_id, ()):
                 subscriber.add_topics(topics)

@@ -123,31 +123,33 @@ class HttpEsimSupplier:
         return parse_body(response, CatalogPage)
 
     def issue_esim(self, *, idempotency_key: str) -> SupplierProfile:
-        return parse_profile(self._post("/profiles", "issue_esim", idempotency_key))
+        return parse_profile(self._send_write("/profiles", "issue_esim", idempotency_key))
 
     def replace_profile(self, iccid: str, *, idempotency_key: str) -> SupplierProfile:
         path = f"{build_profile_path(iccid)}/replace"
-        return parse_profile(self._post(path, "replace_profile", idempotency_key))
+        return parse_profile(self._send_write(path, "replace_profile", idempotency_key))
 
     def revoke_profile(self, iccid: str, *, idempotency_key: str) -> None:
-        self._post(f"{build_profile_path(iccid)}/revoke", "revoke_profile", idempotency_key)
+        self._send_write(f"{build_profile_path(iccid)}/revoke", "revoke_profile", idempotency_key)
 
     def add_package(
         self, iccid: str, *, package_id: str, plan_instance_id: str, idempotency_key: str
     ) -> None:
         body = {"packageId": package_id, "planInstanceId": plan_instance_id}
-        self._post(f"{build_profile_path(iccid)}/packages", "add_package", idempotency_key, body)
+        self._send_write(
+            f"{build_profile_path(iccid)}/packages", "add_package", idempotency_key, body
+        )
 
     def revoke_package(self, plan_instance_id: str, *, idempotency_key: str) -> None:
         path = f"/packages/{quote(plan_instance_id, safe='')}/revoke"
-        self._post(path, "revoke_package", idempotency_key)
+        self._send_write(path, "revoke_package", idempotency_key)
 
     def get_usage(self, iccid: str) -> list[PackageUsage]:
         path = f"{build_profile_path(iccid)}/usage"
         response = send_request(self.client, "GET", path, operation="get_usage")
         return parse_body(response, ProfileUsage).items
 
-    def _post(
+    def _send_write(
         self, path: str, operation: str, idempotency_key: str, body: dict[str, str] | None = None
     ) -> httpx.Response:
         return send_request(

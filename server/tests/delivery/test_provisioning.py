@@ -166,14 +166,18 @@ def test_activation_details_are_stored_encrypted(context, fakes, deliver_plan, u
 
 
 @pytest.mark.parametrize("iccid", ["893000000000034143", "8930 0000 0000 0341 43FF"])
-def test_iccid_that_fails_luhn_or_is_padded_is_delivered(
-    context, client, fakes, deliver_plan, user, iccid
-):
+def test_iccid_that_fails_luhn_or_is_padded_is_delivered(client, fakes, deliver_plan, user, iccid):
     fakes.preset_next_profile(iccid=iccid)
 
-    plan = deliver_plan(user)
+    deliver_plan(user)
 
     assert get_only_esim(client, user)["iccid"] == "893000000000034143"
+
+
+def test_esim_is_found_however_its_iccid_is_written(context, fakes, deliver_plan, user):
+    fakes.preset_next_profile(iccid="8930 0000 0000 0341 43")
+    plan = deliver_plan(user)
+
     with context.database.begin() as session:
         assert str(find_esim_by_iccid(session, "893000000000034143f").id) == plan.esim_id
 

@@ -37,7 +37,7 @@ def handler(monkeypatch):
     return handler
 
 
-def enqueue(context, *payloads, delay=timedelta()):
+def enqueue_samples(context, *payloads, delay=timedelta()):
     with context.database.begin() as session:
         enqueue_jobs(session, payloads or [SampleJob()], delay)
 
@@ -62,7 +62,7 @@ def collect_retry_delays(context, run_jobs, clock, count):
 
 
 def test_job_runs_once(context, handler, run_jobs, clock):
-    enqueue(context, SampleJob(number=7))
+    enqueue_samples(context, SampleJob(number=7))
 
     run_jobs()
     clock.shift(timedelta(hours=1))
@@ -81,7 +81,7 @@ def test_rolled_back_job_does_not_exist(context):
 
 @pytest.mark.parametrize(("elapsed_minutes", "expected_call_count"), [(4, 0), (5, 1)])
 def test_delayed_job_waits(context, handler, run_jobs, clock, elapsed_minutes, expected_call_count):
-    enqueue(context, delay=timedelta(minutes=5))
+    enqueue_samples(context, delay=timedelta(minutes=5))
     clock.shift(timedelta(minutes=elapsed_minutes))
 
     run_jobs()
@@ -90,7 +90,7 @@ def test_delayed_job_waits(context, handler, run_jobs, clock, elapsed_minutes, e
 
 
 def test_jobs_run_by_priority_and_then_in_order(context, handler, run_jobs):
-    enqueue(context, SampleJob(number=1), SampleJob(number=2), UrgentJob(number=3))
+    enqueue_samples(context, SampleJob(number=1), SampleJob(number=2), UrgentJob(number=3))
 
     run_jobs()
 
@@ -99,10 +99,10 @@ def test_jobs_run_by_priority_and_then_in_order(context, handler, run_jobs):
 
 def test_retry_after_a_failure_yields_to_a_first_attempt(context, handler, run_jobs, clock):
     handler.side_effect = [ProviderUnavailableError("timeout"), None, None]
-    enqueue(context, UrgentJob(number=1))
+    enqueue_samples(context, UrgentJob(number=1))
     run_jobs()
     clock.shift(timedelta(seconds=10))
-    enqueue(context, SampleJob(number=2))
+    enqueue_samples(context, SampleJob(number=2))
 
     run_jobs()
 
@@ -111,10 +111,10 @@ def test_retry_after_a_failure_yields_to_a_first_attempt(context, handler, run_j
 
 def test_pending_job_keeps_its_priority(context, handler, run_jobs, clock):
     handler.side_effect = [JobPendingError, None, None]
-    enqueue(context, UrgentJob(number=1))
+    enqueue_samples(context, UrgentJob(number=1))
     run_jobs()
     clock.shift(timedelta(seconds=10))
-    enqueue(context, SampleJob(number=2))
+    enqueue_samples(context, SampleJob(number=2))
 
     run_jobs()
 
@@ -122,7 +122,7 @@ def test_pending_job_keeps_its_priority(context, handler, run_jobs, clock):
 
 
 def test_concurrent_workers_run_each_job_once(context, handler, run_jobs):
-    enqueue(context, *(SampleJob(number=number) for number in range(40)))
+    enqueue_samples(context, *(SampleJob(number=number) for number in range(40)))
 
     with ThreadPoolExecutor() as executor:
         list(executor.map(lambda _: run_jobs(), range(4)))
@@ -131,7 +131,7 @@ def test_concurrent_workers_run_each_job_once(context, handler, run_jobs):
 
 
 def test_leased_job_is_not_claimed_again(context, clock):
-    enqueue(context)
+    enqueue_samples(context)
     claim_due_job(context)
     clock.shift(timedelta(seconds=59))
 
@@ -139,7 +139,7 @@ def test_leased_job_is_not_claimed_again(context, clock):
 
 
 def test_job_of_a_killed_worker_runs_after_its_lease(context, handler, run_jobs, clock):
-    enqueue(context)
+    enqueue_samples(context)
     claim_due_job(context)
     clock.shift(timedelta(seconds=60))
 
@@ -149,7 +149,7 @@ def test_job_of_a_killed_worker_runs_after_its_lease(context, handler, run_jobs,
 
 
 def test_worker_with_an_expired_lease_cannot_overwrite_the_result(context, handler, clock):
-    enqueue(context)
+    enqueue_samples(context)
     stale_job = claim_due_job(context)
     clock.shift(timedelta(seconds=60))
     run_job(context, claim_due_job(context))
@@ -161,7 +161,7 @@ def test_worker_with_an_expired_lease_cannot_overwrite_the_result(context, handl
 
 def test_failures_back_off_exponentially_up_to_15_minutes(context, handler, run_jobs, clock):
     handler.side_effect = ProviderUnavailableError("timeout")
-    enqueue(context)
+    enqueue_samples(context)
 
     delays = collect_retry_delays(context, run_jobs, clock, 12)
 
@@ -170,14 +170,14 @@ def test_failures_back_off_exponentially_up_to_15_minutes(context, handler, run_
 
 def test_retry_waits_for_the_providers_retry_after(context, handler, run_jobs, clock):
     handler.side_effect = ProviderUnavailableError("429", retry_after_seconds=45)
-    enqueue(context)
+    enqueue_samples(context)
 
     assert collect_retry_delays(context, run_jobs, clock, 1) == [45]
 
 
 def test_pending_job_polls_every_second_at_first(context, handler, run_jobs, clock):
     handler.side_effect = JobPendingError
-    enqueue(context)
+    enqueue_samples(context)
 
     assert collect_retry_delays(context, run_jobs, clock, 5) == [1, 1, 1, 1, 1]
 
@@ -187,7 +187,7 @@ def test_job_goes_to_an_agent_after_a_day(
     context, handler, run_jobs, clock, age_hours, expected_status
 ):
     handler.side_effect = ProviderUnavailableError("timeout")
-    enqueue(context)
+    enqueue_samples(context)
     clock.shift(timedelta(hours=age_hours))
 
     run_jobs()
@@ -197,7 +197,7 @@ def test_job_goes_to_an_agent_after_a_day(
 
 def test_job_that_needs_an_agent_stops_at_once(context, handler, run_jobs):
     handler.side_effect = JobNeedsAgentError("unknown package")
-    enqueue(context)
+    enqueue_samples(context)
 
     run_jobs()
 
@@ -207,7 +207,7 @@ def test_job_that_needs_an_agent_stops_at_once(context, handler, run_jobs):
 
 def test_restarted_job_gets_a_new_retry_period(context, handler, run_jobs, clock):
     handler.side_effect = ProviderUnavailableError("timeout")
-    enqueue(context)
+    enqueue_samples(context)
     clock.shift(timedelta(days=2))
     run_jobs()
 
@@ -219,7 +219,7 @@ def test_restarted_job_gets_a_new_retry_period(context, handler, run_jobs, clock
 
 
 def test_job_without_a_handler_is_kept_for_a_newer_worker(context):
-    enqueue(context)
+    enqueue_samples(context)
 
     run_job(context, claim_due_job(context))
 
@@ -227,7 +227,7 @@ def test_job_without_a_handler_is_kept_for_a_newer_worker(context):
 
 
 def test_commit_sends_a_task_to_the_broker(context):
-    enqueue(context)
+    enqueue_samples(context)
 
     context.publisher.close()
 
@@ -235,7 +235,7 @@ def test_commit_sends_a_task_to_the_broker(context):
 
 
 def test_beat_task_runs_a_job_whose_message_was_lost(context, handler):
-    enqueue(context)
+    enqueue_samples(context)
     worker = create_worker(context)
 
     worker.tasks[worker.conf.beat_schedule["jobs.run_due_jobs"]["task"]].apply()
@@ -245,10 +245,10 @@ def test_beat_task_runs_a_job_whose_message_was_lost(context, handler):
 
 def test_pruning_keeps_failed_and_recent_jobs(context, handler, run_jobs, clock):
     handler.side_effect = [None, JobNeedsAgentError("stuck"), None]
-    enqueue(context, SampleJob(number=1), SampleJob(number=2))
+    enqueue_samples(context, SampleJob(number=1), SampleJob(number=2))
     run_jobs()
     clock.shift(timedelta(days=8))
-    enqueue(context, SampleJob(number=3))
+    enqueue_samples(context, SampleJob(number=3))
     run_jobs()
 
     prune_done_jobs(context)

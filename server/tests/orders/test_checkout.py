@@ -32,6 +32,12 @@ def test_checkout_opens_a_hosted_payment_for_the_total(context, client, fakes, u
     assert order["status"] == "pending"
     assert order["paymentUrl"] == f"http://providers.test/pay/{order['paymentRef']}"
     assert (payment.amount_cents, payment.currency) == (1800, "EUR")
+
+
+def test_hosted_payment_names_the_plan_and_returns_to_the_app(context, client, fakes, user):
+    order = start_order(client, user, add_plan(context))
+
+    payment = fakes.records.payments[order["paymentRef"]]
     assert payment.description == "Japan · 10 GB"
     assert payment.return_url == "landfall://payment-return"
 
