@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import chain
 from uuid import UUID
 
 from babel.dates import format_date
@@ -10,13 +11,16 @@ from sqlalchemy.orm import Session
 
 from landfall.catalog.models import Destination
 from landfall.catalog.names import translate_destination_name
+from landfall.companions.models import Companion
 from landfall.formatting import format_data_amount, format_money
 from landfall.i18n import N_, Locale, translate, translate_plural
 from landfall.orders.models import Order, OrderKind, OrderStatus
 from landfall.orders.receipt_links import format_receipt_number
+from landfall.receipts.fonts import select_printable_name
 from landfall.settings import Settings
 from landfall.users.models import User
 
+SHOWN_DIGIT_COUNT = 4
 STATUS_LABELS = {
     OrderStatus.PAID: N_("Paid"),
     OrderStatus.REFUND_REQUESTED: N_("Refund requested"),
@@ -43,22 +47,29 @@ class Receipt:
     sections: list[Section]
     footer_lines: list[str]
 
+    def list_texts(self) -> list[str]:
+        texts = [self.title, self.number, self.status, *self.footer_lines]
+        for section in self.sections:
+            texts += [section.heading, *chain(*section.rows), *(section.total_row or ())]
+        return texts
+
 
 def load_receipt(session: Session, settings: Settings, order_id: UUID) -> Receipt | None:
     """Return None unless the order was paid."""
     row = session.execute(
-        select(Order, Destination.name, User.locale)
+        select(Order, Destination.name, User.locale, Companion.phone)
         .join(Destination, Destination.id == Order.destination_id)
         .join(User, User.id == Order.user_id)
+        .outerjoin(Companion, Companion.id == Order.assignee_id)
         .where(Order.id == order_id)
     ).one_or_none()
     if row is None:
         return None
-    order, destination_name, locale = row
+    order, destination_name, locale, companion_phone = row
     if order.receipt_number is None:
         return None
     sections = [
-        describe_plan(order, destination_name, locale),
+        describe_plan(order, destination_name, companion_phone, locale),
         describe_amounts(order, locale),
         describe_payment(order, locale),
     ]
@@ -79,7 +90,18 @@ def load_receipt(session: Session, settings: Settings, order_id: UUID) -> Receip
     )
 
 
-def describe_plan(order: Order, destination_name: str, locale: Locale) -> Section:
+def describe_traveller(name: str | None, phone: str | None, locale: Locale) -> str | None:
+    """Identify a companion by name, or by number if the fonts lack its script, as for Chinese."""
+    if not name or not phone:
+        return None
+    return select_printable_name(name) or translate(
+        "Number ending in {digits}", locale, digits=phone[-SHOWN_DIGIT_COUNT:]
+    )
+
+
+def describe_plan(
+    order: Order, destination_name: str, companion_phone: str | None, locale: Locale
+) -> Section:
     validity = translate_plural(
         "{count} day from first connection",
         "{count} days from first connection",
@@ -92,7 +114,7 @@ def describe_plan(order: Order, destination_name: str, locale: Locale) -> Sectio
         ),
         N_("Data"): format_data_amount(order.data_mb, locale),
         N_("Validity"): validity,
-        N_("Traveller"): order.assignee_name,
+        N_("Traveller"): describe_traveller(order.assignee_name, companion_phone, locale),
     }
     heading = N_("Data top-up") if order.kind is OrderKind.TOP_UP else N_("Prepaid data plan")
     return Section(heading=translate(heading, locale), rows=translate_rows(values, locale))

@@ -4,10 +4,9 @@ import re
 import unicodedata
 from dataclasses import dataclass
 from functools import cache
-from io import BytesIO
 
 import pymupdf_fonts  # type: ignore[import-untyped]  # The package has no type information.
-from fontTools.ttLib import TTFont  # type: ignore[import-untyped]  # Likewise.
+import uharfbuzz  # type: ignore[import-untyped]  # Likewise.
 
 from landfall.pages.static_files import load_static_files
 
@@ -23,8 +22,17 @@ class Font:
 
 
 def load_font(name: str, content: bytes) -> Font:
-    with TTFont(BytesIO(content)) as font:
-        return Font(name, content, frozenset(map(chr, font.getBestCmap() or {})))
+    return Font(name, content, frozenset(map(chr, uharfbuzz.Face(content).unicodes)))
+
+
+def subset_font(font: Font, text: str) -> bytes:
+    """Return a font file for `text` alone. fpdf2 parses in Python all that a file holds."""
+    # Shaping may use a character's composed or decomposed form.
+    forms = [unicodedata.normalize(form, text) for form in ("NFC", "NFD", "NFKD")]
+    subset_input = uharfbuzz.SubsetInput()
+    subset_input.flags = uharfbuzz.SubsetFlags.NOTDEF_OUTLINE | uharfbuzz.SubsetFlags.GLYPH_NAMES
+    subset_input.unicode_set.update({*map(ord, "".join([*forms, MISSING_GLYPH, " "]))})
+    return bytes(subset_input.subset(uharfbuzz.Face(font.content)).blob.data)
 
 
 @cache
@@ -57,6 +65,15 @@ def substitute_character(character: str, font: Font) -> str:
         return character
     is_invisible = unicodedata.category(character) in ("Cc", "Cf", "Mn")
     return "" if is_invisible else MISSING_GLYPH
+
+
+def select_printable_name(name: str) -> str:
+    """Return `name` without the symbols that no font has, or "" if a letter is missing too."""
+    characters = load_fallback_font(bold=False).characters
+    if any(character.isalnum() for character in set(name) - characters):
+        return ""
+    printable_name = "".join(character for character in name if character in characters)
+    return printable_name.strip() if any(map(str.isalnum, printable_name)) else ""
 
 
 def select_shaping_script(text: str) -> str | None:

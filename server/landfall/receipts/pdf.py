@@ -9,7 +9,9 @@ from fpdf import FPDF, Align, XPos, YPos
 
 from landfall.pages.static_files import STATIC_DIRECTORY
 from landfall.receipts.content import Receipt, Row, Section
-from landfall.receipts.fonts import select_font, select_shaping_script
+from landfall.receipts.fonts import select_font, select_shaping_script, subset_font
+
+BRAND_NAME = "Landfall"
 
 NAVY = "#0B1F36"
 GOLD = "#E6BE5A"
@@ -52,6 +54,7 @@ class ReceiptDocument:
 
     def __init__(self, receipt: Receipt, font_directory: Path) -> None:
         self.receipt = receipt
+        self.text = " ".join([BRAND_NAME, *receipt.list_texts()])
         self.font_directory = font_directory
         self.is_right_to_left = babel.Locale(receipt.locale).text_direction == "rtl"
         self.pdf = FPDF(format="A4")
@@ -78,7 +81,7 @@ class ReceiptDocument:
         self.pdf.set_y(13)
         logo_path = STATIC_DIRECTORY / "logo.svg"
         self.pdf.image(logo_path, self.get_x(-1, LOGO_SIZE), self.pdf.y, LOGO_SIZE, LOGO_SIZE)
-        row = ("Landfall", self.receipt.number)
+        row = (BRAND_NAME, self.receipt.number)
         self.draw_row(row, BRAND_STYLE, NUMBER_STYLE, offset=LOGO_SIZE + 2)
         self.pdf.set_y(31)
         self.draw_row((self.receipt.title, self.receipt.status), TITLE_STYLE, STATUS_STYLE)
@@ -119,7 +122,7 @@ class ReceiptDocument:
         # fpdf2 reads fonts only from files.
         font_path = self.font_directory / f"{font.name}.ttf"
         if not font_path.exists():
-            font_path.write_bytes(font.content)
+            font_path.write_bytes(subset_font(font, self.text))
             self.pdf.add_font(font.name, fname=font_path)
         self.pdf.set_font(font.name, size=style.size_points)
         self.pdf.set_text_shaping(script=select_shaping_script(printable_text))

@@ -3,12 +3,13 @@ from io import BytesIO
 from uuid import UUID
 
 import pytest
+import uharfbuzz
 from pypdf import PdfReader
 
 from landfall.i18n import Locale
 from landfall.orders.receipt_links import create_receipt_url
 from landfall.receipts.content import Receipt, Section
-from landfall.receipts.fonts import select_font, select_shaping_script
+from landfall.receipts.fonts import select_font, select_shaping_script, subset_font
 from landfall.receipts.pdf import render_receipt
 from tests.helpers.esims import add_companion
 from tests.helpers.orders import (
@@ -55,6 +56,18 @@ def render_name(name, locale=Locale.EN):
     return extract_text(render_receipt(receipt))
 
 
+def shape_text(font_content, text):
+    font = uharfbuzz.Font(uharfbuzz.Face(font_content))
+    buffer = uharfbuzz.Buffer()
+    buffer.add_str(text)
+    buffer.guess_segment_properties()
+    uharfbuzz.shape(font, buffer)
+    return [
+        (font.get_glyph_name(glyph.codepoint), position.position)
+        for glyph, position in zip(buffer.glyph_infos, buffer.glyph_positions, strict=True)
+    ]
+
+
 def test_receipt_is_a_named_pdf(client, order):
     headers = client.get(order["receiptUrl"]).headers
 
@@ -86,12 +99,22 @@ def test_receipt_shows_what_a_refund_returned(context, client, run_jobs, user, o
     assert "Amount refunded €15.00 Credit returned €3.00" in read_receipt(client, refunded_order)
 
 
-def test_receipt_names_the_companion(context, client, fakes, run_jobs, user):
-    companion_id = add_companion(client, user, name="Наталья")["id"]
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("Наталья", "Наталья"),
+        ("Mia 🎌", "Mia"),
+        ("由紀", "Number ending in 5678"),
+        ("김민준 K", "Number ending in 5678"),
+        ("❤️", "Number ending in 5678"),
+    ],
+)
+def test_receipt_identifies_the_companion(context, client, fakes, run_jobs, user, name, expected):
+    companion_id = add_companion(client, user, name=name, phone="+33612345678")["id"]
 
     order = buy_plan(client, fakes, run_jobs, user, add_plan(context), assigneeId=companion_id)
 
-    assert "Traveller Наталья" in read_receipt(client, order)
+    assert f"Traveller {expected} Price" in read_receipt(client, order)
 
 
 def test_expired_link_is_explained(client, order, time_machine):
@@ -120,6 +143,15 @@ def test_unpaid_order_has_no_receipt(context, client, user):
 )
 def test_script_has_glyphs(name):
     assert select_font(name, bold=False)[1] == name
+
+
+@pytest.mark.parametrize(
+    "name", ["Nguyễn", "Sofia (Ελένη)", "عبد الله", "آلاء", "שָׂרָה", "श्रीमती क़ादिर", "น้ำฝน"]
+)
+def test_font_subset_shapes_text_as_the_whole_font_does(name):
+    font, text = select_font(name, bold=False)
+
+    assert shape_text(subset_font(font, text), text) == shape_text(font.content, text)
 
 
 def test_character_without_a_glyph_prints_as_a_question_mark():
