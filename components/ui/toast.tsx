@@ -8,7 +8,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 
 // Clears the tab bar and a screen's footer.
-const BOTTOM_OFFSET = 96;
+const BOTTOM_OFFSET = 116;
 
 const TOAST_CONFIG: ToastConfig = {
   success: ({ text1 }) => <ToastMessage message={text1} isError={false} />,
