@@ -18,7 +18,13 @@ BATCH_SIZE = 500
 
 
 def lock_due_esims(session: Session, is_due: ColumnElement[bool]) -> list[Esim]:
-    due_esim_ids = select(PlanInstance.esim_id).where(is_due).limit(BATCH_SIZE)
+    due_esim_ids = (
+        select(PlanInstance.esim_id)
+        .where(is_due)
+        # The order of the index. Without it PostgreSQL expects many matches and scans the table.
+        .order_by(PlanInstance.state, PlanInstance.expires_at)
+        .limit(BATCH_SIZE)
+    )
     return lock_esims(session, Esim.id.in_(due_esim_ids))
 
 
