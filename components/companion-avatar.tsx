@@ -10,7 +10,7 @@ export function CompanionAvatar({ name, size = 40 }: { name: string; size?: numb
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size }}
     >
-      <Text variant={size > 48 ? 'title' : 'subheading'} color="accent" allowFontScaling={false}>
+      <Text variant={size > 40 ? 'heading' : 'subheading'} color="accent" allowFontScaling={false}>
         {initial?.toUpperCase()}
       </Text>
     </ToneView>

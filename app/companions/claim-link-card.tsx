@@ -47,7 +47,7 @@ export function ClaimLinkCard({ companion, canReplaceLink = false }: ClaimLinkCa
   const reissueButton = (
     <Button
       variant={isExpired ? 'primary' : 'link'}
-      label={t('companions.link.reissue')}
+      label={t(isExpired ? 'companions.link.reissue' : 'companions.link.replace')}
       onPress={reissue.run}
       isLoading={reissue.isRunning}
       disabled={!isOnline}

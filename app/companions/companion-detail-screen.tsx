@@ -97,7 +97,7 @@ function CompanionDetailSkeleton() {
   return (
     <>
       <Skeleton>
-        <SkeletonBlock className="h-[92px] rounded-2xl" />
+        <SkeletonBlock className="h-[88px] rounded-2xl" />
       </Skeleton>
       <ListSkeleton rowCount={2} />
     </>

@@ -16,9 +16,15 @@ export function CompanionProfileCard({ companion }: { companion: CompanionRespon
   return (
     <View className="flex-row items-center gap-3 overflow-hidden rounded-2xl px-4 py-5">
       <NavyGradient />
-      <CompanionAvatar name={companion.name} size={52} />
+      <CompanionAvatar name={companion.name} size={48} />
       <View className="flex-1">
-        <Text role="heading" variant="heading" color="white" maxFontSizeMultiplier={1.4}>
+        <Text
+          role="heading"
+          variant="heading"
+          color="white"
+          maxFontSizeMultiplier={1.4}
+          style={{ fontSize: 18, lineHeight: 24 }}
+        >
           {companion.name}
         </Text>
         <Text variant="caption" color="mist" maxFontSizeMultiplier={1.4}>

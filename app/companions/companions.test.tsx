@@ -113,12 +113,12 @@ test('after paying for a companion, the claim link can be shared', async () => {
   ]);
 });
 
-test('after paying for a companion, the same plan can be bought for someone else', async () => {
+test('after paying for a companion, buying the same again opens the checklist with them on it', async () => {
   await payForCompanion();
 
   await press(/^Buy the same for someone else/);
 
-  expect(screen.getByRole('radio', { name: 'Me', checked: true })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Mia', checked: true })).toBeOnTheScreen();
 });
 
 test('a waiting claim shows when its link expires', async () => {

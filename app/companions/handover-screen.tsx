@@ -59,9 +59,10 @@ export function HandoverScreen({ route, navigation }: ScreenProps<'CompanionHand
                 title={t('companions.handover.buyAgain')}
                 subtitle={formatPlanTitle(order)}
                 onPress={() =>
-                  navigation.navigate('Review', {
-                    destinationId: order.destination.id,
-                    planId: order.planId,
+                  navigation.navigate('PlanChecklist', {
+                    destinationIds: order.destination.id,
+                    planIds: order.planId,
+                    assigneeId: order.assigneeId ?? undefined,
                   })
                 }
               />

@@ -11,7 +11,7 @@ export function CreditBalance({ summary }: { summary: ReferralSummary }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2 rounded-2xl border border-white/15 bg-white/10 px-4 py-3">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2">
       <View accessible>
         <Text variant="caption" color="mist">
           {t('referrals.balance.label')}
@@ -31,7 +31,13 @@ export function CreditBalance({ summary }: { summary: ReferralSummary }) {
 export function CreditBalanceSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock className="h-[84px] rounded-2xl bg-white/10" />
+      <View className="h-[58px] flex-row items-center justify-between">
+        <View className="gap-2">
+          <SkeletonBlock className="h-3 w-16 bg-white/20" />
+          <SkeletonBlock className="h-8 w-24 bg-white/20" />
+        </View>
+        <SkeletonBlock className="h-10 w-28 bg-white/20" />
+      </View>
     </Skeleton>
   );
 }

@@ -24,25 +24,19 @@ export function ReferScreen() {
   const query = useGetReferralSummaryQuery();
   const summary = query.currentData;
   const isBalanceFixed = height / fontScale >= MIN_SCALED_HEIGHT_FOR_FIXED_BALANCE;
+  const hasFailed = !summary && query.isError && !query.isFetching;
+  const offerText = offer && t('referrals.offer', offer);
 
-  const offerAndBalance = (
-    <View className="gap-3">
-      {offer && (
-        <Text variant={isBalanceFixed ? 'body' : 'caption'} color="mist">
-          {t('referrals.offer', offer)}
+  const balance = summary ? <CreditBalance summary={summary} /> : <CreditBalanceSkeleton />;
+  const scrollingBalance = !isBalanceFixed && (
+    <View className="gap-2 overflow-hidden rounded-2xl p-4">
+      <NavyGradient />
+      {balance}
+      {offerText && (
+        <Text variant="caption" color="mist">
+          {offerText}
         </Text>
       )}
-      {summary ? (
-        <CreditBalance summary={summary} />
-      ) : (
-        query.isFetching && <CreditBalanceSkeleton />
-      )}
-    </View>
-  );
-  const scrollingBalance = !isBalanceFixed && (
-    <View className="overflow-hidden rounded-2xl p-3">
-      <NavyGradient />
-      {offerAndBalance}
     </View>
   );
 
@@ -56,8 +50,13 @@ export function ReferScreen() {
             </Text>
             {offer && <ReferralStepsButton offer={offer} />}
           </View>
-          {isBalanceFixed && offerAndBalance}
+          {isBalanceFixed && offerText && <Text color="mist">{offerText}</Text>}
         </View>
+        {isBalanceFixed && !hasFailed && (
+          <View className="rounded-2xl border border-white/15 bg-white/10 px-4 py-3">
+            {balance}
+          </View>
+        )}
       </Hero>
       {summary ? (
         <CreditHistoryList
@@ -71,7 +70,7 @@ export function ReferScreen() {
         />
       ) : (
         <ScrollView contentContainerClassName="grow gap-3 px-4 pb-4">
-          {query.isError && !query.isFetching ? (
+          {hasFailed ? (
             <QueryError error={query.error} onRetry={query.refetch} />
           ) : (
             <>
