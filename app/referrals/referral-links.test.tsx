@@ -61,7 +61,7 @@ describe('before sign-in', () => {
 
       await signIn();
 
-      expect(listSubmittedCodes(api)).toEqual([CODE]);
+      expect(api.getRequests('createSession')).toMatchObject([{ body: { referralCode: CODE } }]);
     },
   );
 
