@@ -132,6 +132,26 @@ def test_daily_usage_splits_frequent_readings_at_local_midnight(
     ]
 
 
+def test_daily_usage_of_an_ended_plan_ends_on_its_last_day(
+    client, send_daily_usage, advance_clock, user
+):
+    plan = send_daily_usage(1000, 3000, 10_000)
+    advance_clock(days=20)
+
+    response = get_plan_resource(client, user, plan, "daily-usage", dayCount=2)
+
+    assert response.json()["items"] == [
+        {"date": "2027-03-03", "usedMB": 2000},
+        {"date": "2027-03-04", "usedMB": 7000},
+    ]
+
+
+def test_started_plan_without_readings_has_days_without_usage(client, send_daily_usage, user):
+    response = get_plan_resource(client, user, send_daily_usage(), "daily-usage", dayCount=1)
+
+    assert response.json()["items"] == [{"date": "2027-03-01", "usedMB": 0}]
+
+
 @pytest.mark.parametrize("time_zone", ["Mars/Olympus", "", "Asia", "../UTC", "UTC\0"])
 def test_unknown_time_zone_is_refused(client, user, active_plan, time_zone):
     response = get_plan_resource(client, user, active_plan, "daily-usage", timeZone=time_zone)
