@@ -20,7 +20,7 @@ export function PushPermissionPrompt() {
   const { t } = useTranslation();
   const { permission, requestPermission } = usePushPermission();
   const [isDismissed, setIsDismissed] = useStoredValue(isPushPromptDismissed);
-  const request = useAsyncAction(requestPermission);
+  const permissionRequest = useAsyncAction(requestPermission);
   if (permission !== 'notAsked' || isDismissed) {
     return null;
   }
@@ -31,8 +31,8 @@ export function PushPermissionPrompt() {
       message={t('notifications.prompt.reason')}
       accept={{
         label: t('notifications.prompt.allow'),
-        isLoading: request.isRunning,
-        onPress: request.run,
+        isLoading: permissionRequest.isRunning,
+        onPress: permissionRequest.run,
       }}
       decline={{ label: t('notifications.prompt.dismiss'), onPress: () => setIsDismissed(true) }}
     />

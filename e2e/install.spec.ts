@@ -23,6 +23,11 @@ async function readQrCode(page: Page): Promise<string | undefined> {
   return scanQrCode(page.getByRole('img', { name: 'eSIM QR code' }));
 }
 
+async function disconnectFromServer(page: Page): Promise<void> {
+  await page.routeWebSocket(/\/v1\/live/, (socket) => socket.close());
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+}
+
 async function expectArrivalSteps(page: Page): Promise<void> {
   await expect(page.getByRole('heading', { name: 'Your eSIM is installed' })).toBeVisible();
 }
@@ -63,8 +68,7 @@ test('the guide opens offline after a reload, and the installation syncs later',
   traveller,
 }) => {
   const { smdpAddress, activationCode } = await openGuide(page, traveller);
-  await page.routeWebSocket(/\/v1\/live/, (socket) => socket.close());
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await disconnectFromServer(page);
 
   await page.reload();
 
@@ -98,18 +102,16 @@ test('the shared image is a readable QR code', async ({ page, traveller }) => {
   expect(await scanQrCode(page.locator('img'))).toBe(`LPA:1$${smdpAddress}$${activationCode}`);
 });
 
-test('a replaced profile has a new code and keeps the remaining data', async ({
-  page,
-  traveller,
-}) => {
+test('a new phone gets a new code and keeps the remaining data', async ({ page, traveller }) => {
   await traveller.buyPlan(PLAN_ID);
   const { id, iccid } = await traveller.getEsim();
   await controlProviders(`/profiles/${iccid}/attach`, { country: 'JP' });
   await controlProviders(`/profiles/${iccid}/consume`, { percent: 40 });
   const activationString = 'LPA:1$smdp.example.com$REPLACED-1';
   await controlProviders('/profile-presets', { activationString });
-  await traveller.openApp(page, `/reinstall/${id}`);
+  await traveller.openApp(page, '/esims');
 
+  await page.getByRole('button', { name: 'Move it here' }).click();
   await page.getByRole('button', { name: 'Get a new code' }).click();
   await page.getByRole('button', { name: 'Replace my eSIM' }).click();
 
@@ -119,4 +121,19 @@ test('a replaced profile has a new code and keeps the remaining data', async ({
     status: 'ready',
     planInstances: [{ state: 'active', remainingMB: 6000 }],
   });
+});
+
+test('after landing without a connection, a cold start leads to the arrival steps', async ({
+  page,
+  traveller,
+}) => {
+  await openGuide(page, traveller);
+  await page.getByRole('button', { name: 'Mark as installed' }).click();
+  await expect.poll(traveller.getEsim).toMatchObject({ status: 'installed' });
+  await disconnectFromServer(page);
+
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Arrival steps' }).click();
+
+  await expect(page.getByRole('checkbox', { name: 'Switch on data roaming' })).toBeVisible();
 });

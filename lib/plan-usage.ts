@@ -60,7 +60,7 @@ export function findNextPlan(
   );
 }
 
-/** Returns the plan that matters most now. A depleted one does, until another can take over. */
+/** Returns the plan for the card. A depleted one stays current until `findNextPlan` finds one. */
 export function findCurrentPlan(esim: EsimResponse): PlanInstanceResponse | undefined {
   const plans = esim.planInstances;
   const localPlans = plans.filter((plan) =>

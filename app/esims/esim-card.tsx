@@ -105,7 +105,9 @@ export function EsimCard({ esim, plan, now }: EsimCardProps) {
           <Text variant="display" color={hasEnded ? 'mist' : 'white'}>
             {remaining}
           </Text>
-          <Text color="mist">{t('esims.card.remainingCaption')}</Text>
+          <Text color="mist" maxFontSizeMultiplier={1.2}>
+            {t('esims.card.remainingCaption')}
+          </Text>
         </View>
         <UsageBar usedPercent={getUsedPercent(plan)} color={color} isOnNavy />
         <View className="flex-row flex-wrap justify-between gap-x-3">

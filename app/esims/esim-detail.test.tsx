@@ -124,6 +124,14 @@ test('Request refund opens the refund of the only plan', async () => {
   expect(api.getRequests('getOrder')[0]?.params).toEqual({ order_id: ORDER_ID });
 });
 
+test('says when the refund of the only plan is under way', async () => {
+  const order = buildDeliveredOrder({ status: 'refundRequested' });
+
+  await renderDetail(undefined, { listOrders: { items: [order], nextCursor: null } });
+
+  expect(screen.getByRole('button', { name: /^Refund requested/ })).toBeOnTheScreen();
+});
+
 test('with several plans, Request refund asks which one', async () => {
   const queuedPlan = buildPlanInstance({ ...createPlanIds(1), destination: SOUTH_KOREA });
   const { api } = await renderDetail([buildActivePlanInstance(), queuedPlan]);

@@ -23,18 +23,18 @@ export function EsimDetail({ esim, now }: { esim: EsimResponse; now: number }) {
   const { t } = useTranslation();
   const { plans, hasOlderPlans, isLoading, error, loadOlderPlans } = useAllPlans(esim, now);
   const currentPlan = findCurrentPlan(esim);
-  const leadPlan =
+  const mainPlan =
     currentPlan && (isUsable(currentPlan) || currentPlan.state === 'depleted')
       ? currentPlan
       : undefined;
-  const otherPlans = plans.filter((plan) => plan !== leadPlan);
+  const otherPlans = plans.filter((plan) => plan !== mainPlan);
   return (
     <>
       {esim.replacementPending && <Notice icon="sync" message={t('esims.detail.replacing')} />}
       {esim.installedAt && <HomeCountryNotice esim={esim} />}
-      {leadPlan?.state === 'depleted' && <UsageBanner esim={esim} plan={leadPlan} now={now} />}
-      {leadPlan ? (
-        <PlanUsageCard plan={leadPlan} now={now} />
+      {mainPlan?.state === 'depleted' && <UsageBanner esim={esim} plan={mainPlan} now={now} />}
+      {mainPlan ? (
+        <PlanUsageCard plan={mainPlan} now={now} />
       ) : (
         <EmptyState size={96} title={t('esims.detail.noPlan')} message={t('esims.card.reusable')} />
       )}

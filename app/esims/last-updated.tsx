@@ -16,7 +16,7 @@ export function LastUpdated({ timestamp, className }: { timestamp: number; class
     ? t('esims.updated.today', { time: formatDatePattern(timestamp, 'HH:mm') })
     : t('esims.updated.earlier', { time: formatDateTime(timestamp) });
   return (
-    <Text variant="caption" color="muted" className={className}>
+    <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4} className={className}>
       {isOnline
         ? t('esims.updated.relative', { timeAgo: formatTimeAgo(timestamp, now) })
         : exactText}

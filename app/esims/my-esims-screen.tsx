@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ClaimOffers, CompanionPlans } from '@/components/companion-plans';
+import { ClaimOffers } from '@/components/claim-offers';
+import { CompanionPlans } from '@/components/companion-plans';
 import { NotificationBell } from '@/components/notification-bell';
 import { OfflineBanner } from '@/components/offline-banner';
 import { PreparingOrders } from '@/components/preparing-orders';
@@ -55,7 +56,7 @@ function EsimList({ esims }: { esims: EsimResponse[] }) {
   const isPreparing = usePreparingOrders().length > 0;
   const isOnline = useIsOnline();
   const ownEsims = esims.filter(({ companion }) => !companion);
-  const isGoodMomentToShare =
+  const shouldInviteToShare =
     isOnline && ownEsims.some(({ status }) => status === 'active' || status === 'installed');
   return (
     <>
@@ -68,7 +69,7 @@ function EsimList({ esims }: { esims: EsimResponse[] }) {
       {isOnline && (esims.length > 0 || isPreparing) && <PushPermissionPrompt />}
       <CompanionPlans />
       {ownEsims.length === 0 && !isPreparing && <NoEsims />}
-      {isGoodMomentToShare && <ShareInvitation />}
+      {shouldInviteToShare && <ShareInvitation />}
     </>
   );
 }

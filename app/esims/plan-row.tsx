@@ -1,37 +1,23 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { DestinationIcon } from '@/components/destination-icon';
-import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
-import type { Tone } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { PlanInstanceResponse, PlanState } from '@/lib/api';
+import type { PlanInstanceResponse } from '@/lib/api';
 
+import { PlanStateBadge } from './plan-state-badge';
 import { describeUsage, describeValidity } from './plan-text';
 
-const STATE_TONES: Record<PlanState, Tone> = {
-  queued: 'neutral',
-  active: 'success',
-  depleted: 'danger',
-  expired: 'neutral',
-  refunded: 'neutral',
-};
-
-export function PlanStateBadge({ state }: { state: PlanState }) {
-  const { t } = useTranslation();
-  return (
-    <Badge
-      tone={STATE_TONES[state]}
-      icon={state === 'active' ? 'ellipse' : undefined}
-      label={t(`esims.planState.${state}`)}
-    />
-  );
-}
+const MIN_SCALED_WIDTH_FOR_TRAILING_BADGE = 300;
 
 export function PlanRow({ plan, onPress }: { plan: PlanInstanceResponse; onPress?: () => void }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { formatData, formatDays, getDestinationName } = formatters;
+  const { width, fontScale } = useWindowDimensions();
+  const isBadgeTrailing = width / fontScale >= MIN_SCALED_WIDTH_FOR_TRAILING_BADGE;
+  const badge = <PlanStateBadge state={plan.state} />;
   const destination = getDestinationName(plan.destination);
   const title = plan.isTopUp ? t('esims.plan.topUpTitle', { destination }) : destination;
 
@@ -52,7 +38,8 @@ export function PlanRow({ plan, onPress }: { plan: PlanInstanceResponse; onPress
       leading={<DestinationIcon destination={plan.destination} size={38} />}
       title={title}
       subtitle={subtitle}
-      trailing={<PlanStateBadge state={plan.state} />}
+      trailing={isBadgeTrailing && badge}
+      footer={!isBadgeTrailing && badge}
       accessibilityLabel={[title, subtitle, t(`esims.planState.${plan.state}`)].join(', ')}
       onPress={onPress}
       hasChevron={false}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { DestinationIcon } from '@/components/destination-icon';
 import { Card } from '@/components/ui/card';
@@ -12,7 +12,7 @@ import type { PlanInstanceResponse } from '@/lib/api';
 import { getUsedPercent } from '@/lib/plan-usage';
 
 import { DailyChart } from './daily-chart';
-import { PlanStateBadge } from './plan-row';
+import { PlanStateBadge } from './plan-state-badge';
 import {
   describeForecast,
   describeMeasurement,
@@ -22,6 +22,9 @@ import {
 import { USAGE_LEVEL_COLORS } from './usage-level';
 import { UsageRing } from './usage-ring';
 import { useUsageLevel } from './use-usage-level';
+
+// With less room beside the ring, the figures move below it.
+const MIN_FIGURES_WIDTH = 104;
 
 interface PlanUsageCardProps {
   /** A queued, active or depleted plan. */
@@ -34,17 +37,18 @@ export function PlanUsageCard({ plan, now, action }: PlanUsageCardProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const level = useUsageLevel(plan);
+  const { fontScale } = useWindowDimensions();
   const isActive = plan.state === 'active';
   return (
     <Card className="gap-4">
       <View className="flex-row items-center gap-3">
         <DestinationIcon destination={plan.destination} size={34} />
-        <Text role="heading" variant="subheading" className="flex-1">
+        <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.4} className="flex-1">
           {formatters.formatPlanTitle(plan)}
         </Text>
         <PlanStateBadge state={plan.state} />
       </View>
-      <View className="flex-row flex-wrap items-center gap-4">
+      <View className="flex-row flex-wrap items-center justify-center gap-4">
         <UsageRing usedPercent={getUsedPercent(plan)} color={USAGE_LEVEL_COLORS[level].onSurface}>
           <Text
             variant="heading"
@@ -58,18 +62,18 @@ export function PlanUsageCard({ plan, now, action }: PlanUsageCardProps) {
             {t('esims.card.remainingCaption')}
           </Text>
         </UsageRing>
-        <View className="min-w-[104px] flex-1 gap-3">
-          <Fact
+        <View className="flex-1 gap-3" style={{ minWidth: MIN_FIGURES_WIDTH * fontScale }}>
+          <LabeledValue
             label={t(`esims.level.${isActive ? level : 'normal'}`)}
             value={describeUsage(plan, t, formatters)}
           />
           {plan.expiresAt ? (
-            <Fact
+            <LabeledValue
               label={describeValidity(plan, t, formatters)}
               value={t('esims.plan.until', { time: formatters.formatDateTime(plan.expiresAt) })}
             />
           ) : (
-            <Fact
+            <LabeledValue
               label={t('esims.plan.validity')}
               value={formatters.formatDays(plan.validityDays)}
             />
@@ -99,7 +103,7 @@ export function PlanUsageCard({ plan, now, action }: PlanUsageCardProps) {
   );
 }
 
-function Fact({ label, value }: { label: string; value: string }) {
+function LabeledValue({ label, value }: { label: string; value: string }) {
   return (
     <View accessible>
       <Text variant="caption" color="muted">
@@ -113,7 +117,7 @@ function Fact({ label, value }: { label: string; value: string }) {
 function Footnote({ icon, children }: { icon: IconName; children: string }) {
   return (
     <View className="flex-row gap-2">
-      <Icon name={icon} size={17} color="muted" />
+      <Icon name={icon} size={17} color="muted" isInline />
       <Text variant="caption" color="muted" className="flex-1">
         {children}
       </Text>

@@ -6,6 +6,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useOrder } from '@/hooks/use-order';
 import type { PlanInstanceResponse } from '@/lib/api';
 
 import { PlanRow } from './plan-row';
@@ -18,6 +19,9 @@ export function RefundEntry({ plans }: { plans: PlanInstanceResponse[] }) {
   const [orderId, setOrderId] = useState<string>();
   const refundablePlans = plans.filter(({ state }) => state !== 'refunded');
   const [firstPlan, ...otherPlans] = refundablePlans;
+  // Skipped, because live updates keep the cached list of orders current.
+  const firstOrder = useOrder(firstPlan?.orderId ?? '', { skip: true }).currentData;
+  const isRequested = otherPlans.length === 0 && firstOrder?.status === 'refundRequested';
 
   function openRefund(plan: PlanInstanceResponse): void {
     setOrderId(plan.orderId);
@@ -32,8 +36,8 @@ export function RefundEntry({ plans }: { plans: PlanInstanceResponse[] }) {
         <ListGroup>
           <ListRow
             icon="arrow-undo"
-            title={t('esims.actions.refund')}
-            subtitle={t('esims.actions.refundDescription')}
+            title={t(isRequested ? 'orders.status.refundRequested' : 'esims.actions.refund')}
+            subtitle={t(isRequested ? 'esims.actions.progress' : 'esims.actions.refundDescription')}
             disabled={!isOnline}
             onPress={() => (otherPlans.length > 0 ? setOpenSheet('choice') : openRefund(firstPlan))}
           />

@@ -59,7 +59,7 @@ export function TopUpScreen({ route, navigation }: ScreenProps<'TopUp'>) {
         disabled={!isOnline}
         onPress={() => openReview(selectedPlan, planInstance)}
       />
-      <Text variant="caption" color="muted" className="text-center">
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} className="text-center">
         {t(
           planInstance.state === 'active'
             ? 'esims.topUp.startsAfterCurrent'

@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/use-now';
 import type { EsimResponse, PlanInstanceResponse } from '@/lib/api';
 import { applyClockToPlan, findNextPlan, getUsedPercent, isWithinValidity } from '@/lib/plan-usage';
 
-import { PlanStateBadge } from './plan-row';
+import { PlanStateBadge } from './plan-state-badge';
 import { describeMeasurement, describeValidity } from './plan-text';
 import { UsageBar } from './usage-bar';
 import { USAGE_LEVEL_COLORS } from './usage-level';
@@ -22,7 +22,7 @@ interface TopUpSummaryProps {
   esim: EsimResponse | undefined;
 }
 
-/** Where the plan stands now, which may differ from what the alert that led here said. */
+/** The plan's current usage, which may differ from what the alert that led here said. */
 export function TopUpSummary({ esim, ...props }: TopUpSummaryProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();

@@ -19,10 +19,15 @@ function renderTopUp(options: Partial<TopUpOptions> = {}, esim = buildActiveEsim
   });
 }
 
-test('selects the suggested size, and says why', async () => {
+test('selects the suggested size', async () => {
   await renderTopUp();
 
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^3 GB.*Suggested/);
+});
+
+test('explains the suggestion with the daily rate', async () => {
+  await renderTopUp();
+
   expect(
     screen.getByText(/you need about 2.9 GB more for the remaining 12 days/),
   ).toBeOnTheScreen();

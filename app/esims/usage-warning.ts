@@ -7,7 +7,7 @@ export type UsageWarning = 'depleted' | 'lastDay' | 'lowData';
 
 const FORECAST_WARNING_MS = 2 * MILLISECONDS_PER_DAY;
 
-/** Returns what threatens the traveller's connection first, or undefined when nothing does. */
+/** Returns the most urgent warning for `plan`, or undefined when none applies. */
 export function getUsageWarning(
   plan: PlanInstanceResponse,
   level: UsageLevel,
@@ -17,7 +17,7 @@ export function getUsageWarning(
     return plan.state === 'depleted' ? 'depleted' : undefined;
   }
   const runsOutAt = plan.forecast?.runsOutAt;
-  // A heavy user can be a day from empty while still below every threshold.
+  // At a high daily rate, `runsOutAt` can be near while usage is below every threshold.
   const runsOutSoon = runsOutAt && Date.parse(runsOutAt) - now <= FORECAST_WARNING_MS;
   if (runsOutSoon || level === 'critical') {
     return 'lowData';

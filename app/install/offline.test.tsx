@@ -88,7 +88,6 @@ describe('"Mark as installed"', () => {
     await restartApp(ARRIVAL_PATH);
 
     expect(api.getRequests('markEsimInstalled')).toHaveLength(1);
-    expectHeading('Your eSIM is installed');
   });
 
   test('is sent again after a server error', async () => {

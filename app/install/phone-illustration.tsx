@@ -9,7 +9,7 @@ import { useIsRightToLeft } from '@/hooks/use-language';
 import { mergeClassNames } from '@/lib/class-names';
 
 const DRAWING_HEIGHT = 132;
-// On a short screen the drawing shrinks, so that the card's main button shows without scrolling.
+// On a short screen or with large text the drawing shrinks, to bring the card's button into view.
 const SHORT_SCREEN_HEIGHT = 700;
 const SHORT_SCREEN_SCALE = 0.58;
 const SIGNAL_BAR_HEIGHTS = [3, 5, 7, 9];
@@ -32,7 +32,8 @@ export function PhoneIllustration({
   hasPreviousPhone = false,
 }: PhoneIllustrationProps) {
   const isRightToLeft = useIsRightToLeft();
-  const scale = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? SHORT_SCREEN_SCALE : 1;
+  const screen = useWindowDimensions();
+  const scale = screen.height / screen.fontScale < SHORT_SCREEN_HEIGHT ? SHORT_SCREEN_SCALE : 1;
   const height = Math.round(DRAWING_HEIGHT * scale);
   const [width, setWidth] = useState(0);
   const hasDestination = isoCodes.length > 0;

@@ -9,8 +9,14 @@ const STAGES = ['paid', 'install', 'arrival'] as const;
 export function ProgressSteps({ stage }: { stage: (typeof STAGES)[number] }) {
   const { t } = useTranslation();
   const currentIndex = STAGES.indexOf(stage);
+  const position = t('install.progress', { step: currentIndex + 1, total: STAGES.length });
   return (
-    <View className="flex-row gap-1.5">
+    <View
+      accessible
+      role="group"
+      aria-label={`${position}: ${t(`install.stages.${stage}`)}`}
+      className="flex-row gap-1.5"
+    >
       {STAGES.map((name, index) => (
         <View key={name} className="flex-1 gap-1">
           <View

@@ -115,24 +115,47 @@ describe('permission', () => {
   test.each([
     ['Turn on alerts', 1],
     ['Not now', 0],
-  ])('"%s" makes %i requests and removes the prompt for good', async (answer, expectedCount) => {
-    const { device, restartApp } = await renderApp({ path: '/esims', responses });
+  ])('"%s" makes %i requests', async (answer, expectedCount) => {
+    const { device } = await renderApp({ path: '/esims', responses });
+
+    await press(answer);
+
+    expect(device.push.permissionRequestCount).toBe(expectedCount);
+  });
+
+  test.each(['Turn on alerts', 'Not now'])('"%s" removes the prompt for good', async (answer) => {
+    const { restartApp } = await renderApp({ path: '/esims', responses });
 
     await press(answer);
     await restartApp();
 
-    expect(device.push.permissionRequestCount).toBe(expectedCount);
     expect(screen.queryByText('Never run out by surprise')).toBeNull();
   });
 
-  test('when denied, alerts still show with a link to the settings', async () => {
+  test('is not asked for while offline', async () => {
+    const { setOnline } = await renderApp({ path: '/esims', responses });
+
+    await setOnline(false);
+
+    expect(screen.queryByText('Never run out by surprise')).toBeNull();
+  });
+
+  test('when denied, alerts still show in the list', async () => {
     const { device } = await renderApp({ path: '/notifications', responses });
     device.push.grantsPermission = false;
 
     await press('Turn on alerts');
-    await press('Open settings');
 
     expect(screen.getByText('80% of Japan used')).toBeOnTheScreen();
+  });
+
+  test("when denied, a link opens the phone's settings", async () => {
+    const { device } = await renderApp({ path: '/notifications', responses });
+    device.push.grantsPermission = false;
+    await press('Turn on alerts');
+
+    await press('Open settings');
+
     expect(device.push.settingsOpenCount).toBe(1);
   });
 

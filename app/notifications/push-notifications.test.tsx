@@ -73,7 +73,7 @@ describe('registration', () => {
 });
 
 describe('a push', () => {
-  test('in the foreground is shown', async () => {
+  test('at 80% is shown once in the foreground (acceptance 6)', async () => {
     const { device } = await renderMidTrip();
 
     act(() => device.push.receiveMessage(ALERT));

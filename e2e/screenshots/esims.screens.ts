@@ -139,6 +139,11 @@ captureScreen('esims/detail-depleted', showEsims(DETAIL_PATH, depletedEsim));
 captureScreen('esims/detail-expired', showEsims(DETAIL_PATH, expiredEsim));
 captureScreen('esims/detail-missing', { path: DETAIL_PATH });
 captureScreen('esims/detail-offline', { ...showEsims(DETAIL_PATH, midTripEsim), act: goOffline });
+captureScreen('esims/detail-chart-offline', {
+  ...showEsims(DETAIL_PATH, midTripEsim),
+  arrange: (api) => api.fail('getDailyUsage', 'unreachable'),
+  act: goOffline,
+});
 captureScreen('esims/detail-past-plans', {
   ...showEsims(DETAIL_PATH, midTripEsim),
   act: ({ page }) => page.getByText(midTripEsim.iccid).scrollIntoViewIfNeeded(),

@@ -275,3 +275,11 @@ captureScreen('install/reinstall-confirm', {
   configureDevice: ({ network }) => network.setType('cellular'),
   act: ({ page, t }) => pressButton(page, t('install.reinstall.start')),
 });
+
+captureScreen('install/reinstall-offline', {
+  ...showReinstall(),
+  async act({ page, t }) {
+    await page.getByRole('button', { name: t('install.reinstall.start') }).waitFor();
+    await goOffline(page);
+  },
+});

@@ -67,3 +67,8 @@ captureScreen('notifications/settings-loading', {
   path: SETTINGS_PATH,
   arrange: (api) => api.delay('getAlertSettings'),
 });
+captureScreen('notifications/settings-error', {
+  path: SETTINGS_PATH,
+  arrange: (api) => api.setReachable(false),
+  configureDevice: (services) => void (services.push.isPermitted = true),
+});

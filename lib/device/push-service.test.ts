@@ -229,6 +229,14 @@ test("clearAll removes the icon's badge", async () => {
   expect(notifee.setBadgeCount).toHaveBeenCalledWith(0);
 });
 
+test('clearAll cancels the reminders although iOS refuses the badge', async () => {
+  jest.mocked(notifee.setBadgeCount).mockRejectedValueOnce(new Error('Not allowed.'));
+
+  await createPhonePushService().clearAll();
+
+  expect(notifee.cancelAllNotifications).toHaveBeenCalled();
+});
+
 test('clearAll removes the notifications of both libraries', async () => {
   await createPhonePushService().clearAll();
 

@@ -89,6 +89,11 @@ function toNotifeeNotification({ channelId, ...message }: PushMessage): Notifica
   };
 }
 
+async function setBadgeCount(count: number): Promise<void> {
+  // iOS can refuse, such as without the permission. The bell in the app shows the same count.
+  await notifee.setBadgeCount(count).catch(() => undefined);
+}
+
 /** Notifee reports presses on what it showed, and expo-notifications those on remote pushes. */
 function createPressSubscriber(): PushService['onPress'] {
   const reportedKeys = new Set<string | undefined>();
@@ -204,9 +209,9 @@ export function createPhonePushService(): PushService {
     async cancelReminders(ids) {
       await Promise.all(ids.map((id) => notifee.cancelNotification(id)));
     },
-    setBadgeCount: (count) => notifee.setBadgeCount(count),
+    setBadgeCount,
     async clearAll() {
-      await notifee.setBadgeCount(0);
+      await setBadgeCount(0);
       await notifee.cancelAllNotifications();
       await ExpoNotifications.dismissAllNotificationsAsync();
     },

@@ -7,7 +7,7 @@ import { listUsablePlans } from '@/lib/plan-usage';
 
 import { IllustratedCard } from '../illustrated-card';
 
-/** Says how far `esim` has come: not installed, installed, or attached to a network. */
+/** The state of `esim`: not installed, installed, or attached to a network. */
 export function ArrivalStatus({ esim }: { esim: EsimResponse }) {
   const { t } = useTranslation();
   const { getDestinationName } = useFormatters();

@@ -23,6 +23,12 @@ function renderGuide(esim = buildEsim(), phone = buildIphone()) {
   return renderEsimScreen(PATH, esim, phone);
 }
 
+test('tells screen readers which stage is the current one', async () => {
+  await renderGuide();
+
+  expect(screen.getByLabelText('Step 2 of 3: Install')).toBeOnTheScreen();
+});
+
 describe('QR', () => {
   test('the screen is at full brightness while the code shows', async () => {
     const { device } = await renderGuide();
@@ -88,6 +94,14 @@ describe('Manual', () => {
     await press(`Copy ${name}`);
 
     expect(setStringAsync).toHaveBeenCalledWith(expectedText);
+  });
+
+  test('confirms a copy', async () => {
+    await renderGuide();
+    await press('Manual', 'tab');
+
+    await press('Copy Activation code');
+
     expect(screen.getByText('Copied')).toBeOnTheScreen();
   });
 

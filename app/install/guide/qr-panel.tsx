@@ -25,7 +25,7 @@ export function QrPanel({ activationString, companionName }: QrPanelProps) {
   const svgRef = useRef<Svg>(null);
   useFullBrightness();
 
-  const share = useAsyncAction(async () => {
+  const shareImage = useAsyncAction(async () => {
     const base64Data = await new Promise<string>((resolve) => svgRef.current?.toDataURL(resolve));
     await shareSheet.sharePng(FILE_NAME, base64Data);
   });
@@ -52,10 +52,10 @@ export function QrPanel({ activationString, companionName }: QrPanelProps) {
         size="small"
         icon="share-outline"
         label={t('install.qr.share')}
-        onPress={share.run}
-        isLoading={share.isRunning}
+        onPress={shareImage.run}
+        isLoading={shareImage.isRunning}
       />
-      {share.errorMessage && <Notice tone="danger" message={share.errorMessage} />}
+      {shareImage.errorMessage && <Notice tone="danger" message={shareImage.errorMessage} />}
     </Card>
   );
 }

@@ -65,7 +65,12 @@ function ReinstallHelp({ esim, onReplace }: { esim: EsimResponse; onReplace: () 
               onPress={onReplace}
               disabled={!isOnline}
             />
-            <Text variant="caption" color="muted" className="text-center">
+            <Text
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={1.3}
+              className="text-center"
+            >
               {t('install.reinstall.replacementsLeft', { count: esim.replacementsLeft })}
             </Text>
           </>

@@ -23,7 +23,7 @@ export function ReplacementSheet({ esimId, iccid, onClose, onRequested }: Replac
   const isOnCellular = useAppSelector(selectNetworkType) === 'cellular';
   const [replaceProfile] = useReplaceEsimProfileMutation();
 
-  const replace = useAsyncAction(async (profileIccid: string) => {
+  const requestReplacement = useAsyncAction(async (profileIccid: string) => {
     const esim = await replaceProfile({
       esimId,
       replaceProfileRequest: { iccid: profileIccid },
@@ -38,7 +38,7 @@ export function ReplacementSheet({ esimId, iccid, onClose, onRequested }: Replac
   });
 
   function closeSheet(): void {
-    replace.clearError();
+    requestReplacement.clearError();
     onClose();
   }
 
@@ -56,11 +56,13 @@ export function ReplacementSheet({ esimId, iccid, onClose, onRequested }: Replac
           isOnCellular ? 'install.reinstall.confirm.cellular' : 'install.reinstall.confirm.wifi',
         )}
       />
-      {replace.errorMessage && <Notice tone="danger" message={replace.errorMessage} />}
+      {requestReplacement.errorMessage && (
+        <Notice tone="danger" message={requestReplacement.errorMessage} />
+      )}
       <Button
         label={t('install.reinstall.confirm.replace')}
-        onPress={() => iccid && replace.run(iccid)}
-        isLoading={replace.isRunning}
+        onPress={() => iccid && requestReplacement.run(iccid)}
+        isLoading={requestReplacement.isRunning}
       />
       <Button
         variant="secondary"

@@ -42,7 +42,7 @@ export function Troubleshooter({ esim }: { esim: EsimResponse | undefined }) {
   );
 
   function formatProgress(checkIndex: number): string {
-    return t('install.troubleshooter.progress', { step: checkIndex + 1, total: checks.length });
+    return t('install.progress', { step: checkIndex + 1, total: checks.length });
   }
 
   function showCheck(checkIndex: number): void {

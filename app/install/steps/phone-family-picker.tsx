@@ -42,7 +42,7 @@ export function PhoneFamilyPicker({ family, onChange }: PhoneFamilyPickerProps) 
           <Text variant="caption" weight="bold">
             {phone}
           </Text>
-          <Icon name="chevron-down" size={14} color="foreground" />
+          <Icon name="chevron-down" size={14} color="foreground" isInline />
         </View>
       </Touchable>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('install.phones.question')}>
