@@ -45,6 +45,8 @@ def is_visible_to_buyer(session: Session, order: Order) -> bool:
 
 def move_order_credit(session: Session, order: Order, kind: CreditEntryKind) -> None:
     """Take the order's credit from the buyer for `SPENT`, and give it back for any other kind."""
+    if order.credit_used_cents == 0:
+        return
     sign = -1 if kind is CreditEntryKind.SPENT else 1
     is_visible = is_visible_to_buyer(session, order)
     add_credit_entry(
