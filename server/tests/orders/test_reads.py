@@ -194,18 +194,22 @@ def test_orders_from_before_a_new_sign_up_are_hidden(context, client, user):
 
 
 @pytest.mark.parametrize(
-    "path",
+    ("path", "expected_query_count"),
     [
-        "/v1/orders?limit=100",
-        "/v1/orders?awaitingDelivery=true",
-        "/v1/orders/{id}",
-        "/v1/credit/history",
-        "/v1/referrals/summary",
+        ("/v1/orders?limit=100", 2),
+        ("/v1/orders?awaitingDelivery=true", 2),
+        ("/v1/orders/{id}", 2),
+        ("/v1/credit/history", 2),
+        ("/v1/referrals/summary", 1),
     ],
 )
-def test_read_takes_two_queries_for_a_user_with_1000_orders(context, client, user, path):
+def test_query_count_is_fixed_for_a_user_with_1000_orders(
+    context, client, user, path, expected_query_count
+):
     order = start_order(client, user, add_plan(context))
     post_cancellation(client, user, order)
     copy_order(context, order, 999)
 
-    assert count_queries(context, client, user, path.format(id=order["id"])) == 2
+    query_count = count_queries(context, client, user, path.format(id=order["id"]))
+
+    assert query_count == expected_query_count
