@@ -13,7 +13,6 @@ interface Context {
   t: TFunction;
 }
 
-const SHEET_ANIMATION_MS = 1000;
 const SERVER_ERROR = { code: 'internal_error', message: 'Something went wrong on our side.' };
 
 function searchShop(query: string) {
@@ -31,8 +30,6 @@ function openEstimate({ page, t }: Context) {
 
 async function pickCountries({ page, t }: Context, names: string[]) {
   await page.getByRole('button', { name: t('shop.trip.addCountries') }).click();
-  // Filling a field that is still sliding in makes the browser scroll the sheet's container.
-  await page.waitForTimeout(SHEET_ANIMATION_MS);
   for (const name of names) {
     await page.getByRole('dialog').getByRole('searchbox').fill(name);
     await page.getByRole('checkbox').first().click();
