@@ -35,7 +35,7 @@ export function CoverageSheet({ plan, isOpen, onClose }: CoverageSheetProps) {
       onClose={onClose}
       title={t('shop.coverage.title', { count: countryCount })}
     >
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
         {t('shop.coverage.speedNote')}
       </Text>
       {hasSearch ? <SearchableCountries plan={plan} /> : <AllCountries plan={plan} />}

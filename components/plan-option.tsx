@@ -12,7 +12,7 @@ import { SelectionMark } from './ui/selection-mark';
 import { Text } from './ui/text';
 import { Touchable } from './ui/touchable';
 
-// On a narrower screen the badges need a whole line.
+// On a narrower screen, or with larger text, the badges need a whole line.
 const MIN_WIDTH_FOR_PRICE_BESIDE_BADGES = 375;
 
 interface PlanOptionProps {
@@ -39,7 +39,8 @@ export function PlanOption({ plan, isSelected, onSelect, badge }: PlanOptionProp
       : formatNetworks(plan.networks);
   const hotspot = t('shop.plan.hotspot');
   const topUp = t(plan.topUpAllowed ? 'shop.plan.topUp' : 'shop.plan.noTopUp');
-  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_PRICE_BESIDE_BADGES;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDTH_FOR_PRICE_BESIDE_BADGES;
   const unitPriceText = (
     <Text variant="caption" color="muted">
       {unitPrice}

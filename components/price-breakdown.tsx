@@ -49,7 +49,7 @@ function PriceLine({ label, cents }: { label: string; cents: number }) {
       <Text color={isSaving ? 'success' : 'muted'} className="shrink">
         {label}
       </Text>
-      <Text weight="bold" color={isSaving ? 'success' : 'foreground'}>
+      <Text weight="bold" color={isSaving ? 'success' : 'foreground'} className="shrink-0">
         {formatMoney(cents)}
       </Text>
     </View>

@@ -2,9 +2,8 @@ import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SectionHeader } from '@/components/section-header';
 import { TravellerChips, type AssigneeId } from '@/components/traveller-chips';
-import { Button } from '@/components/ui/button';
-import { SectionLabel } from '@/components/ui/section-label';
 import type { Plan } from '@/lib/api';
 
 interface AssigneePickerProps {
@@ -26,16 +25,13 @@ export function AssigneePicker({ plan, esimId, assigneeId, onChange }: AssigneeP
     navigation.navigate('PlanChecklist', params);
   }
 
+  const groupLink = { label: t('checkout.review.groupLink'), onPress: openChecklist };
   return (
     <View className="-mt-2">
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 pe-1">
-        <View className="shrink pb-2">
-          <SectionLabel>{t('companions.picker.label')}</SectionLabel>
-        </View>
-        {!isFromChecklist && (
-          <Button variant="link" label={t('checkout.review.groupLink')} onPress={openChecklist} />
-        )}
-      </View>
+      <SectionHeader
+        title={t('companions.picker.label')}
+        link={isFromChecklist ? undefined : groupLink}
+      />
       <TravellerChips role="radio" selectedIds={[assigneeId]} onPress={onChange} />
     </View>
   );

@@ -10,6 +10,7 @@ import { SelectionMark } from '@/components/ui/selection-mark';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useEsimSupport } from '@/hooks/use-esim-support';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useStoredValue } from '@/hooks/use-stored-value';
 import { playSelectionHaptic } from '@/lib/haptics';
 
@@ -25,6 +26,7 @@ const SUPPORT_ICONS = {
 /** Warns and never blocks: detection is a hint, and the plan may be for another phone. */
 export function CompatibilityChecklist({ isForCompanion }: { isForCompanion: boolean }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   const ownSupport = useEsimSupport();
   const [isUnlocked, setIsUnlocked] = useStoredValue(isPhoneUnlocked);
@@ -38,7 +40,7 @@ export function CompatibilityChecklist({ isForCompanion }: { isForCompanion: boo
         onPress={support === 'yes' ? undefined : openCompatibility}
       />
       {!isForCompanion && (
-        <View className="flex-row items-center gap-3">
+        <View className={hasLargeText ? 'pb-2' : 'flex-row items-center gap-3'}>
           <Touchable
             role="checkbox"
             label={t('checkout.compatibility.unlocked')}
@@ -47,10 +49,10 @@ export function CompatibilityChecklist({ isForCompanion }: { isForCompanion: boo
               playSelectionHaptic();
               setIsUnlocked(!isUnlocked);
             }}
-            className="min-h-14 flex-1 flex-row items-center gap-3 py-2"
+            className="min-h-14 shrink grow flex-row items-center gap-3 py-2"
           >
             <SelectionMark type="checkbox" isSelected={isUnlocked} />
-            <Text weight="semibold" className="flex-1">
+            <Text weight="semibold" className="shrink">
               {t('checkout.compatibility.unlocked')}
             </Text>
           </Touchable>
@@ -58,7 +60,7 @@ export function CompatibilityChecklist({ isForCompanion }: { isForCompanion: boo
             variant="link"
             label={t('checkout.compatibility.howToCheck')}
             onPress={openCompatibility}
-            className="max-w-[40%]"
+            className={hasLargeText ? 'self-start' : 'max-w-[40%]'}
           />
         </View>
       )}

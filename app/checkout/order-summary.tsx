@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { DestinationIcon } from '@/components/destination-icon';
+import { PriceRow } from '@/components/price-row';
 import { ListGroup } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Order } from '@/lib/api';
@@ -16,11 +16,11 @@ export function OrderSummary({ order, note }: { order: Order; note?: string }) {
     : validity;
   return (
     <ListGroup>
-      <ListRow
+      <PriceRow
         leading={<DestinationIcon destination={order.destination} size={40} />}
         title={formatPlanTitle(order)}
         subtitle={note ?? terms}
-        trailing={<Text variant="subheading">{formatMoney(order.totalCents)}</Text>}
+        price={<Text variant="subheading">{formatMoney(order.totalCents)}</Text>}
       />
     </ListGroup>
   );

@@ -10,6 +10,7 @@ import { Divider } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { Destination, Plan } from '@/lib/api';
 
 interface PlanSummaryProps {
@@ -20,9 +21,18 @@ interface PlanSummaryProps {
 
 export function PlanSummary({ destination, plan, isTopUp }: PlanSummaryProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatPlanTitle } = useFormatters();
   const [isCoverageOpen, setIsCoverageOpen] = useState(false);
   const validityKey = isTopUp ? 'checkout.review.topUpValidity' : 'checkout.review.validity';
+  const coverageLink = (
+    <Button
+      variant="link"
+      label={t('checkout.review.coverage')}
+      onPress={() => setIsCoverageOpen(true)}
+      className={hasLargeText ? 'self-start' : 'max-w-[35%]'}
+    />
+  );
   return (
     <Card className="gap-3 py-3.5">
       <View className="flex-row items-center gap-3">
@@ -35,13 +45,9 @@ export function PlanSummary({ destination, plan, isTopUp }: PlanSummaryProps) {
             {t(validityKey, { count: plan.validityDays })}
           </Text>
         </View>
-        <Button
-          variant="link"
-          label={t('checkout.review.coverage')}
-          onPress={() => setIsCoverageOpen(true)}
-          className="max-w-[35%]"
-        />
+        {!hasLargeText && coverageLink}
       </View>
+      {hasLargeText && coverageLink}
       <Divider />
       <View className="flex-row gap-2.5">
         <Icon name="information-circle-outline" size={18} color="muted" />

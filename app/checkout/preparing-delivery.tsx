@@ -41,7 +41,7 @@ export function PreparingDelivery({
       actions={
         <>
           <Button
-            variant={isDelayed ? 'primary' : 'secondary'}
+            variant="secondary"
             label={t('checkout.delivery.goToEsims')}
             onPress={onOpenEsims}
           />

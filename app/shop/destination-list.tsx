@@ -3,9 +3,8 @@ import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'reac
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type ListRenderItem } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { SectionHeader } from '@/components/section-header';
 import { ListGroupSlice } from '@/components/ui/list-group';
-import { SectionLabel } from '@/components/ui/section-label';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import type { Destination } from '@/lib/api';
 
@@ -69,11 +68,11 @@ export function DestinationList({
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item, index }) =>
       item.type === 'title' ? (
-        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 pe-1 pt-0.5">
-          <View className={index === 0 ? 'shrink pb-2' : 'shrink pb-2.5 pt-3'}>
-            <SectionLabel>{item.title}</SectionLabel>
-          </View>
-          {index === 0 && <Button variant="link" label={t('shop.tripLink')} onPress={onOpenTrip} />}
+        <View className={index === 0 ? 'pt-0.5' : 'pt-2'}>
+          <SectionHeader
+            title={item.title}
+            link={index === 0 ? { label: t('shop.tripLink'), onPress: onOpenTrip } : undefined}
+          />
         </View>
       ) : (
         <ListGroupSlice isFirst={item.isFirst} isLast={item.isLast}>

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { DestinationIcon } from '@/components/destination-icon';
-import { ListRow } from '@/components/ui/list-row';
+import { PriceRow } from '@/components/price-row';
 import { RichText } from '@/components/ui/rich-text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -49,16 +49,12 @@ export const DestinationRow = memo(function DestinationRow({
       : t('shop.row.countries', { count: destination.isoCodes.length });
   const price = formatMoney(destination.lowestPriceCents);
   return (
-    <ListRow
+    <PriceRow
       title={name}
       subtitle={summary}
       accessibilityLabel={t('shop.row.label', { name, summary, price })}
       leading={<DestinationIcon destination={destination} size={38} />}
-      trailing={
-        <View className="-me-1.5 max-w-[40%]">
-          <RichText variant="caption">{t('shop.row.fromPrice', { price })}</RichText>
-        </View>
-      }
+      price={<RichText variant="caption">{t('shop.row.fromPrice', { price })}</RichText>}
       onPress={() => {
         Keyboard.dismiss();
         onOpen(destination.id);

@@ -22,10 +22,10 @@ export function FirstOrderBanner() {
         {t('shop.firstOrder.percent', { percent })}
       </Text>
       <View className="flex-1">
-        <Text variant="caption" weight="bold" color="accent">
+        <Text variant="caption" weight="bold" color="accent" maxFontSizeMultiplier={1.4}>
           {t('shop.firstOrder.title')}
         </Text>
-        <Text variant="caption" color="accent">
+        <Text variant="caption" color="accent" maxFontSizeMultiplier={1.4}>
           {t('shop.firstOrder.message')}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import { DestinationIcon } from '@/components/destination-icon';
-import { ListRow } from '@/components/ui/list-row';
+import { PriceRow } from '@/components/price-row';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -22,16 +22,12 @@ export function OfferRow({ offer: { destination, plan }, note, onPress }: OfferR
   const terms = `${formatData(plan.dataMB)} · ${formatDays(plan.validityDays)}`;
   const price = formatMoney(plan.priceCents);
   return (
-    <ListRow
+    <PriceRow
       title={name}
       subtitle={note ? `${terms}\n${note}` : terms}
       accessibilityLabel={[name, terms, note, price].filter(Boolean).join(', ')}
       leading={<DestinationIcon destination={destination} size={OFFER_ICON_SIZE} />}
-      trailing={
-        <Text variant="subheading" maxFontSizeMultiplier={1.4}>
-          {price}
-        </Text>
-      }
+      price={<Text variant="subheading">{price}</Text>}
       disabled={!isOnline}
       onPress={onPress}
     />

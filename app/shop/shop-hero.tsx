@@ -7,8 +7,7 @@ import { Hero } from '@/components/ui/hero';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { Wordmark } from '@/components/wordmark';
-
-import { useIsShortScreen } from './use-is-short-screen';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
 interface ShopHeroProps {
   searchText: string;

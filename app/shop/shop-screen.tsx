@@ -3,7 +3,7 @@ import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { ClaimOffers } from '@/components/companion-plans';
+import { ClaimOffers } from '@/components/claim-offers';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryContent } from '@/components/query-content';
 import { SegmentedControl } from '@/components/ui/segmented-control';

@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { playSelectionHaptic } from '@/lib/haptics';
 
 interface StepperProps {
@@ -16,6 +17,7 @@ interface StepperProps {
 
 export function Stepper({ label, steps, value, formatValue, onChange }: StepperProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
 
   function renderButton(direction: 'decrease' | 'increase', step: number | undefined) {
     return (
@@ -38,7 +40,9 @@ export function Stepper({ label, steps, value, formatValue, onChange }: StepperP
   const previousStep = steps.filter((step) => step < value).at(-1);
   const nextStep = steps.find((step) => step > value);
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 py-2">
+    <View
+      className={hasLargeText ? 'gap-1 py-2' : 'flex-row items-center justify-between gap-2 py-2'}
+    >
       <Text weight="semibold" className="shrink">
         {label}
       </Text>

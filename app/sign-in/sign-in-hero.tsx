@@ -7,17 +7,16 @@ import { Hero } from '@/components/ui/hero';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Wordmark } from '@/components/wordmark';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
 const HIGHLIGHTED_COUNTRIES = ['AU', 'DE', 'ES', 'FR', 'JP', 'MX', 'TH', 'TR'];
 const MAP_ASPECT_RATIO = 2.05;
-// On a shorter screen the map would push the form out of sight.
-const MIN_SCREEN_HEIGHT_FOR_MAP = 700;
 
 export function SignInHero() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
-  const hasRoomForMap = height >= MIN_SCREEN_HEIGHT_FOR_MAP;
+  const { width } = useWindowDimensions();
+  const hasRoomForMap = !useIsShortScreen();
   return (
     <Hero map={hasRoomForMap ? 'none' : 'world'}>
       <View className="flex-row items-center justify-between">
@@ -43,7 +42,9 @@ export function SignInHero() {
         <Text role="heading" variant="title" color="white" className="max-w-[300px]">
           {t('signIn.headline')}
         </Text>
-        <Text color="mist">{t('signIn.tagline')}</Text>
+        <Text color="mist" maxFontSizeMultiplier={1.4}>
+          {t('signIn.tagline')}
+        </Text>
       </View>
     </Hero>
   );

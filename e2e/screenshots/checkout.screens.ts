@@ -21,6 +21,14 @@ captureScreen('checkout/review', {
   },
 });
 
+captureScreen('checkout/review-total', {
+  path: reviewPath,
+  act: ({ page, t }) =>
+    page
+      .getByText(t('checkout.compatibility.unlocked'))
+      .evaluate((element) => element.scrollIntoView()),
+});
+
 captureScreen('checkout/review-notices', {
   path: '/review/europe/europe-10gb-30d',
   responses: {

@@ -6,9 +6,8 @@ import { Hero } from '@/components/ui/hero';
 import { BackButton } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import type { Destination } from '@/lib/api';
-
-import { useIsShortScreen } from '../use-is-short-screen';
 
 const MAX_NAME_LENGTH_FOR_TITLE = 11;
 
@@ -33,6 +32,7 @@ export function DestinationHero({ destination }: { destination: Destination | un
           color="white"
           numberOfLines={name.includes(' ') ? 3 : 1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
         >
           {name}
         </Text>

@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Divider } from '@/components/ui/divider';
 import type { IconName } from '@/components/ui/icon';
@@ -11,6 +11,7 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useStoredValue } from '@/hooks/use-stored-value';
 
 import type { DataNeed } from '../plan-choice';
@@ -25,9 +26,6 @@ import {
   SAFETY_MARGIN_PERCENT,
   type HabitId,
 } from './data-estimate';
-
-// With larger text, a pinned result would leave no room for the habits.
-const MAX_FONT_SCALE_FOR_PINNED_RESULT = 1.3;
 
 const HABIT_ICONS: Record<HabitId, IconName> = {
   maps: 'navigate',
@@ -52,7 +50,8 @@ export function EstimateSheet({ isOpen, onClose, renderAction }: EstimateSheetPr
   const [days] = useStoredValue(storedTripDays);
   const [habitIds, setHabitIds] = useStoredValue(storedHabits);
   const dataMB = estimateDataMB(days, habitIds);
-  const isResultPinned = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_PINNED_RESULT;
+  // With large text, a pinned result would leave no room for the habits.
+  const isResultPinned = !useHasLargeText();
 
   const result = (
     <View className="gap-3 py-3">

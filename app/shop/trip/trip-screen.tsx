@@ -3,21 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryContent } from '@/components/query-content';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useStoredValue } from '@/hooks/use-stored-value';
 import type { ScreenProps } from '@/lib/navigation';
 
-import { sumPriceCents, type Offer } from '../offer';
+import type { Offer } from '../offer';
 import { OfferListSkeleton } from '../offer-list-skeleton';
 import { storedTripCountries, storedTripDataMB, storedTripDays } from '../stored-trip';
 import { toggleItem } from '../toggle-item';
 import { useDestinations } from '../use-destinations';
 import { useOffers } from '../use-offers';
+import { ChooseOffersButton } from './choose-offers-button';
 import {
   compareTrip,
   listCandidateIds,
@@ -30,8 +28,6 @@ import { TripResults } from './trip-results';
 
 export function TripScreen({ navigation, route }: ScreenProps<'Trip'>) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const isOnline = useIsOnline();
   const [isoCodes, setIsoCodes] = useStoredValue(storedTripCountries);
   const [dataMB, setDataMB] = useStoredValue(storedTripDataMB);
   const [days] = useStoredValue(storedTripDays);
@@ -46,6 +42,8 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>) {
   const hasEnoughCountries = isoCodes.length >= MIN_TRIP_COUNTRY_COUNT;
   const comparison = offersQuery.currentData && compareTrip(trip, offersQuery.currentData);
   const cheapestOffers = hasEnoughCountries && comparison ? listCheapestOffers(comparison) : [];
+  // No change of days or data solves these, so their message takes the place of the steppers.
+  const isBlocked = Boolean(offersQuery.error ?? comparison?.uncoveredIsoCodes.length);
 
   function continueWithOffers(offers: Offer[]): void {
     const plans = offers.map(({ plan }) => plan);
@@ -67,12 +65,8 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>) {
       header={<ScreenHeader title={t('shop.trip.title')} />}
       footer={
         cheapestOffers.length > 0 && (
-          <Button
-            label={t('shop.trip.choosePlans', {
-              count: cheapestOffers.length,
-              price: formatMoney(sumPriceCents(cheapestOffers)),
-            })}
-            disabled={!isOnline}
+          <ChooseOffersButton
+            offers={cheapestOffers}
             onPress={() => continueWithOffers(cheapestOffers)}
           />
         )
@@ -80,7 +74,7 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>) {
     >
       <OfflineBanner />
       <TripCountries isoCodes={isoCodes} onChange={setIsoCodes} />
-      {hasEnoughCountries && <TripNeeds dataMB={dataMB} onChangeDataMB={setDataMB} />}
+      {hasEnoughCountries && !isBlocked && <TripNeeds dataMB={dataMB} onChangeDataMB={setDataMB} />}
       {hasEnoughCountries ? (
         <QueryContent
           query={{ ...offersQuery, currentData: comparison }}

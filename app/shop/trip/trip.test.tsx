@@ -77,6 +77,12 @@ test('opens Review for a single plan', async () => {
   expect(api.getRequests('getQuote')[0]?.body).toMatchObject({ planId: 'global-10gb-30d' });
 });
 
+test('the main button names a single plan that costs least', async () => {
+  await renderTrip('Turkey', 'Austria', 'Belgium');
+
+  expect(screen.getByRole('button', { name: 'Choose Global · €20.00' })).toBeEnabled();
+});
+
 test('opens the checklist for separate plans', async () => {
   await renderTrip('Turkey', 'Greece');
 

@@ -1,0 +1,18 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+
+import { ListRow } from './ui/list-row';
+
+interface PriceRowProps extends Omit<ComponentProps<typeof ListRow>, 'trailing' | 'footer'> {
+  price: ReactElement;
+}
+
+/** A list row with a price at its end, or below its text when the text is large. */
+export function PriceRow({ price, ...row }: PriceRowProps) {
+  return useHasLargeText() ? (
+    <ListRow {...row} footer={price} />
+  ) : (
+    <ListRow {...row} trailing={price} />
+  );
+}
