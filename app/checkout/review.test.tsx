@@ -32,6 +32,7 @@ test('acceptance 1: a first order of €20.00 shows a €2.00 discount and a tot
 
   expect(screen.getByText('First order, 10% off')).toBeOnTheScreen();
   expect(screen.getByText('−€2.00')).toBeOnTheScreen();
+  expect(screen.getByText('€18.00')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay €18.00' })).toBeEnabled();
 });
 
