@@ -14,11 +14,11 @@ test('finds Turkey by an alias, with the plans that include it', async ({ page, 
 test('a region and a country are combined when that costs least', async ({ page, traveller }) => {
   await traveller.openApp(page, '/shop');
 
-  await page.getByRole('searchbox').fill('France, Italy, Spain, Portugal and Japan');
+  await page.getByRole('searchbox').fill('France, Italy, Spain, Portugal, Austria and Japan');
   await page.getByRole('button', { name: 'Compare plans' }).click();
 
   await expect(page.getByRole('button', { name: /^Europe, .*France, Italy, Spain/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Choose 2 plans/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Choose 2 plans · €21.00' })).toBeVisible();
 });
 
 test('two travellers get plans for Turkey and Greece from one checklist', async ({
