@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/use-formatters';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useListPendingClaimsQuery } from '@/lib/api';
 
@@ -16,6 +17,7 @@ export function ClaimOffers() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPlanTitle } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
   const claims = useListPendingClaimsQuery().data?.items ?? [];
   if (claims.length === 0) {
@@ -27,6 +29,15 @@ export function ClaimOffers() {
       <ListGroup>
         {claims.map(({ id, plans, buyerPhoneLastDigits: digits }) => {
           const title = plans.map(formatPlanTitle).join(', ');
+          const claimButton = (
+            <Button
+              size="small"
+              label={t('companions.offers.claim')}
+              accessibilityLabel={t('companions.offers.claimNamed', { plan: title })}
+              disabled={!isOnline}
+              onPress={() => navigation.navigate('ClaimById', { claimId: id })}
+            />
+          );
           return (
             <ListRow
               key={id}
@@ -37,15 +48,8 @@ export function ClaimOffers() {
                   ? t('companions.offers.from', { digits })
                   : t('companions.offers.fromUnknown')
               }
-              trailing={
-                <Button
-                  size="small"
-                  label={t('companions.offers.claim')}
-                  accessibilityLabel={t('companions.offers.claimNamed', { plan: title })}
-                  disabled={!isOnline}
-                  onPress={() => navigation.navigate('ClaimById', { claimId: id })}
-                />
-              }
+              footer={hasLargeText && claimButton}
+              trailing={!hasLargeText && claimButton}
             />
           );
         })}

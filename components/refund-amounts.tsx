@@ -15,7 +15,7 @@ export function RefundAmounts({ order }: { order: Order }) {
     { label: t('orders.refund.toCredit'), cents: order.creditUsedCents },
   ].filter(({ cents }) => cents > 0);
   return (
-    <View className="gap-2 rounded-control border border-border bg-background px-4 py-3.5">
+    <View className="gap-2">
       {amounts.map(({ label, cents }) => (
         <View key={label} accessible className="flex-row gap-3">
           <Text color="muted" className="flex-1">

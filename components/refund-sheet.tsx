@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -71,7 +71,7 @@ function RefundRequest({ order, onClose }: RefundContentProps) {
   return (
     <>
       <Text color="muted">{t('orders.refund.available.message')}</Text>
-      <RefundAmounts order={order} />
+      <RefundAmountsPanel order={order} />
       <Notice
         tone="warning"
         message={
@@ -114,9 +114,17 @@ function RefundProgress({ order, onClose }: RefundContentProps) {
       <Text aria-live="polite" color="muted" className="text-center">
         {describeRefundStage(order, t)}
       </Text>
-      {stage !== 'unpaid' && <RefundAmounts order={order} />}
+      {stage !== 'unpaid' && <RefundAmountsPanel order={order} />}
       <Button label={t('orders.refund.done')} onPress={onClose} />
     </>
+  );
+}
+
+function RefundAmountsPanel({ order }: { order: Order }) {
+  return (
+    <View className="rounded-control border border-border bg-background px-4 py-3.5">
+      <RefundAmounts order={order} />
+    </View>
   );
 }
 

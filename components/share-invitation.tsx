@@ -44,7 +44,7 @@ export function ShareInvitation() {
         <View className="flex-1">
           <Text weight="bold">{t('referrals.invitation.title')}</Text>
           <Text variant="caption" color="muted">
-            {t('referrals.invitation.message', offer)}
+            {t('referrals.offer', offer)}
           </Text>
         </View>
         <IconButton

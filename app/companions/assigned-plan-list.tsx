@@ -8,6 +8,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { AssignedPlan, ClaimStatus, CompanionResponse } from '@/lib/api';
 
 function getPlanStatus(plan: AssignedPlan, claimStatus: ClaimStatus): CompanionPlanStatus {
@@ -21,6 +22,7 @@ export function AssignedPlanList({ companion }: { companion: CompanionResponse }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatDays, formatPlanTitle } = useFormatters();
+  const hasLargeText = useHasLargeText();
   if (companion.plans.length === 0) {
     return (
       <EmptyState
@@ -36,13 +38,15 @@ export function AssignedPlanList({ companion }: { companion: CompanionResponse }
       <ListGroup>
         {companion.plans.map((plan) => {
           const status = getPlanStatus(plan, companion.claimStatus);
+          const badge = <ClaimStatusBadge status={status} />;
           return (
             <ListRow
               key={plan.orderId}
               leading={<DestinationIcon destination={plan.destination} size={40} />}
               title={formatPlanTitle(plan)}
               subtitle={`${formatDays(plan.validityDays)} · ${formatDate(plan.createdAt)}`}
-              trailing={<ClaimStatusBadge status={status} />}
+              footer={hasLargeText && badge}
+              trailing={!hasLargeText && badge}
               hasChevron={false}
               accessibilityLabel={`${formatPlanTitle(plan)}, ${t(`companions.status.${status}`)}`}
               onPress={() => navigation.navigate('OrderDetail', { orderId: plan.orderId })}

@@ -12,6 +12,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useOrder } from '@/hooks/use-order';
 import { useListCompanionsQuery } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation';
@@ -22,6 +23,7 @@ import { ClaimLinkCard } from './claim-link-card';
 export function HandoverScreen({ route, navigation }: ScreenProps<'CompanionHandover'>) {
   const { t } = useTranslation();
   const { formatPlanTitle } = useFormatters();
+  const isShortScreen = useIsShortScreen();
   const query = useOrder(route.params.orderId);
   const companions = useListCompanionsQuery().data?.items;
   const companion = companions?.find(({ id }) => id === query.currentData?.assigneeId);
@@ -36,11 +38,11 @@ export function HandoverScreen({ route, navigation }: ScreenProps<'CompanionHand
         />
       }
     >
-      <QueryContent query={query} skeleton={<HandoverSkeleton />}>
+      <QueryContent query={query} skeleton={<HandoverSkeleton hasEmblem={!isShortScreen} />}>
         {(order) => (
           <>
             <View className="gap-2 px-2 py-2">
-              <Emblem icon="gift" tone="success" size={112} />
+              {!isShortScreen && <Emblem icon="gift" tone="success" size={112} />}
               <Text role="heading" variant="title" className="text-center">
                 {t('companions.handover.title', { name: order.assigneeName })}
               </Text>
@@ -74,11 +76,11 @@ export function HandoverScreen({ route, navigation }: ScreenProps<'CompanionHand
   );
 }
 
-function HandoverSkeleton() {
+function HandoverSkeleton({ hasEmblem }: { hasEmblem: boolean }) {
   return (
     <Skeleton>
       <View className="items-center gap-3 py-2">
-        <SkeletonBlock className="h-28 w-28 rounded-full" />
+        {hasEmblem && <SkeletonBlock className="h-28 w-28 rounded-full" />}
         <SkeletonBlock className="h-7 w-2/3" />
         <SkeletonBlock className="h-9 w-5/6" />
       </View>

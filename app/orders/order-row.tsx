@@ -6,6 +6,7 @@ import { DestinationIcon } from '@/components/destination-icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { Order } from '@/lib/api';
 
 import { listOrderLabels } from './order-labels';
@@ -15,6 +16,7 @@ export function OrderRow({ order }: { order: Order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatMoney, formatPlanTitle } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const title = formatPlanTitle(order);
   const subtitle = [...listOrderLabels(order, t), formatDate(order.createdAt)].join(' · ');
   const total = formatMoney(order.totalCents);
@@ -26,11 +28,13 @@ export function OrderRow({ order }: { order: Order }) {
     >
       <DestinationIcon destination={order.destination} size={38} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row gap-3">
-          <Text weight="bold" className="flex-1">
+        <View className={hasLargeText ? undefined : 'flex-row justify-between gap-3'}>
+          <Text weight="bold" className="shrink">
             {title}
           </Text>
-          <Text weight="bold">{total}</Text>
+          <Text weight="bold" className="shrink-0">
+            {total}
+          </Text>
         </View>
         <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
           <Text variant="caption" color="muted" className="shrink">

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { RefundAmounts } from '@/components/refund-amounts';
 import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
 import { ListRow } from '@/components/ui/list-row';
 import type { Order } from '@/lib/api';
 import { describeRefundStage, getRefundStage } from '@/lib/refund-stage';
@@ -19,7 +21,10 @@ export function RefundStatusCard({ order }: { order: Order }) {
         title={t(`orders.refund.${stage}.title`)}
         subtitle={describeRefundStage(order, t)}
       />
-      <RefundAmounts order={order} />
+      <Divider />
+      <View className="pt-2.5">
+        <RefundAmounts order={order} />
+      </View>
     </Card>
   );
 }

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PriceRow } from '@/components/price-row';
 import type { IconName } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -55,12 +55,12 @@ export function CreditHistoryRow({ item }: { item: CreditHistoryItem }) {
   });
   const label = [formatTitle('friendLabel'), detail, amount].join(', ');
   const row = (
-    <ListRow
+    <PriceRow
       icon={icon}
       tone={tone}
       title={formatTitle('friend')}
       subtitle={detail}
-      trailing={
+      price={
         <Text weight="bold" color={amountColor}>
           {amount}
         </Text>

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { QueryError } from '@/components/query-error';
 import { Hero } from '@/components/ui/hero';
 import { NavyGradient } from '@/components/ui/navy-gradient';
 import { Text } from '@/components/ui/text';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useReferralOffer } from '@/hooks/use-referral-offer';
 import { useGetReferralSummaryQuery } from '@/lib/api';
 
@@ -14,16 +15,12 @@ import { ReferralLinkCardSkeleton } from './referral-link-card';
 import { ReferralOverview } from './referral-overview';
 import { ReferralStepsButton } from './referral-steps-button';
 
-// On a shorter screen, or with larger text, a fixed balance would leave no room for the list.
-const MIN_SCALED_HEIGHT_FOR_FIXED_BALANCE = 660;
-
 export function ReferScreen() {
   const { t } = useTranslation();
   const offer = useReferralOffer();
-  const { height, fontScale } = useWindowDimensions();
   const query = useGetReferralSummaryQuery();
   const summary = query.currentData;
-  const isBalanceFixed = height / fontScale >= MIN_SCALED_HEIGHT_FOR_FIXED_BALANCE;
+  const isBalanceFixed = !useIsShortScreen();
   const hasFailed = !summary && query.isError && !query.isFetching;
   const offerText = offer && t('referrals.offer', offer);
 

@@ -56,6 +56,12 @@ async function enterInviteCode(page: Page, t: TFunction, text: string) {
 
 captureScreen('referrals/content', { path, responses: content });
 
+captureScreen('referrals/history', {
+  path,
+  responses: content,
+  act: ({ page }) => page.getByText('7754').evaluate((row) => row.scrollIntoView()),
+});
+
 captureScreen('referrals/empty', { path });
 
 captureScreen('referrals/loading', { path, arrange: (api) => api.delay('getReferralSummary') });
