@@ -1,7 +1,13 @@
 import { expect } from '@playwright/test';
 
 import { scanQrCode } from './support/qr-code';
-import { createPhoneNumber, payThroughApp, signInThroughApp, test } from './support/traveller';
+import {
+  createPhoneNumber,
+  payThroughApp,
+  signInThroughApp,
+  signUpThroughApi,
+  test,
+} from './support/traveller';
 
 const REVIEW_PATH = '/review/jp/jp-10gb-30d';
 
@@ -62,4 +68,19 @@ test('a referrer who opens their own link is told so', async ({ page, traveller 
   await traveller.openApp(page, `/r/${traveller.user.referralCode}`);
 
   await expect(page.getByText("That's your own invite code.")).toBeVisible();
+});
+
+test("a friend's code can be pasted on the Refer tab", async ({ page, traveller }) => {
+  const referrer = await signUpThroughApi();
+  await traveller.openApp(page, '/refer');
+  await page.getByRole('button', { name: 'I have an invite code' }).click();
+  await page.evaluate((code) => navigator.clipboard.writeText(code), referrer.user.referralCode);
+  await page.getByRole('button', { name: 'Paste' }).click();
+  await expect(page.getByLabel('Invite code or link')).toHaveValue(referrer.user.referralCode);
+
+  await page.getByRole('button', { name: 'Apply code' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Invitation applied' })).toBeInViewport({
+    ratio: 1,
+  });
 });
