@@ -59,13 +59,15 @@ export function TopUpScreen({ route, navigation }: ScreenProps<'TopUp'>) {
         disabled={!isOnline}
         onPress={() => openReview(selectedPlan, planInstance)}
       />
-      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} className="text-center">
-        {t(
-          planInstance.state === 'active'
-            ? 'esims.topUp.startsAfterCurrent'
-            : 'esims.topUp.readyAtOnce',
-        )}
-      </Text>
+      {esim?.installedAt && (
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} className="text-center">
+          {t(
+            planInstance.state === 'active'
+              ? 'esims.topUp.startsAfterCurrent'
+              : 'esims.topUp.readyAtOnce',
+          )}
+        </Text>
+      )}
     </>
   );
   return (

@@ -16,6 +16,8 @@ import { useDeliveryPollInterval } from '@/hooks/use-delivery-poll-interval';
 import { useEsims } from '@/hooks/use-esims';
 import type { EsimResponse } from '@/lib/api';
 
+import { useIllustrationHeight } from './phone-illustration';
+
 interface EsimLoaderProps {
   esimId: string;
   /** The header's title for the states without a usable eSIM. */
@@ -47,6 +49,7 @@ export function EsimLoader({ esimId, title, children }: EsimLoaderProps) {
 }
 
 function EsimSkeleton() {
+  const illustrationHeight = useIllustrationHeight();
   return (
     <>
       <Skeleton>
@@ -57,7 +60,7 @@ function EsimSkeleton() {
         </View>
         <SkeletonBlock className="h-[52px] rounded-control" />
         <Card className="items-center gap-3 overflow-hidden p-0">
-          <SkeletonBlock className="h-[132px] self-stretch rounded-none" />
+          <View className="self-stretch bg-border" style={{ height: illustrationHeight }} />
           <SkeletonBlock className="mt-2 h-5 w-3/5" />
           <SkeletonBlock className="h-3 w-4/5" />
           <SkeletonBlock className="m-4 h-[54px] self-stretch rounded-control" />

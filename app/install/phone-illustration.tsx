@@ -11,11 +11,16 @@ import { mergeClassNames } from '@/lib/class-names';
 const DRAWING_HEIGHT = 132;
 // On a short screen or with large text the drawing shrinks, to bring the card's button into view.
 const SHORT_SCREEN_HEIGHT = 700;
-const SHORT_SCREEN_SCALE = 0.58;
+const COMPACT_DRAWING_HEIGHT = 76;
 const SIGNAL_BAR_HEIGHTS = [3, 5, 7, 9];
 const NO_COUNTRIES: string[] = [];
 
 const BADGE_CLASS_NAMES = { neutral: 'bg-white', success: 'bg-mint', warning: 'bg-amber' };
+
+export function useIllustrationHeight(): number {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < SHORT_SCREEN_HEIGHT ? COMPACT_DRAWING_HEIGHT : DRAWING_HEIGHT;
+}
 
 export interface PhoneIllustrationProps {
   badge?: { icon: IconName; tone: keyof typeof BADGE_CLASS_NAMES };
@@ -32,9 +37,7 @@ export function PhoneIllustration({
   hasPreviousPhone = false,
 }: PhoneIllustrationProps) {
   const isRightToLeft = useIsRightToLeft();
-  const screen = useWindowDimensions();
-  const scale = screen.height / screen.fontScale < SHORT_SCREEN_HEIGHT ? SHORT_SCREEN_SCALE : 1;
-  const height = Math.round(DRAWING_HEIGHT * scale);
+  const height = useIllustrationHeight();
   const [width, setWidth] = useState(0);
   const hasDestination = isoCodes.length > 0;
   return (
@@ -59,7 +62,7 @@ export function PhoneIllustration({
       <View className={hasDestination ? 'w-3/5' : undefined}>
         <View
           className="flex-row items-end justify-center gap-4"
-          style={{ height: DRAWING_HEIGHT, transform: [{ scale }] }}
+          style={{ height: DRAWING_HEIGHT, transform: [{ scale: height / DRAWING_HEIGHT }] }}
         >
           {hasPreviousPhone && <PreviousPhone />}
           <Phone badge={badge} />

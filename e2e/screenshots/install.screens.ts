@@ -239,6 +239,8 @@ captureScreen('install/troubleshooter-depleted', {
   },
 });
 
+captureScreen('install/troubleshooter-one-country', showTroubleshooter());
+
 captureScreen(
   'install/troubleshooter-coverage',
   showTroubleshooter(

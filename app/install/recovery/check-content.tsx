@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { DetailRow } from '@/components/detail-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { EsimResponse } from '@/lib/api';
 
@@ -16,6 +14,7 @@ import type { PhoneFamily } from '../steps/phone-family';
 import { PhoneFamilyPicker } from '../steps/phone-family-picker';
 import { SimSettingsButton } from '../steps/sim-settings-button';
 import { StepInstruction } from '../steps/step-list';
+import { CheckHeading } from './check-heading';
 import { CoverageCheck } from './coverage-check';
 import type { Check } from './diagnosis';
 import { InstallErrorList } from './install-error-list';
@@ -37,15 +36,7 @@ export function CheckContent({ check, esim, family, onFamilyChange }: CheckConte
     case 'problem':
       return esim && <ProblemCheck esimId={esim.id} problem={check.problem} />;
     case 'coverage':
-      return (
-        <>
-          <CheckHeading
-            title={t('install.troubleshooter.coverage.title')}
-            message={t('install.troubleshooter.coverage.message')}
-          />
-          {esim && <CoverageCheck esimId={esim.id} plans={check.plans} />}
-        </>
-      );
+      return esim && <CoverageCheck esimId={esim.id} plans={check.plans} />;
     case 'setting':
       return (
         <>
@@ -99,15 +90,4 @@ export function CheckContent({ check, esim, family, onFamilyChange }: CheckConte
         </>
       );
   }
-}
-
-export function CheckHeading({ title, message }: { title: string; message: string }) {
-  return (
-    <View className="gap-1 px-1 py-1">
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      <Text color="muted">{message}</Text>
-    </View>
-  );
 }

@@ -11,6 +11,8 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenShop } from '@/hooks/use-open-shop';
 import type { PlanInstanceResponse } from '@/lib/api';
 
+import { IllustratedCard } from '../illustrated-card';
+import { CheckHeading } from './check-heading';
 import { PlanList } from './plan-list';
 
 const MAX_VISIBLE_COUNTRIES = 8;
@@ -24,38 +26,37 @@ interface CoverageCheckProps {
 export function CoverageCheck({ esimId, plans }: CoverageCheckProps) {
   const { t } = useTranslation();
   const openShop = useOpenShop(esimId);
-  const { getCountryName } = useFormatters();
   const [query, setQuery] = useState('');
   const isoCodes = useMemo(() => [...new Set(plans.flatMap((plan) => plan.countryCodes))], [plans]);
   const matches = useCountrySearch(isoCodes, query);
-  const hiddenCount = matches.length - MAX_VISIBLE_COUNTRIES;
+  const heading = {
+    title: t('install.troubleshooter.coverage.title'),
+    message: t('install.troubleshooter.coverage.message'),
+  };
   return (
     <>
-      {isoCodes.length > MAX_VISIBLE_COUNTRIES && (
-        <SearchField
-          label={t('install.troubleshooter.coverage.search')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      )}
-      <View className="flex-row flex-wrap items-center gap-2">
-        {matches.slice(0, MAX_VISIBLE_COUNTRIES).map((isoCode) => (
-          <View
-            key={isoCode}
-            className="max-w-full flex-row items-center gap-2 rounded-full border border-border bg-surface py-1.5 pe-3.5 ps-1.5"
-          >
-            <Flag isoCode={isoCode} size={24} />
-            <Text variant="caption" weight="bold" className="shrink">
-              {getCountryName(isoCode)}
-            </Text>
+      {isoCodes.length > MAX_VISIBLE_COUNTRIES ? (
+        // Without the picture, the matches stay above the keyboard.
+        <>
+          <CheckHeading {...heading} />
+          <SearchField
+            label={t('install.troubleshooter.coverage.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+          <CountryList isoCodes={matches} />
+        </>
+      ) : (
+        <IllustratedCard
+          {...heading}
+          badge={{ icon: 'location', tone: 'neutral' }}
+          isoCodes={isoCodes}
+        >
+          <View className="items-center">
+            <CountryList isoCodes={matches} />
           </View>
-        ))}
-        {hiddenCount > 0 && (
-          <Text variant="caption" color="muted">
-            {t('install.troubleshooter.coverage.more', { count: hiddenCount })}
-          </Text>
-        )}
-      </View>
+        </IllustratedCard>
+      )}
       <Notice
         tone={matches.length === 0 ? 'warning' : 'neutral'}
         message={t(
@@ -70,5 +71,31 @@ export function CoverageCheck({ esimId, plans }: CoverageCheckProps) {
       />
       <PlanList plans={plans} />
     </>
+  );
+}
+
+function CountryList({ isoCodes }: { isoCodes: string[] }) {
+  const { t } = useTranslation();
+  const { getCountryName } = useFormatters();
+  const hiddenCount = isoCodes.length - MAX_VISIBLE_COUNTRIES;
+  return (
+    <View className="max-w-full flex-row flex-wrap items-center gap-2">
+      {isoCodes.slice(0, MAX_VISIBLE_COUNTRIES).map((isoCode) => (
+        <View
+          key={isoCode}
+          className="max-w-full flex-row items-center gap-2 rounded-full border border-border bg-surface py-1.5 pe-3.5 ps-1.5"
+        >
+          <Flag isoCode={isoCode} size={24} />
+          <Text variant="caption" weight="bold" className="shrink">
+            {getCountryName(isoCode)}
+          </Text>
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <Text variant="caption" color="muted">
+          {t('install.troubleshooter.coverage.more', { count: hiddenCount })}
+        </Text>
+      )}
+    </View>
   );
 }

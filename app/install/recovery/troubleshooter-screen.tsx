@@ -10,7 +10,7 @@ import { useEsims } from '@/hooks/use-esims';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { ScreenProps } from '@/lib/navigation';
 
-import { CheckHeading } from './check-content';
+import { CheckHeading } from './check-heading';
 import { Troubleshooter } from './troubleshooter';
 
 /** Without an eSIM, such as before sign-in, it runs the checks that need none. */
