@@ -13,7 +13,8 @@ const CODE_STYLE = {
 const CHARACTER_WIDTH = 0.6 * CODE_STYLE.fontSize;
 // The screen's margins, the card's padding and the gap before the button.
 const ROW_PADDING = 78;
-const BUTTON_WIDTH = 104;
+// With the longest label, which is German.
+const BUTTON_WIDTH = 116;
 const ZERO_WIDTH_SPACE = '\u200b';
 
 /** Lets a line break after each separator of a host name or an activation string. */
