@@ -65,7 +65,7 @@ test('orders a new plan for the same eSIM where a top-up is not allowed', async 
 });
 
 test.each([
-  [buildActivePlanInstance(), /^Starts after this plan/],
+  [buildActivePlanInstance(), /^Follows your current plan/],
   [buildDepletedPlanInstance(), /^Ready right after payment/],
 ])('says when the new data starts for plan %#', async (planInstance, expectedText) => {
   await renderTopUp({ planInstance });
