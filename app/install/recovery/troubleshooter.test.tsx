@@ -79,7 +79,7 @@ test("Android's back button returns to the previous step", async () => {
   await press("Yes, I'm covered");
   const pressBackButton = addEventListener.mock.lastCall?.[1];
 
-  act(() => void pressBackButton?.());
+  act(() => void pressBackButton?.({ type: 'hardwareBackPress', timeStamp: 0 }));
 
   expectHeading('Are you in a covered country?');
 });
