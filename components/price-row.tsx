@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 
@@ -13,6 +14,6 @@ export function PriceRow({ price, ...row }: PriceRowProps) {
   return useHasLargeText() ? (
     <ListRow {...row} footer={price} />
   ) : (
-    <ListRow {...row} trailing={price} />
+    <ListRow {...row} trailing={<View className={row.onPress && '-me-1.5'}>{price}</View>} />
   );
 }

@@ -41,7 +41,7 @@ export function PreparingDelivery({
       actions={
         <>
           <Button
-            variant="secondary"
+            variant={isDelayed ? 'primary' : 'secondary'}
             label={t('checkout.delivery.goToEsims')}
             onPress={onOpenEsims}
           />

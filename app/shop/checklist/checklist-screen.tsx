@@ -57,6 +57,13 @@ export function ChecklistScreen({ navigation, route }: ScreenProps<'PlanChecklis
     navigation.navigate('Review', { ...params, assigneeId: companion?.id });
   }
 
+  const travellerPicker = (
+    <>
+      <SectionLabel>{t('shop.checklist.travellersLabel')}</SectionLabel>
+      <TravellerChips role="checkbox" selectedIds={assigneeIds} onPress={toggleTraveller} />
+    </>
+  );
+
   return (
     <Screen
       header={<ScreenHeader title={t('shop.checklist.title')} />}
@@ -72,7 +79,10 @@ export function ChecklistScreen({ navigation, route }: ScreenProps<'PlanChecklis
         )
       }
     >
-      <QueryContent query={offersQuery} skeleton={<OfferListSkeleton />}>
+      <QueryContent
+        query={offersQuery}
+        skeleton={<OfferListSkeleton>{travellerPicker}</OfferListSkeleton>}
+      >
         {() =>
           !hasAllOffers ? (
             <PlanUnavailable />
@@ -80,8 +90,7 @@ export function ChecklistScreen({ navigation, route }: ScreenProps<'PlanChecklis
             <>
               <OfflineBanner />
               <ChecklistProgress items={items} />
-              <SectionLabel>{t('shop.checklist.travellersLabel')}</SectionLabel>
-              <TravellerChips role="checkbox" selectedIds={assigneeIds} onPress={toggleTraveller} />
+              {travellerPicker}
               {groups.map((group) => (
                 <TravellerPlans
                   key={group.companion?.id ?? 'buyer'}
