@@ -7,6 +7,7 @@ from pydantic.alias_generators import to_camel
 from landfall.accounts.router import router as accounts_router
 from landfall.admin.router import router as admin_router
 from landfall.auth.router import router as auth_router
+from landfall.catalog.cache import CatalogCache, CatalogCacheMiddleware
 from landfall.catalog.router import router as catalog_router
 from landfall.companions.router import router as companions_router
 from landfall.config.router import router as config_router
@@ -39,11 +40,11 @@ BODY_LIMITS_IN_BYTES = {
 }
 # Routes are matched in this order, so the busiest come first.
 ROUTERS = (
-    catalog_router,
     esims_router,
     auth_router,
     orders_router,
     notifications_router,
+    catalog_router,
     usage_router,
     config_router,
     referrals_router,
@@ -88,6 +89,8 @@ def create_api() -> FastAPI:
 def create_app(context: AppContext) -> FastAPI:
     app = create_api()
     app.state.context = context
+    app.state.catalog_cache = CatalogCache(context.database)
+    app.add_middleware(CatalogCacheMiddleware, cache=app.state.catalog_cache)
     app.add_middleware(
         RequestLimitMiddleware,
         requests_per_minute=context.settings.requests_per_address_per_minute,

@@ -1,9 +1,9 @@
 import { baseApi as api } from "../base-api";
 export const addTagTypes = [
-  "catalog",
   "esims",
   "orders",
   "companions",
+  "catalog",
   "me",
   "credit",
   "notifications",
@@ -16,19 +16,6 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
-      listDestinations: build.query<
-        ListDestinationsApiResponse,
-        ListDestinationsApiArg
-      >({
-        query: () => ({ url: `/v1/destinations` }),
-        providesTags: ["catalog"],
-      }),
-      listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/destinations/${encodeURIComponent(String(queryArg.destinationId))}/plans`,
-        }),
-        providesTags: ["catalog"],
-      }),
       listEsims: build.query<ListEsimsApiResponse, ListEsimsApiArg>({
         query: () => ({ url: `/v1/esims` }),
         providesTags: ["esims"],
@@ -241,6 +228,19 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["alertSettings"],
       }),
+      listDestinations: build.query<
+        ListDestinationsApiResponse,
+        ListDestinationsApiArg
+      >({
+        query: () => ({ url: `/v1/destinations` }),
+        providesTags: ["catalog"],
+      }),
+      listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/destinations/${encodeURIComponent(String(queryArg.destinationId))}/plans`,
+        }),
+        providesTags: ["catalog"],
+      }),
       getConfig: build.query<GetConfigApiResponse, GetConfigApiArg>({
         query: () => ({ url: `/v1/config` }),
         providesTags: ["config"],
@@ -382,14 +382,6 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
-export type ListDestinationsApiResponse =
-  /** status 200 Successful Response */ DestinationList;
-export type ListDestinationsApiArg = void;
-export type ListPlansApiResponse =
-  /** status 200 Successful Response */ PlanList;
-export type ListPlansApiArg = {
-  destinationId: string;
-};
 export type ListEsimsApiResponse =
   /** status 200 Successful Response */ EsimList;
 export type ListEsimsApiArg = void;
@@ -500,6 +492,14 @@ export type UpdateAlertSettingsApiResponse =
 export type UpdateAlertSettingsApiArg = {
   alertSettingsRequest: AlertSettingsRequest;
 };
+export type ListDestinationsApiResponse =
+  /** status 200 Successful Response */ DestinationList;
+export type ListDestinationsApiArg = void;
+export type ListPlansApiResponse =
+  /** status 200 Successful Response */ PlanList;
+export type ListPlansApiArg = {
+  destinationId: string;
+};
 export type GetConfigApiResponse =
   /** status 200 Successful Response */ AppConfig;
 export type GetConfigApiArg = void;
@@ -566,57 +566,13 @@ export type CreateSupportRequestApiResponse =
 export type CreateSupportRequestApiArg = {
   supportRequestForm: SupportRequestForm;
 };
-export type DestinationType = "country" | "regional" | "global";
-export type Technology = "3G" | "4G" | "5G";
-export type Destination = {
-  id: string;
-  type: DestinationType;
-  /** In English. */
-  name: string;
-  isoCodes: string[];
-  lowestPriceCents: number;
-  planCount: number;
-  bestTechnology: Technology;
-  /** Position among featured destinations, from 1. */
-  featuredRank: number | null;
-  /** A covered country is reported to block eSIM downloads or their stores. */
-  installBeforeTravel: boolean;
-};
-export type DestinationList = {
-  items: Destination[];
-};
-export type ErrorResponse = {
-  code: string;
-  message: string;
-  retryAfterSeconds?: number | null;
-  field?: string | null;
-  reason?: string | null;
-};
-export type PlanNetwork = {
-  country: string;
-  operator: string;
-  tech: Technology;
-};
-export type Plan = {
-  id: string;
-  destinationId: string;
-  dataMB: number;
-  validityDays: number;
-  networks: PlanNetwork[];
-  countryCodes: string[];
-  priceCents: number;
-  topUpAllowed: boolean;
-  active: boolean;
-};
-export type PlanList = {
-  items: Plan[];
-};
 export type EsimCompanion = {
   id: string;
   name: string;
 };
 export type EsimStatus =
   "ready" | "installed" | "active" | "depleted" | "expired";
+export type DestinationType = "country" | "regional" | "global";
 export type DestinationSummary = {
   id: string;
   type: DestinationType;
@@ -689,6 +645,13 @@ export type EsimList = {
   /** The user's own eSIMs come first. */
   items: EsimResponse[];
 };
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  retryAfterSeconds?: number | null;
+  field?: string | null;
+  reason?: string | null;
+};
 export type PlanInstancePage = {
   items: PlanInstanceResponse[];
   nextCursor: string | null;
@@ -710,6 +673,23 @@ export type DayUsage = {
 export type DailyUsage = {
   /** Oldest first, without gaps. */
   items: DayUsage[];
+};
+export type Technology = "3G" | "4G" | "5G";
+export type PlanNetwork = {
+  country: string;
+  operator: string;
+  tech: Technology;
+};
+export type Plan = {
+  id: string;
+  destinationId: string;
+  dataMB: number;
+  validityDays: number;
+  networks: PlanNetwork[];
+  countryCodes: string[];
+  priceCents: number;
+  topUpAllowed: boolean;
+  active: boolean;
 };
 export type TopUpOptions = {
   planInstance: PlanInstanceResponse;
@@ -912,6 +892,26 @@ export type AlertSettingsRequest = {
   thresholds: number[];
   pushEnabled: boolean;
 };
+export type Destination = {
+  id: string;
+  type: DestinationType;
+  /** In English. */
+  name: string;
+  isoCodes: string[];
+  lowestPriceCents: number;
+  planCount: number;
+  bestTechnology: Technology;
+  /** Position among featured destinations, from 1. */
+  featuredRank: number | null;
+  /** A covered country is reported to block eSIM downloads or their stores. */
+  installBeforeTravel: boolean;
+};
+export type DestinationList = {
+  items: Destination[];
+};
+export type PlanList = {
+  items: Plan[];
+};
 export type AppConfig = {
   supportMessagingUrl: string;
   supportEmail: string;
@@ -1048,8 +1048,6 @@ export type SupportRequestForm = {
   screenshot?: Blob | null;
 };
 export const {
-  useListDestinationsQuery,
-  useListPlansQuery,
   useListEsimsQuery,
   useListPastPlansQuery,
   useMarkEsimInstalledMutation,
@@ -1073,6 +1071,8 @@ export const {
   useSetLocalRemindersMutation,
   useGetAlertSettingsQuery,
   useUpdateAlertSettingsMutation,
+  useListDestinationsQuery,
+  useListPlansQuery,
   useGetConfigQuery,
   useGetReferralSummaryQuery,
   useApplyReferralCodeMutation,

@@ -11,13 +11,14 @@ import re
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import lru_cache
 from http import HTTPStatus
 from weakref import WeakValueDictionary
 
 from fastapi import Request, Response
 from pydantic_core import to_json
 from sqlalchemy import Connection
+from starlette.routing import BaseRoute
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from landfall.database import Database
 from landfall.models import now_utc
@@ -32,6 +33,7 @@ Loader = Callable[[Connection], Schema]
 
 @dataclass(frozen=True)
 class CacheEntry:
+    route: BaseRoute
     body: bytes
     gzip_body: bytes
     etag: str
@@ -51,32 +53,45 @@ class CacheEntry:
 
 
 class CatalogCache:
+    """Holds one entry for each request path that has been answered."""
+
     def __init__(self, database: Database) -> None:
         self._database = database
         self._entries: dict[str, CacheEntry] = {}
         self._load_locks: WeakValueDictionary[str, asyncio.Lock] = WeakValueDictionary()
 
-    async def get_entry(self, key: str, load: Loader) -> CacheEntry:
-        """Return a fresh entry. Requests that find it expired together share one `load`."""
-        if entry := self._find_fresh_entry(key):
-            return entry
-        async with self._load_locks.setdefault(key, asyncio.Lock()):
-            if entry := self._find_fresh_entry(key):
-                return entry
-            self._entries[key] = await asyncio.to_thread(self._load_entry, load)
-            return self._entries[key]
-
-    def _find_fresh_entry(self, key: str) -> CacheEntry | None:
-        entry = self._entries.get(key)
+    def find_fresh_entry(self, path: str) -> CacheEntry | None:
+        entry = self._entries.get(path)
         return entry if entry and entry.is_fresh() else None
 
-    def _load_entry(self, load: Loader) -> CacheEntry:
+    async def load_response(self, request: Request, load: Loader) -> Response:
+        """Answer a cache miss. Requests that miss together share one `load`."""
+        path = request.scope["path"]
+        async with self._load_locks.setdefault(path, asyncio.Lock()):
+            entry = self.find_fresh_entry(path)
+            if entry is None:
+                entry = await asyncio.to_thread(self._load_entry, request.scope["route"], load)
+                self._entries[path] = entry
+        return entry.create_response(request)
+
+    def _load_entry(self, route: BaseRoute, load: Loader) -> CacheEntry:
         with self._database.connect() as connection:
             body = to_json(load(connection))
         etag = f'"{hashlib.sha256(body).hexdigest()[:32]}"'
-        return CacheEntry(body, gzip.compress(body), etag, now_utc())
+        return CacheEntry(route, body, gzip.compress(body), etag, now_utc())
 
 
-@lru_cache(maxsize=1)
-def get_catalog_cache(database: Database) -> CatalogCache:
-    return CatalogCache(database)
+class CatalogCacheMiddleware:
+    """Answers a cache hit before routing, which would take longer than the rest of the request."""
+
+    def __init__(self, app: ASGIApp, cache: CatalogCache) -> None:
+        self.app = app
+        self.cache = cache
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope.get("method") == "GET" and (entry := self.cache.find_fresh_entry(scope["path"])):
+            # The request log and the metrics name the route.
+            scope["route"] = entry.route
+            await entry.create_response(Request(scope))(scope, receive, send)
+        else:
+            await self.app(scope, receive, send)

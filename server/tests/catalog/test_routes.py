@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 from sqlalchemy import update
+from structlog.testing import capture_logs
 
 from landfall.catalog.models import Plan
 from landfall.catalog.names import translate_destination_name
@@ -115,6 +116,28 @@ def test_response_is_cached_for_five_seconds(
     time_machine.shift(age_seconds)
 
     assert list_plans(client)[0]["priceCents"] == expected_cents
+
+
+def test_cached_response_is_logged_under_its_route(client):
+    list_plans(client)
+
+    with capture_logs() as events:
+        list_plans(client)
+
+    assert [event["route"] for event in events] == ["list_plans"]
+
+
+@pytest.mark.settings(requests_per_address_per_minute=1)
+def test_cached_response_counts_toward_the_rate_limit(client):
+    list_destinations(client)
+
+    assert client.get("/v1/destinations").status_code == 429
+
+
+def test_cached_response_does_not_answer_another_method(client):
+    list_destinations(client)
+
+    assert client.post("/v1/destinations").status_code == 405
 
 
 @pytest.mark.parametrize(
