@@ -15,8 +15,8 @@ from landfall.text_input import normalize_digits
 MAX_PHONE_INPUT_LENGTH = 64
 COUNTRY_CACHE_SIZE = 10_000
 MOBILE_TYPES = (PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE)
-# "tel:", opening brackets or quotation marks, and the international prefix.
-PREFIX_PATTERN = re.compile(r"^(tel:)?\W*(00)?", re.IGNORECASE)
+# "tel:", punctuation other than that of a service code (*31#), and the international prefix.
+PREFIX_PATTERN = re.compile(r"^(tel:)?[^\w*#]*(00)?", re.IGNORECASE)
 # Mexico dropped the mobile prefix 1 in 2019, and saved contacts still have it.
 OLD_MEXICAN_PREFIX_PATTERN = re.compile(r"^521(?=(\D*\d){10}\D*$)")
 
@@ -52,8 +52,8 @@ def normalize_phone(text: str) -> str:
     """Return the E.164 form of an international number, written with `+`, `00` or neither."""
     compact_text = PREFIX_PATTERN.sub("", normalize_digits(text))
     compact_text = OLD_MEXICAN_PREFIX_PATTERN.sub("52", compact_text)
-    # libphonenumber would map letters to keypad digits and so select someone else's number.
-    if any(character.isalpha() for character in compact_text):
+    # libphonenumber would map letters to digits and skip "*", and so select someone else's number.
+    if any(character.isalpha() or character in "*#" for character in compact_text):
         raise InvalidPhoneError
     try:
         number = phonenumbers.parse(f"+{compact_text}")

@@ -61,3 +61,9 @@ def test_invalid_number_is_refused(text):
 def test_number_that_cannot_receive_sms_is_refused(text, expected_error):
     with pytest.raises(expected_error):
         normalize_mobile_phone(text)
+
+
+@pytest.mark.parametrize("text", ["*31*0612345678", "*43 6641234567"])
+def test_service_code_is_not_read_as_a_calling_code(text):
+    with pytest.raises(InvalidPhoneError):
+        normalize_mobile_phone(text)
