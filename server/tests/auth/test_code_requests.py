@@ -155,3 +155,14 @@ def test_failed_send_does_not_release_earlier_sends(client, fakes, clock):
     request_codes(client, clock, 1)
 
     assert request_code(client).status_code == 429
+
+
+@pytest.mark.settings(sign_in_codes_per_calling_code_per_day=1)
+def test_sends_that_time_out_are_limited_to_twice_the_calling_code_cap(client, fakes, clock):
+    fakes.add_fault("sms", "timeoutAfterSuccess")
+
+    for _ in range(5):
+        request_code(client)
+        clock.shift(timedelta(hours=1))
+
+    assert len(fakes.list_sms(PHONE)) == 2
