@@ -3,11 +3,13 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing, contextmanager
 from functools import partial
 from threading import Event
+from unittest.mock import Mock
 
 import pytest
 from anyio.to_thread import current_default_thread_limiter
 
 from landfall import request_pools
+from landfall.providers.errors import ProviderUnavailableError
 from landfall.request_pools import RequestPool
 from tests.helpers.auth import request_code
 from tests.helpers.orders import add_plan, get_error, list_orders, post_order
@@ -138,3 +140,26 @@ def test_burst_is_not_refused_while_calls_succeed():
 
 def test_started_call_outlasts_the_stall_timeout():
     assert run_burst(call_count=1, seconds_per_call=9) == [0]
+
+
+def test_call_is_refused_once_it_has_been_queued_for_the_apps_timeout():
+    with pytest.raises(ProviderUnavailableError):
+        run_burst(call_count=12, seconds_per_call=2)
+
+
+def test_cancelled_request_does_not_run_its_queued_call():
+    released, queued_call = Event(), Mock()
+
+    async def cancel_queued_request(pool):
+        running = asyncio.create_task(pool.run(released.wait))
+        queued = asyncio.create_task(pool.run(queued_call))
+        await asyncio.sleep(0)
+        queued.cancel()
+        await asyncio.wait([queued])
+        released.set()
+        await running
+
+    with closing(RequestPool()) as pool:
+        asyncio.run(cancel_queued_request(pool))
+
+    queued_call.assert_not_called()
