@@ -5,11 +5,15 @@ threadpool calls, as a session dependency does, deadlocks once all threads wait 
 Nesting two blocks has the same effect.
 """
 
+import asyncio
 from collections import defaultdict
 from collections.abc import Callable, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from contextvars import copy_context
 from dataclasses import dataclass, field
 from datetime import timedelta
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import Connection, create_engine
@@ -19,6 +23,8 @@ from landfall.settings import Settings
 
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_ARGUMENTS = {"connect_timeout": 5, "options": "-c timezone=UTC"}
+
+ResultT = TypeVar("ResultT")
 
 
 @dataclass
@@ -50,6 +56,7 @@ class Database:
             skip_autocommit_rollback=True,
             **options,
         )
+        self._read_executor = ThreadPoolExecutor(settings.database_pool_size, "read")
         self._on_commit = on_commit
 
     @contextmanager
@@ -65,6 +72,12 @@ class Database:
         """Return an autocommit connection, which saves the BEGIN and ROLLBACK round trips."""
         return self.read_engine.connect()
 
+    async def run_read(self, function: Callable[[], ResultT]) -> ResultT:
+        """Run `function`, which blocks on nothing but its own queries, on a read thread."""
+        loop = asyncio.get_running_loop()
+        return await loop.run_in_executor(self._read_executor, copy_context().run, function)
+
     def close(self) -> None:
+        self._read_executor.shutdown()
         self.engine.dispose()
         self.read_engine.dispose()

@@ -1,4 +1,4 @@
-"""Reads run on the event loop's default executor, and writes on FastAPI's threadpool.
+"""Reads run on an executor of their own, and writes on FastAPI's threadpool.
 
 The executor takes less CPU time per call, and has no more threads than there are connections, so
 fewer of them compete for the GIL. A read also never queues behind writes that wait for locks.
@@ -7,12 +7,13 @@ fewer of them compete for the GIL. A read also never queues behind writes that w
 import asyncio
 from collections.abc import Awaitable, Callable
 from concurrent.futures import ThreadPoolExecutor
-from functools import wraps
-from typing import ParamSpec
+from functools import partial, wraps
+from typing import ParamSpec, cast
 
 from fastapi import Response
 
 from landfall.settings import Settings
+from landfall.users.dependencies import Reader
 
 P = ParamSpec("P")
 
@@ -23,10 +24,11 @@ def start_read_threads(settings: Settings) -> None:
 
 
 def run_on_read_thread(route: Callable[P, Response]) -> Callable[P, Awaitable[Response]]:
-    """Decorate a route that blocks on nothing but its own queries."""
+    """Decorate a route that takes `reader: ReaderDep` and blocks on nothing but its own queries."""
 
     @wraps(route)
     async def run_route(*args: P.args, **kwargs: P.kwargs) -> Response:
-        return await asyncio.to_thread(route, *args, **kwargs)
+        database = cast(Reader, kwargs["reader"]).context.database
+        return await database.run_read(partial(route, *args, **kwargs))
 
     return run_route
