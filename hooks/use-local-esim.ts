@@ -4,9 +4,10 @@ import { defineStoredValue } from '@/lib/store/stored-values';
 
 import { useStoredValue } from './use-stored-value';
 
+// A profile stays on the phone after sign-out.
 const localEsimIds = defineStoredValue({
   key: 'localEsimIds',
-  scope: 'user',
+  scope: 'device',
   schema: v.array(v.string()),
   defaultValue: [],
 });

@@ -1,7 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildActiveEsim, buildEsim } from '@/dev/fixtures/esims';
 import { ESIM_ID } from '@/dev/fixtures/ids';
+import { buildAndroidPhone } from '@/dev/fixtures/phones';
+import { buildUser, SESSION } from '@/dev/fixtures/user';
+import { SESSION_KEY } from '@/lib/persistence/storage-keys';
 import { press } from '@/test/render-app';
 import { expectHeading, renderEsimScreen } from '@/test/render-esim-screen';
 
@@ -33,6 +36,33 @@ test('no move is offered on the phone that showed the install guide', async () =
 
 test('no move is offered before the installation', async () => {
   await renderEsimScreen('/esims', buildEsim());
+
+  expect(screen.queryByText('New phone?')).toBeNull();
+});
+
+test('no move is offered on mobile data, which the replaced profile may be carrying', async () => {
+  const { device } = await renderEsimScreen('/esims', buildActiveEsim());
+
+  act(() => device.network.setType('cellular'));
+
+  expect(screen.queryByText('New phone?')).toBeNull();
+});
+
+test('no move is offered to a phone without an eSIM', async () => {
+  await renderEsimScreen('/esims', buildActiveEsim(), buildAndroidPhone({ osVersion: '8.0.0' }));
+
+  expect(screen.queryByText('New phone?')).toBeNull();
+});
+
+test('no move is offered after signing in again on the same phone', async () => {
+  const { api, device, announceChange, restartApp } = await renderEsimScreen('/esims', buildActiveEsim());
+  await press("It's already here");
+  api.refuse('getMe', 401, { code: 'invalid_session', message: 'Sign in again.' });
+  await announceChange('me');
+  api.respond({ getMe: buildUser() });
+  device.secureStorage.items.set(SESSION_KEY, JSON.stringify(SESSION));
+
+  await restartApp('/esims');
 
   expect(screen.queryByText('New phone?')).toBeNull();
 });
