@@ -38,9 +38,6 @@ export function DailyChart({ plan }: { plan: PlanInstanceResponse }) {
   const isOnline = useIsOnline();
   const { currentData, isError, refetch } = useGetDailyUsageQuery(buildDailyUsageArguments(plan));
 
-  if (plan.usedMB === 0) {
-    return null;
-  }
   if (!currentData && !isOnline) {
     return <Notice icon="bar-chart" message={t('esims.chart.offline')} />;
   }

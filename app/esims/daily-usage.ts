@@ -14,9 +14,9 @@ export function buildDailyUsageArguments(plan: PlanInstanceResponse) {
   };
 }
 
-/** Keeps a started plan's chart saved for offline use. Invalidation drops an unsubscribed entry. */
+/** Keeps the chart of `plan` saved for offline use. Invalidation drops an unsubscribed entry. */
 export function useDailyUsageSubscription(plan: PlanInstanceResponse): void {
   api.endpoints.getDailyUsage.useQuerySubscription(
-    isWithinValidity(plan) ? buildDailyUsageArguments(plan) : skipToken,
+    isWithinValidity(plan) && plan.usedMB > 0 ? buildDailyUsageArguments(plan) : skipToken,
   );
 }

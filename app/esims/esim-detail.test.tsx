@@ -95,6 +95,15 @@ test('offline, a chart that was never loaded says when it will show', async () =
   expect(screen.getByText(/daily usage shows when you're back online/)).toBeOnTheScreen();
 });
 
+test('requests no daily usage for a plan without usage', async () => {
+  const esim = buildActiveEsim({ planInstances: [buildActivePlanInstance({ usedMB: 0 })] });
+  const { api } = await renderApp({ path: '/esims', responses: { listEsims: { items: [esim] } } });
+
+  await press(/^Japan, Active/);
+
+  expect(api.getRequests('getDailyUsage')).toEqual([]);
+});
+
 test('makes no forecast without enough history', async () => {
   await renderDetail([buildActivePlanInstance({ forecast: null })]);
 

@@ -80,7 +80,7 @@ export function PlanUsageCard({ plan, now, action }: PlanUsageCardProps) {
           )}
         </View>
       </View>
-      {plan.startedAt && <DailyChart plan={plan} />}
+      {plan.usedMB > 0 && <DailyChart plan={plan} />}
       <Divider />
       <View className="gap-2">
         {isActive && (
