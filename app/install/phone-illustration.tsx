@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DotMap } from '@/components/dot-map';
 import { LogoMark } from '@/components/logo-mark';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { NavyGradient } from '@/components/ui/navy-gradient';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useIsRightToLeft } from '@/hooks/use-language';
 import { mergeClassNames } from '@/lib/class-names';
 
 const DRAWING_HEIGHT = 132;
 // On a short screen or with large text the drawing shrinks, to bring the card's button into view.
-const SHORT_SCREEN_HEIGHT = 700;
 const COMPACT_DRAWING_HEIGHT = 76;
 const SIGNAL_BAR_HEIGHTS = [3, 5, 7, 9];
 const NO_COUNTRIES: string[] = [];
@@ -18,8 +18,7 @@ const NO_COUNTRIES: string[] = [];
 const BADGE_CLASS_NAMES = { neutral: 'bg-white', success: 'bg-mint', warning: 'bg-amber' };
 
 export function useIllustrationHeight(): number {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < SHORT_SCREEN_HEIGHT ? COMPACT_DRAWING_HEIGHT : DRAWING_HEIGHT;
+  return useIsShortScreen() ? COMPACT_DRAWING_HEIGHT : DRAWING_HEIGHT;
 }
 
 export interface PhoneIllustrationProps {

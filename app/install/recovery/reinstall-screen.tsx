@@ -85,6 +85,9 @@ function ReinstallHelp({ esim, onReplace }: { esim: EsimResponse; onReplace: () 
     >
       {!canReplace && <Notice tone="warning" message={t('install.reinstall.limitReached')} />}
       {!isOnline && <Notice icon="cloud-offline" message={t('install.reinstall.offline')} />}
+      {plans.some(({ installBeforeTravel }) => installBeforeTravel) && (
+        <Notice tone="warning" icon="airplane" message={t('install.reinstall.downloadBlocked')} />
+      )}
       {!esim.installedAt && (
         <Notice
           message={t('install.reinstall.notInstalled')}

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildActiveEsim } from '@/dev/fixtures/esims';
+import { TURKEY } from '@/dev/fixtures/catalog';
+import { buildActiveEsim, buildActivePlanInstance } from '@/dev/fixtures/esims';
 import { ESIM_ID } from '@/dev/fixtures/ids';
 import { press } from '@/test/render-app';
 import { expectHeading, renderEsimScreen } from '@/test/render-esim-screen';
@@ -43,6 +44,14 @@ test('the confirmation asks for Wi-Fi on mobile data', async () => {
   await press('Get a new code');
 
   expect(screen.getByText(/Join Wi-Fi first/)).toBeOnTheScreen();
+});
+
+test('warns that the new profile may not download in a country that blocks it', async () => {
+  const plan = buildActivePlanInstance({ destination: TURKEY, installBeforeTravel: true });
+
+  await renderReinstall(buildActiveEsim({ planInstances: [plan] }));
+
+  expect(screen.getByText(/downloads may be blocked/)).toBeOnTheScreen();
 });
 
 test('waits for the new code without showing the old one', async () => {
