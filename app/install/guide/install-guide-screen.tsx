@@ -28,6 +28,7 @@ import { OneTapPanel, OneTapUnavailable } from './one-tap-panel';
 import { QrPanel } from './qr-panel';
 import { useInstallMethod } from './use-install-method';
 import { useInstallation } from './use-installation';
+import { useOneTap } from './use-one-tap';
 
 export function InstallGuideScreen({ route, navigation }: ScreenProps<'InstallGuide'>) {
   const { t } = useTranslation();
@@ -41,7 +42,7 @@ export function InstallGuideScreen({ route, navigation }: ScreenProps<'InstallGu
         ) : (
           <Screen header={<ScreenHeader title={title} />}>
             <EmptyState
-              icon="alert"
+              icon="construct"
               tone="warning"
               title={t('install.guide.invalid.title')}
               message={t('install.guide.invalid.message')}
@@ -68,9 +69,11 @@ function InstallGuide({ esim, activationString }: InstallGuideProps) {
   const navigation = useNavigation();
   const { methods, method, setMethod, restriction } = useInstallMethod(esim);
   const { isInstalled, completeInstallation } = useInstallation(esim);
+  const oneTap = useOneTap(activationString);
   const [family, setFamily] = usePhoneFamily();
   const companionName = esim.companion?.name;
   const isMethodUnavailable = method === 'oneTap' && restriction !== undefined;
+  const isOneTapNext = method === 'oneTap' && !restriction && oneTap.attempt === 'none';
 
   return (
     <Screen
@@ -91,11 +94,20 @@ function InstallGuide({ esim, activationString }: InstallGuideProps) {
         />
       }
       footer={
-        <Button
-          variant={method === 'manual' ? 'primary' : 'secondary'}
-          label={t(isInstalled ? 'install.guide.seeArrival' : 'install.guide.markInstalled')}
-          onPress={completeInstallation}
-        />
+        isOneTapNext ? (
+          <Button
+            icon="flash"
+            label={t('install.oneTap.install')}
+            onPress={oneTap.openInstaller.run}
+            isLoading={oneTap.openInstaller.isRunning}
+          />
+        ) : (
+          <Button
+            variant={method === 'manual' ? 'primary' : 'secondary'}
+            label={t(isInstalled ? 'install.guide.seeArrival' : 'install.guide.markInstalled')}
+            onPress={completeInstallation}
+          />
+        )
       }
     >
       <ProgressSteps stage="install" />
@@ -115,6 +127,7 @@ function InstallGuide({ esim, activationString }: InstallGuideProps) {
           <OneTapPanel
             esim={esim}
             activationString={activationString}
+            oneTap={oneTap}
             onInstalled={completeInstallation}
             onSelectMethod={setMethod}
           />

@@ -1,49 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDevice } from '@/hooks/use-device';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { EsimResponse } from '@/lib/api';
 
 import { IllustratedCard } from '../illustrated-card';
-import { buildInstallLink } from './activation-code';
 import { CopyAndOpenSettingsButton } from './copy-and-open-settings-button';
 import { selectBestMethod, type InstallMethod, type OneTapRestriction } from './install-methods';
+import type { OneTap } from './use-one-tap';
 
 interface OneTapPanelProps {
   esim: EsimResponse;
   activationString: string;
+  oneTap: OneTap;
   onInstalled: () => void;
   onSelectMethod: (method: InstallMethod) => void;
 }
 
-/** Opens the system's installer. The link reports no result, so the panel then asks for it. */
+/** Introduces the system's installer, asks for its result, and offers a fallback after a failure. */
 export function OneTapPanel({
   esim,
   activationString,
+  oneTap: { attempt, openInstaller, reportFailure },
   onInstalled,
   onSelectMethod,
 }: OneTapPanelProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { esimInstaller, links } = useDevice();
   const { getDestinationName } = useFormatters();
-  const [attempt, setAttempt] = useState<'none' | 'opened' | 'failed'>('none');
-  const { platform } = esimInstaller.phone;
+  const { platform } = useDevice().esimInstaller.phone;
   const [nextPlan] = esim.planInstances;
-
-  const openInstaller = useAsyncAction(async () => {
-    try {
-      await links.openUrl(buildInstallLink(platform, activationString));
-      setAttempt('opened');
-    } catch {
-      // No app handles the link.
-      setAttempt('failed');
-    }
-  });
 
   const retryButton = (
     <Button variant="link" label={t('install.oneTap.retry')} onPress={openInstaller.run} />
@@ -58,11 +46,7 @@ export function OneTapPanel({
         message={t('install.oneTap.opened.message')}
       >
         <Button icon="checkmark" label={t('install.oneTap.opened.yes')} onPress={onInstalled} />
-        <Button
-          variant="secondary"
-          label={t('install.oneTap.opened.no')}
-          onPress={() => setAttempt('failed')}
-        />
+        <Button variant="secondary" label={t('install.oneTap.opened.no')} onPress={reportFailure} />
         {retryButton}
       </IllustratedCard>
     );
@@ -108,12 +92,13 @@ export function OneTapPanel({
           : t('install.oneTap.message')
       }
     >
-      <Button
-        icon="flash"
-        label={t('install.oneTap.install')}
-        onPress={openInstaller.run}
-        isLoading={openInstaller.isRunning}
-      />
+      {!esim.installedAt && (
+        <Button
+          variant="secondary"
+          label={t('install.guide.markInstalled')}
+          onPress={onInstalled}
+        />
+      )}
     </IllustratedCard>
   );
 }
