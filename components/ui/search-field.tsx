@@ -23,6 +23,8 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
       value={value}
       onChangeText={onChangeText}
       maxLength={MAX_QUERY_LENGTH}
+      // A placeholder neither wraps nor shrinks.
+      maxFontSizeMultiplier={1.1}
       autoCorrect={false}
       autoCapitalize="none"
       returnKeyType="search"
