@@ -8,7 +8,7 @@ import { brandColors } from '@/theme.config';
 /** Faint dots for land and gold dots for `isoCodes`, drawn for a navy background. */
 export const DotMap = memo(function DotMap(props: DotMapOptions) {
   const { isoCodes, width, height, frame, focusSide, topInset } = props;
-  const { viewBox, landPath, coveredPath, marker } = useMemo(
+  const { viewBox, landPath, coveredPath, marker, globe } = useMemo(
     () => buildDotMap({ isoCodes, width, height, frame, focusSide, topInset }),
     [isoCodes, width, height, frame, focusSide, topInset],
   );
@@ -16,8 +16,25 @@ export const DotMap = memo(function DotMap(props: DotMapOptions) {
   return (
     <View aria-hidden style={{ width, height, pointerEvents: 'none' }}>
       <Svg width={width} height={height} viewBox={viewBox}>
+        {globe && (
+          <Circle
+            cx={globe.center.x}
+            cy={globe.center.y}
+            r={globe.radius}
+            fill={brandColors.deepNavy}
+            fillOpacity={0.5}
+            stroke={brandColors.white}
+            strokeOpacity={0.3}
+            strokeWidth={0.3}
+          />
+        )}
         <G fill="none" strokeLinecap="round">
-          <Path d={landPath} stroke={brandColors.white} strokeOpacity={0.14} strokeWidth={0.56} />
+          <Path
+            d={landPath}
+            stroke={brandColors.white}
+            strokeOpacity={globe ? 0.5 : 0.14}
+            strokeWidth={0.56}
+          />
           <Path d={coveredPath} stroke={brandColors.gold} strokeWidth={0.7} />
         </G>
         {marker && (

@@ -8,7 +8,9 @@ import {
 import {
   createBoundsProjection,
   createWorldProjection,
+  fitCircle,
   unprojectGlobePoint,
+  type Circle,
   type Point,
   type Projection,
   type Rectangle,
@@ -37,9 +39,11 @@ export type DotMapDrawing = DotPaths & {
   viewBox: string;
   /** Position of a destination that is too small to recognise from its dots. */
   marker?: Point;
+  /** Outline of the globe that shows worldwide coverage. */
+  globe?: Circle;
 };
 
-type Dots = { land: Point[]; covered: Point[]; marker?: Point };
+type Dots = { land: Point[]; covered: Point[]; marker?: Point; globe?: Circle };
 
 /** Side of the square that `buildRegionSilhouette` draws in, in dots. */
 export const SILHOUETTE_SIZE = 64;
@@ -105,15 +109,15 @@ function sampleMap(
   return dots;
 }
 
-/** Every uncovered point of the globe is a faint dot, water included, to show the sphere. */
 function sampleGlobe(isoCodes: readonly string[], focusArea: Rectangle): Dots {
-  const coveredIsoCodes = new Set<string | undefined>(isoCodes);
-  const dots: Dots = { land: [], covered: [] };
+  const coveredIsoCodes = new Set(isoCodes);
+  const globe = fitCircle(focusArea);
+  const dots: Dots = { land: [], covered: [], globe };
   for (const point of listGridPoints(focusArea)) {
-    const coordinates = unprojectGlobePoint(point, focusArea);
-    if (!coordinates) continue;
-    const isCovered = coveredIsoCodes.has(findCountryAt(coordinates));
-    (isCovered ? dots.covered : dots.land).push(point);
+    const coordinates = unprojectGlobePoint(point, globe);
+    const isoCode = coordinates && findCountryAt(coordinates);
+    if (!isoCode) continue;
+    (coveredIsoCodes.has(isoCode) ? dots.covered : dots.land).push(point);
   }
   return dots;
 }
@@ -177,7 +181,7 @@ export function buildDotMap(options: DotMapOptions): DotMapDrawing {
     right: (focusLeft + focusWidth) / spacing,
     bottom: (height - FOCUS_VERTICAL_PADDING_POINTS) / spacing,
   });
-  return { viewBox, marker: dots.marker, ...buildPaths(dots) };
+  return { viewBox, marker: dots.marker, globe: dots.globe, ...buildPaths(dots) };
 }
 
 /** Frames a region for an icon. Returns undefined if `isoCodes` are unknown or span the world. */

@@ -2,6 +2,7 @@ import { normalizeDegrees, type Bounds, type Coordinates } from '@/lib/country-g
 
 export type Point = { x: number; y: number };
 export type Rectangle = { left: number; top: number; right: number; bottom: number };
+export type Circle = { center: Point; radius: number };
 
 export type Projection = {
   project: (coordinates: Coordinates) => Point;
@@ -70,10 +71,16 @@ export function createBoundsProjection(bounds: Bounds, area: Rectangle): Project
   });
 }
 
-/** Returns the coordinates at `point` on an orthographic globe fitted in `area`, if it is on it. */
-export function unprojectGlobePoint(point: Point, area: Rectangle): Coordinates | undefined {
-  const center = getCenter(area);
+export function fitCircle(area: Rectangle): Circle {
   const radius = Math.min(area.right - area.left, area.bottom - area.top) / 2;
+  return { center: getCenter(area), radius };
+}
+
+/** Returns the coordinates at `point` on an orthographic globe, if it is on it. */
+export function unprojectGlobePoint(
+  point: Point,
+  { center, radius }: Circle,
+): Coordinates | undefined {
   const x = (point.x - center.x) / radius;
   const y = (center.y - point.y) / radius;
   const depthSquared = 1 - x * x - y * y;

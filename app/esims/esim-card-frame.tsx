@@ -9,7 +9,8 @@ import { useTheme } from '@/hooks/use-theme';
 import { mergeClassNames } from '@/lib/class-names';
 
 const CUT_SIZE = 36;
-const MAP_HEIGHT = 124;
+// The map's gold dots then end above the remaining data.
+const MAP_HEIGHT = 112;
 // The map's gold dots then stay within the 38% of the card that the header leaves free.
 const MAP_WIDTH_RATIO = 0.8;
 
