@@ -55,7 +55,10 @@ test('no move is offered to a phone without an eSIM', async () => {
 });
 
 test('no move is offered after signing in again on the same phone', async () => {
-  const { api, device, announceChange, restartApp } = await renderEsimScreen('/esims', buildActiveEsim());
+  const { api, device, announceChange, restartApp } = await renderEsimScreen(
+    '/esims',
+    buildActiveEsim(),
+  );
   await press("It's already here");
   api.refuse('getMe', 401, { code: 'invalid_session', message: 'Sign in again.' });
   await announceChange('me');
