@@ -1,5 +1,6 @@
 import notifee, {
   AlarmType,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -192,6 +193,15 @@ test('shows a message on its channel, so that pressing it opens the app', async 
     id: 'usage-plan',
     data: DATA,
     android: { channelId: 'usage', pressAction: { id: 'default' } },
+  });
+});
+
+test("shows a message's whole body on Android", async () => {
+  await createPhonePushService().showMessage(MESSAGE);
+
+  expect(jest.mocked(notifee.displayNotification).mock.lastCall?.[0].android?.style).toEqual({
+    type: AndroidStyle.BIGTEXT,
+    text: TEXT.body,
   });
 });
 

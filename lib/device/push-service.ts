@@ -1,6 +1,7 @@
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -83,6 +84,8 @@ function toNotifeeNotification({ channelId, ...message }: PushMessage): Notifica
       // The drawable that expo-notifications' config plugin generates.
       smallIcon: 'notification_icon',
       color: brandColors.navy,
+      // The default style truncates `body`.
+      style: { type: AndroidStyle.BIGTEXT, text: message.body },
       pressAction: { id: 'default' },
     },
     ios: { sound: 'default' },
