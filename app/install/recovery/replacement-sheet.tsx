@@ -60,6 +60,7 @@ export function ReplacementSheet({ esimId, iccid, onClose, onRequested }: Replac
         <Notice tone="danger" message={requestReplacement.errorMessage} />
       )}
       <Button
+        variant={isOnCellular ? 'danger' : 'primary'}
         label={t('install.reinstall.confirm.replace')}
         onPress={() => iccid && requestReplacement.run(iccid)}
         isLoading={requestReplacement.isRunning}
