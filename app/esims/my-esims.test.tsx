@@ -101,10 +101,15 @@ describe('the card', () => {
     expect(getCard()).toHaveTextContent(/Active.*7 days left/);
   });
 
-  test('a top-up bought after the data ran out is ready, without arrival steps', async () => {
+  test('a top-up bought after the data ran out is ready to use', async () => {
     await renderPlans(buildQueuedTopUp(), buildDepletedPlanInstance());
 
     expect(getCard()).toHaveTextContent(/Ready to use.*starts as soon as you use data/);
+  });
+
+  test('a top-up bought after the data ran out has no arrival steps', async () => {
+    await renderPlans(buildQueuedTopUp(), buildDepletedPlanInstance());
+
     expect(screen.queryByRole('button', { name: 'Arrival steps' })).toBeNull();
   });
 

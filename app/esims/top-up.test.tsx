@@ -65,9 +65,9 @@ test('orders a new plan for the same eSIM where a top-up is not allowed', async 
 });
 
 test.each([
-  [buildActivePlanInstance(), /^Follows your current plan/],
-  [buildDepletedPlanInstance(), /^Ready right after payment/],
-])('says when the new data starts for plan %#', async (planInstance, expectedText) => {
+  ['an active', buildActivePlanInstance(), /^Follows your current plan/],
+  ['a depleted', buildDepletedPlanInstance(), /^Ready right after payment/],
+])('says when the new data starts for %s plan', async (_name, planInstance, expectedText) => {
   await renderTopUp({ planInstance });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();

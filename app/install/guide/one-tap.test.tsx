@@ -54,12 +54,19 @@ test('an old phone gets no install button on the One-tap tab', async () => {
   expect(screen.queryByRole('button', { name: 'Install eSIM' })).toBeNull();
 });
 
-test('opening the link asks for the result and marks nothing', async () => {
-  const { api } = await renderGuide();
+test('opening the link asks for the result', async () => {
+  await renderGuide();
 
   await press('Install eSIM');
 
   expectHeading('Did it work?');
+});
+
+test('opening the link does not mark the eSIM as installed', async () => {
+  const { api } = await renderGuide();
+
+  await press('Install eSIM');
+
   expect(api.getRequests('markEsimInstalled')).toEqual([]);
 });
 
