@@ -58,4 +58,6 @@ def load_plans(connection: Connection, destination_id: str) -> schemas.PlanList:
     rows = connection.execute(SELECT_PLANS, {"destination_id": destination_id}).all()
     if not rows:
         raise DestinationNotFoundError
-    return schemas.PlanList(items=[schemas.Plan.model_validate(row) for row in rows if row.active])
+    # Trying each camel-case alias first would make the row raise an exception per field.
+    plans = [schemas.Plan.model_validate(row, by_alias=False, by_name=True) for row in rows]
+    return schemas.PlanList(items=[plan for plan in plans if plan.active])
