@@ -54,12 +54,12 @@ def count_shared_threads_in_use(client):
     return client.portal.call(lambda: current_default_thread_limiter().borrowed_tokens)
 
 
-def test_hanging_sms_holds_no_thread_that_reads_use(client, hang_request):
+def test_hanging_sms_holds_no_thread_that_other_routes_use(client, hang_request):
     with hang_request(lambda: request_code(client)):
         assert count_shared_threads_in_use(client) == 0
 
 
-def test_hanging_payment_holds_no_thread_that_reads_use(client, context, user, hang_request):
+def test_hanging_payment_holds_no_thread_that_other_routes_use(client, context, user, hang_request):
     plan_id = add_plan(context, price_cents=2000)
 
     with hang_request(lambda: post_order(client, user, plan_id, 1800)):

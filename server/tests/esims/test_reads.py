@@ -132,6 +132,22 @@ def test_daily_usage_splits_frequent_readings_at_local_midnight(
     ]
 
 
+def test_daily_usage_has_a_day_of_23_hours_when_daylight_saving_starts(
+    client, fakes, send_daily_usage, time_machine, user
+):
+    plan = send_daily_usage()
+    time_machine.move_to(datetime(2027, 3, 15, 12, tzinfo=UTC), tick=False)
+    # Havana skips midnight on 14 March. That day lasts from 05:00 UTC to 04:00 UTC.
+    for day, hour, used_mb in [(14, 4, 10), (14, 5, 30), (15, 3, 70), (15, 4, 150)]:
+        fakes.send_events(plan.build_usage(used_mb, datetime(2027, 3, day, hour, 30, tzinfo=UTC)))
+
+    response = get_plan_resource(
+        client, user, plan, "daily-usage", timeZone="America/Havana", dayCount=3
+    )
+
+    assert [day["usedMB"] for day in response.json()["items"]] == [10, 60, 80]
+
+
 def test_daily_usage_of_an_ended_plan_ends_on_its_last_day(
     client, send_daily_usage, advance_clock, user
 ):
