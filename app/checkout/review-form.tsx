@@ -42,7 +42,9 @@ export function ReviewForm({ destination, plan, target }: ReviewFormProps) {
   const request: QuoteRequest = {
     planId: plan.id,
     useCredit: isUsingCredit,
-    ...(isForCompanion ? { assigneeId } : { ...target, assigneeId: undefined }),
+    assigneeId,
+    esimId: isForCompanion ? undefined : target.esimId,
+    topUpPlanInstanceId: target.topUpPlanInstanceId,
   };
   const quote = useGetQuoteQuery({ quoteRequest: request });
   const { payment, priceChange, dismissPriceChange } = useCheckout(request);

@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/lib/navigation';
 import { QuoteSkeleton } from './quote-card';
 import { ReviewForm } from './review-form';
 
-export function ReviewScreen({ route }: ScreenProps<'Review'>) {
+export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>) {
   const { t } = useTranslation();
   const { destinationId, planId, ...target } = route.params;
   const destinations = useListDestinationsQuery();
@@ -41,7 +41,12 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>) {
         />
       );
     }
-    return <PlanUnavailable />;
+    const { esimId, assigneeId } = target;
+    return (
+      <PlanUnavailable
+        onChoosePlan={() => navigation.popTo('Destination', { destinationId, esimId, assigneeId })}
+      />
+    );
   }
 
   return (

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPlan, buildPlans } from '@/dev/fixtures/catalog';
 import { buildEsim, buildInstalledEsim } from '@/dev/fixtures/esims';
-import { COMPANION_ID } from '@/dev/fixtures/ids';
+import { COMPANION_ID, PLAN_INSTANCE_ID } from '@/dev/fixtures/ids';
 import { buildClosedOrder, buildPendingOrder, buildQuote } from '@/dev/fixtures/orders';
 import { buildReturningUser } from '@/dev/fixtures/user';
 import type { InMemoryApi, Responses } from '@/dev/in-memory-api';
@@ -10,10 +10,10 @@ import { advanceTime, press, renderApp } from '@/test/render-app';
 
 const PATH = '/review/jp/jp-10gb-30d';
 
-function renderReview(responses: Responses = {}) {
+function renderReview(responses: Responses = {}, path = PATH) {
   const order = buildPendingOrder();
   return renderApp({
-    path: PATH,
+    path,
     responses: { createOrder: order, getOrder: order, ...responses },
   });
 }
@@ -230,4 +230,21 @@ test('says so when the plan is no longer on sale', async () => {
   await renderReview({ listPlans: { items: buildPlans().slice(0, 1) } });
 
   expect(screen.getByText('This plan is no longer on sale')).toBeOnTheScreen();
+});
+
+test("a plan that is no longer on sale leads to its destination's other plans", async () => {
+  await renderReview({ listPlans: { items: buildPlans().slice(0, 1) } });
+
+  await press('Choose another plan');
+
+  expect(screen.getByRole('button', { name: /^Continue/ })).toBeOnTheScreen();
+});
+
+test("a top-up of a companion's plan is ordered as a top-up", async () => {
+  const target = { assigneeId: COMPANION_ID, topUpPlanInstanceId: PLAN_INSTANCE_ID };
+  const { api } = await renderReview({}, `${PATH}?${new URLSearchParams(target)}`);
+
+  await press('Pay €18.00');
+
+  expect(api.getRequests('createOrder')[0]?.body).toMatchObject(target);
 });

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/offline-banner';
@@ -12,6 +12,7 @@ import { useEsims } from '@/hooks/use-esims';
 import { useNow } from '@/hooks/use-now';
 import { usePreparingOrders } from '@/hooks/use-preparing-orders';
 import { useListCompanionsQuery } from '@/lib/api';
+import { isConnectionError } from '@/lib/api/api-error';
 import type { ScreenProps } from '@/lib/navigation';
 
 import { OfferListSkeleton } from '../offer-list-skeleton';
@@ -21,13 +22,14 @@ import { buildChecklist, type ChecklistItem } from './checklist';
 import { ChecklistAction } from './checklist-action';
 import { ChecklistProgress } from './checklist-progress';
 import { TravellerPlans } from './traveller-plans';
+import { useTravellerSelection } from './use-traveller-selection';
 
 /** An order holds one plan. This screen leads through the orders for several plans or people. */
 export function ChecklistScreen({ navigation, route }: ScreenProps<'PlanChecklist'>) {
   const { destinationIds, planIds, esimId, assigneeId } = route.params;
   const { t } = useTranslation();
   const now = useNow();
-  const [assigneeIds, setAssigneeIds] = useState<AssigneeId[]>([assigneeId]);
+  const [assigneeIds, setAssigneeIds] = useTravellerSelection(planIds, assigneeId);
   const offersQuery = useOffers(useMemo(() => destinationIds.split(','), [destinationIds]));
   const esimsQuery = useEsims();
   const companionsQuery = useListCompanionsQuery();
@@ -36,17 +38,26 @@ export function ChecklistScreen({ navigation, route }: ScreenProps<'PlanChecklis
     companions: companionsQuery.data?.items ?? [],
     preparingOrders: usePreparingOrders(),
   };
+  // Without current purchases, the checklist would offer a plan that was just bought.
+  const incompleteQuery = [esimsQuery, companionsQuery].find(
+    ({ data, error }) => data === undefined || (error !== undefined && !isConnectionError(error)),
+  );
+  const query = incompleteQuery ? { ...incompleteQuery, currentData: undefined } : offersQuery;
 
   const chosenPlanIds = planIds.split(',');
   const offers = chosenPlanIds.flatMap(
-    (planId) => offersQuery.currentData?.find(({ plan }) => plan.id === planId) ?? [],
+    (planId) => query.currentData?.find(({ plan }) => plan.id === planId) ?? [],
   );
   const hasAllOffers = offers.length === chosenPlanIds.length;
   const groups = buildChecklist(offers, assigneeIds, purchases, now);
   const items = groups.flatMap((group) => group.items);
 
   function toggleTraveller(id: AssigneeId): void {
-    const nextIds = toggleItem(assigneeIds, id);
+    // Unlike `assigneeIds`, `groups` has no deleted companion.
+    const nextIds = toggleItem(
+      groups.map(({ companion }) => companion?.id),
+      id,
+    );
     if (nextIds.length > 0) {
       setAssigneeIds(nextIds);
     }
@@ -80,12 +91,12 @@ export function ChecklistScreen({ navigation, route }: ScreenProps<'PlanChecklis
       }
     >
       <QueryContent
-        query={offersQuery}
+        query={query}
         skeleton={<OfferListSkeleton>{travellerPicker}</OfferListSkeleton>}
       >
         {() =>
           !hasAllOffers ? (
-            <PlanUnavailable />
+            <PlanUnavailable onChoosePlan={navigation.goBack} />
           ) : (
             <>
               <OfflineBanner />
