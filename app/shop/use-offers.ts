@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { api } from '@/lib/api';
@@ -25,6 +26,19 @@ export function useOffers(destinationIds: string[]) {
     [destinationIds],
   );
   const planQueries = useAppSelector(selectPlanQueries);
+  // Unlike `planQueries`, this keeps its identity through a refresh that changes no plan.
+  const planLists = useAppSelector(
+    (state) => selectPlanQueries(state).map(({ data }) => data),
+    shallowEqual,
+  );
+  const offers = useMemo(
+    () =>
+      listOffers(
+        catalog.data?.items ?? [],
+        planLists.flatMap((list) => list?.items ?? []),
+      ),
+    [catalog.data, planLists],
+  );
 
   useEffect(() => {
     const subscriptions = destinationIds.map((destinationId) =>
@@ -41,10 +55,8 @@ export function useOffers(destinationIds: string[]) {
   }
 
   const incompleteQueries = [catalog, ...planQueries].filter(({ data }) => data === undefined);
-  const plans = planQueries.flatMap(({ data }) => data?.items ?? []);
   return {
-    currentData:
-      incompleteQueries.length === 0 ? listOffers(catalog.data?.items ?? [], plans) : undefined,
+    currentData: incompleteQueries.length === 0 ? offers : undefined,
     error: incompleteQueries.find(({ isError }) => isError)?.error,
     isFetching: incompleteQueries.some(({ isLoading }) => isLoading),
     refetch,

@@ -38,11 +38,15 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>) {
   );
   const offersQuery = useOffers(candidateIds);
 
-  const trip = { isoCodes, dataMB, days };
+  const trip = useMemo(() => ({ isoCodes, dataMB, days }), [isoCodes, dataMB, days]);
   const hasEnoughCountries = isoCodes.length >= MIN_TRIP_COUNTRY_COUNT;
-  const comparison = offersQuery.currentData && compareTrip(trip, offersQuery.currentData);
+  const loadedOffers = offersQuery.currentData;
+  const comparison = useMemo(
+    () => loadedOffers && compareTrip(trip, loadedOffers),
+    [trip, loadedOffers],
+  );
   const cheapestOffers = hasEnoughCountries && comparison ? listCheapestOffers(comparison) : [];
-  // No change of days or data solves these, so their message takes the place of the steppers.
+  // No change of days or data solves these, so their message replaces the steppers.
   const isBlocked = Boolean(offersQuery.error ?? comparison?.uncoveredIsoCodes.length);
 
   function continueWithOffers(offers: Offer[]): void {

@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildPlan, buildPlans, GLOBAL } from '@/dev/fixtures/catalog';
 import { enterText, press, renderApp } from '@/test/render-app';
 
+import * as tripComparison from './trip-comparison';
+
 async function chooseCountries(...names: string[]) {
   await press('Add countries');
   for (const name of names) {
@@ -137,4 +139,14 @@ test('loads the missing plans on a retry after an error', async () => {
   await press('Try again');
 
   expect(screen.getByRole('button', { name: /^Global, 10 GB/ })).toBeOnTheScreen();
+});
+
+test('a refresh that changes no plan does not repeat the comparison', async () => {
+  const { setOnline } = await renderTrip('Turkey', 'Greece');
+  await setOnline(false);
+  const compareTrip = jest.spyOn(tripComparison, 'compareTrip');
+
+  await setOnline(true);
+
+  expect(compareTrip).not.toHaveBeenCalled();
 });
