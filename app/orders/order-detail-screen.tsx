@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryContent } from '@/components/query-content';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -9,6 +11,7 @@ import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useOrder } from '@/hooks/use-order';
 import type { Order } from '@/lib/api';
+import { getErrorBody } from '@/lib/api/api-error';
 import type { ScreenProps } from '@/lib/navigation';
 
 import { OrderActions } from './order-actions';
@@ -18,18 +21,30 @@ import { OrderSummaryCard, OrderSummarySkeleton } from './order-summary-card';
 import { OrderTimeline } from './order-timeline';
 import { PendingOrderActions } from './pending-order-actions';
 
-export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
+export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
   const query = useOrder(route.params.orderId);
+  const isMissing = getErrorBody(query.error)?.code === 'order_not_found';
   return (
     <Screen
       header={<ScreenHeader title={t('orders.detail.title')} />}
       footer={query.currentData && renderFooter(query.currentData)}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query} skeleton={<OrderDetailSkeleton />}>
-        {(order) => <OrderDetail order={order} />}
-      </QueryContent>
+      {isMissing ? (
+        <EmptyState
+          icon="search"
+          size={112}
+          title={t('orders.missing.title')}
+          message={t('orders.missing.message')}
+        >
+          <Button label={t('orders.missing.action')} onPress={() => navigation.popTo('Orders')} />
+        </EmptyState>
+      ) : (
+        <QueryContent query={query} skeleton={<OrderDetailSkeleton />}>
+          {(order) => <OrderDetail order={order} />}
+        </QueryContent>
+      )}
     </Screen>
   );
 }

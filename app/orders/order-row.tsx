@@ -27,20 +27,16 @@ export function OrderRow({ order }: { order: Order }) {
       className="flex-row items-center gap-3 py-3"
     >
       <DestinationIcon destination={order.destination} size={38} />
-      <View className="flex-1 gap-0.5">
-        <View className={hasLargeText ? undefined : 'flex-row justify-between gap-3'}>
-          <Text weight="bold" className="shrink">
-            {title}
-          </Text>
-          <Text weight="bold" className="shrink-0">
-            {total}
-          </Text>
-        </View>
-        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-          <Text variant="caption" color="muted" className="shrink">
+      <View className={hasLargeText ? 'flex-1 gap-0.5' : 'flex-1 flex-row items-center gap-3'}>
+        <View className="shrink grow gap-0.5">
+          <Text weight="bold">{title}</Text>
+          <Text variant="caption" color="muted">
             {subtitle}
           </Text>
-          <View className="ms-auto">
+        </View>
+        <View className={hasLargeText ? 'items-start gap-1' : 'max-w-[50%] items-end gap-1'}>
+          <Text weight="bold">{total}</Text>
+          <View>
             <OrderStatusBadge status={order.status} />
           </View>
         </View>

@@ -161,6 +161,17 @@ describe('the detail', () => {
     expect(api.getRequests('getQuote')).toMatchObject([{ body: { planId: 'jp-10gb-30d' } }]);
   });
 
+  test('an order that does not exist leads to Orders', async () => {
+    await renderApp({
+      path: `/orders/${ORDER_ID}`,
+      arrange: ({ api }) => api.refuse('getOrder', 404, { code: 'order_not_found', message: '' }),
+    });
+
+    await press('See my orders');
+
+    expect(screen.getByRole('heading', { name: 'Orders' })).toBeOnTheScreen();
+  });
+
   test("a companion's order leads to their claim link", async () => {
     await renderApp({
       path: `/orders/${ORDER_ID}`,

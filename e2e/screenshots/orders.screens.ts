@@ -113,6 +113,11 @@ captureScreen('orders/detail-loading', {
 
 captureScreen('orders/detail-error', {
   path: detailPath,
+  arrange: (api) => api.fail('getOrder', 'timeout'),
+});
+
+captureScreen('orders/detail-missing', {
+  path: detailPath,
   arrange: (api) =>
     api.refuse('getOrder', 404, {
       code: 'order_not_found',
