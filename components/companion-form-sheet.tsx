@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { useCompanionForm } from '@/hooks/use-companion-form';
 import type { CompanionResponse } from '@/lib/api';
@@ -33,6 +35,8 @@ export function CompanionFormSheet({
   onSaved,
 }: CompanionFormSheetProps) {
   const { t } = useTranslation();
+  const phoneRef = useRef<TextInput>(null);
+  const canEditPhone = companion?.canEditPhone ?? true;
   const { values, errors, changeValues, save } = useCompanionForm(companion, (savedCompanion) => {
     onClose();
     onSaved?.(savedCompanion);
@@ -49,15 +53,19 @@ export function CompanionFormSheet({
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
+        enterKeyHint={canEditPhone ? 'next' : 'done'}
+        submitBehavior="submit"
+        onSubmitEditing={() => (canEditPhone ? phoneRef.current?.focus() : save.run())}
         value={values.name}
         onChangeText={(name) => changeValues({ name })}
         error={errors.name}
       />
       <PhoneField
+        ref={phoneRef}
         label={t('companions.form.phone')}
         // Autofill would offer the buyer's own number.
         autoComplete="off"
-        editable={companion?.canEditPhone ?? true}
+        editable={canEditPhone}
         value={values.phone}
         onChange={(phone) => changeValues({ phone })}
         onSubmitEditing={() => save.run()}

@@ -1,6 +1,7 @@
 import { getCountryCallingCode } from 'libphonenumber-js/min';
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { useFormatters } from '@/hooks/use-formatters';
 import {
@@ -18,6 +19,7 @@ import { TextField, type TextFieldProps } from './ui/text-field';
 import { Touchable } from './ui/touchable';
 
 interface PhoneFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
+  ref?: Ref<TextInput>;
   value: PhoneInput;
   onChange: (value: PhoneInput) => void;
 }

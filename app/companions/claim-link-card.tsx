@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDevice } from '@/hooks/use-device';
@@ -26,6 +29,7 @@ export function ClaimLinkCard({ companion, canReplaceLink = false }: ClaimLinkCa
   const { formatDate } = useFormatters();
   const isOnline = useIsOnline();
   const [reissueClaimLink] = useReissueClaimLinkMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
   const { id, name, claimStatus, claimUrl, claimExpiresAt, esimId } = companion;
 
   function shareLink(link: string | null): Promise<void> {
@@ -34,6 +38,7 @@ export function ClaimLinkCard({ companion, canReplaceLink = false }: ClaimLinkCa
 
   const share = useAsyncAction(() => shareLink(claimUrl));
   const reissue = useAsyncAction(async () => {
+    setIsConfirming(false);
     const updatedCompanion = await reissueClaimLink({ companionId: id }).unwrap();
     showSuccessToast(t('companions.link.reissued'));
     await shareLink(updatedCompanion.claimUrl);
@@ -46,8 +51,7 @@ export function ClaimLinkCard({ companion, canReplaceLink = false }: ClaimLinkCa
   const errorMessage = share.errorMessage ?? reissue.errorMessage;
   const reissueButton = (
     <Button
-      variant={isExpired ? 'primary' : 'link'}
-      label={t(isExpired ? 'companions.link.reissue' : 'companions.link.replace')}
+      label={t('companions.link.reissue')}
       onPress={reissue.run}
       isLoading={reissue.isRunning}
       disabled={!isOnline}
@@ -86,7 +90,28 @@ export function ClaimLinkCard({ companion, canReplaceLink = false }: ClaimLinkCa
           onPress={() => navigation.navigate('InstallGuide', { esimId })}
         />
       )}
-      {canReplaceLink && !isExpired && reissueButton}
+      {canReplaceLink && !isExpired && (
+        <Button
+          variant="link"
+          label={t('companions.link.replace')}
+          onPress={() => setIsConfirming(true)}
+          isLoading={reissue.isRunning}
+          disabled={!isOnline}
+        />
+      )}
+      <Sheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('companions.link.replaceTitle')}
+      >
+        <Text color="muted">{t('companions.link.replaceMessage', { name })}</Text>
+        {reissueButton}
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={() => setIsConfirming(false)}
+        />
+      </Sheet>
     </Card>
   );
 }

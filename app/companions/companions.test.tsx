@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { buildCompanion, buildWaitingCompanion } from '@/dev/fixtures/companions';
 import { COMPANION_ID } from '@/dev/fixtures/ids';
@@ -65,6 +66,16 @@ test.each([
   await submitForm(name, phone);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expected);
+});
+
+test("the name field's Next key focuses the number", async () => {
+  await renderApp({ path: '/companions' });
+  await press('Add a companion');
+  const focus = jest.spyOn(TextInput.prototype, 'focus');
+
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+
+  expect(focus.mock.contexts).toMatchObject([{ props: { 'aria-label': 'Their mobile number' } }]);
 });
 
 test('an empty form shows the errors of both fields', async () => {
@@ -137,6 +148,25 @@ test('an expired link is replaced and shared in one press', async () => {
   );
   const claimUrl = 'https://landfall.example/claim/token-2';
   api.respond({ reissueClaimLink: buildWaitingCompanion({ claimUrl }) });
+
+  await press('Send a new link');
+
+  expect(device.shareSheet.sharedTexts).toEqual([expect.stringContaining(claimUrl)]);
+});
+
+test('a valid link is not replaced before the confirmation', async () => {
+  const { api } = await renderDetail(buildWaitingCompanion());
+
+  await press('Replace the link');
+
+  expect(api.getRequests('reissueClaimLink')).toHaveLength(0);
+});
+
+test('a confirmed replacement shares the new link', async () => {
+  const { api, device } = await renderDetail(buildWaitingCompanion());
+  const claimUrl = 'https://landfall.example/claim/token-2';
+  api.respond({ reissueClaimLink: buildWaitingCompanion({ claimUrl }) });
+  await press('Replace the link');
 
   await press('Send a new link');
 

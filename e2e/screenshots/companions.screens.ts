@@ -86,6 +86,12 @@ for (const [name, companion] of Object.entries({ delete: claimed, 'delete-blocke
   });
 }
 
+captureScreen('companions/replace-link', {
+  path: detailPath,
+  responses: { listCompanions: { items: [waiting] } },
+  act: ({ page, t }) => page.getByRole('button', { name: t('companions.link.replace') }).click(),
+});
+
 captureScreen('companions/handover', {
   path: `/handovers/${ORDER_ID}`,
   responses: {
