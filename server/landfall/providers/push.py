@@ -100,7 +100,7 @@ class GorushPushGateway:
                 "badge": message.ios_badge_count,
             }
         android_options = {"channel_id": message.android_channel_id, "tag": message.collapse_id}
-        return notification | {"android": {"notification": android_options}}
+        return notification | {"android": {"priority": "high", "notification": android_options}}
 
 
 def classify_outcome(error: str | None) -> PushOutcome:
