@@ -91,6 +91,23 @@ def consume_checkout_limit(session: Session, settings: Settings, user_id: UUID) 
     consume_rate_limit(session, f"checkout:user:{user_id}", limit, timedelta(hours=1))
 
 
+def find_paid_duplicate(context: AppContext, purchase: Purchase) -> Order | None:
+    """Return the order that was pending if it is paid and for the same plan and recipient.
+
+    Its webhook was late, so the buyer saw no result and pressed Pay again.
+    """
+    with context.database.begin() as session:
+        return session.scalar(
+            select(Order).filter_by(
+                id=purchase.pending_order_id,
+                status=OrderStatus.PAID,
+                plan_id=purchase.plan.id,
+                assignee_id=purchase.target.assignee_id,
+                top_up_plan_instance_id=purchase.target.top_up_plan_instance_id,
+            )
+        )
+
+
 def reserve_order(
     context: AppContext, user_id: UUID, idempotency_key: str, request: OrderRequest, locale: Locale
 ) -> Order:
@@ -117,6 +134,8 @@ def reserve_order(
                 return order
         # The earlier order may turn out to be paid, so the next attempt calculates the price anew.
         cancel_pending_order(context, purchase.pending_order_id)
+        if order := find_paid_duplicate(context, purchase):
+            return order
     raise CheckoutInProgressError
 
 

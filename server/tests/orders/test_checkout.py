@@ -146,14 +146,37 @@ def test_new_checkout_takes_over_the_discount_and_credit(context, client, user):
 
 
 def test_new_checkout_asks_again_when_the_earlier_order_was_paid(context, client, fakes, user):
-    plan_id = add_plan(context, price_cents=2000)
-    earlier_order = start_order(client, user, plan_id)
+    earlier_order = start_order(client, user, add_plan(context, "jp"))
     fakes.resolve_payment(earlier_order["paymentRef"], webhook_count=0)
 
-    response = post_order(client, user, plan_id, 1800)
+    response = post_order(client, user, add_plan(context, "tr", price_cents=2000), 1800)
 
     assert response.json()["quote"]["totalCents"] == 2000
     assert [order["status"] for order in list_orders(client, user)] == ["paid"]
+
+
+def test_new_checkout_returns_the_same_purchase_whose_webhook_is_late(
+    context, client, fakes, run_jobs, user
+):
+    plan_id = add_plan(context)
+    buy_plan(client, fakes, run_jobs, user, plan_id)
+    earlier_order = start_order(client, user, plan_id)
+    fakes.resolve_payment(earlier_order["paymentRef"], webhook_count=0)
+
+    order = start_order(client, user, plan_id)
+
+    assert (order["id"], order["status"]) == (earlier_order["id"], "paid")
+
+
+def test_same_plan_for_a_companion_is_a_new_purchase(context, client, fakes, run_jobs, user):
+    plan_id = add_plan(context)
+    buy_plan(client, fakes, run_jobs, user, plan_id)
+    earlier_order = start_order(client, user, plan_id)
+    fakes.resolve_payment(earlier_order["paymentRef"], webhook_count=0)
+
+    order = start_order(client, user, plan_id, assigneeId=add_companion(client, user)["id"])
+
+    assert order["status"] == "pending"
 
 
 def test_new_checkout_fails_while_the_earlier_payment_cannot_be_closed(
