@@ -128,7 +128,7 @@ def run_burst(call_count, seconds_per_call):
                 await loop.advance_clock(seconds_per_call)
             released.set()
             await asyncio.wait([task])
-        return [task.result() for task in tasks]
+        return await asyncio.gather(*tasks)
 
     with closing(loop), closing(RequestPool()) as pool:
         return loop.run_until_complete(run_calls(pool))
