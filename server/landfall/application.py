@@ -21,7 +21,6 @@ from landfall.monitoring.middleware import RequestLogMiddleware
 from landfall.monitoring.router import router as monitoring_router
 from landfall.notifications.router import router as notifications_router
 from landfall.orders.router import router as orders_router
-from landfall.read_threads import start_read_threads
 from landfall.receipts.router import router as receipts_router
 from landfall.referrals.router import router as referrals_router
 from landfall.refunds.router import router as refunds_router
@@ -61,8 +60,7 @@ ROUTERS = (
 
 
 @asynccontextmanager
-async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    start_read_threads(app.state.context.settings)
+async def run_live_hub(app: FastAPI) -> AsyncIterator[None]:
     app.state.live_hub = LiveHub(app.state.context.settings)
     async with app.state.live_hub.run_listener():
         yield
@@ -74,7 +72,7 @@ def create_api() -> FastAPI:
         title="Landfall API",
         version="1.0.0",
         openapi_url=None,
-        lifespan=run_lifespan,
+        lifespan=run_live_hub,
         # OpenTelemetry's spans and logs would record URLs, which hold tokens.
         telemetry={"tracing": False, "metrics": False, "logs": False},
         generate_unique_id_function=lambda route: to_camel(route.name),

@@ -4,23 +4,15 @@ The executor takes less CPU time per call, and has no more threads than there ar
 fewer of them compete for the GIL. A read also never queues behind writes that wait for locks.
 """
 
-import asyncio
 from collections.abc import Awaitable, Callable
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial, wraps
 from typing import ParamSpec, cast
 
 from fastapi import Response
 
-from landfall.settings import Settings
 from landfall.users.dependencies import Reader
 
 P = ParamSpec("P")
-
-
-def start_read_threads(settings: Settings) -> None:
-    executor = ThreadPoolExecutor(settings.database_pool_size, thread_name_prefix="read")
-    asyncio.get_running_loop().set_default_executor(executor)
 
 
 def run_on_read_thread(route: Callable[P, Response]) -> Callable[P, Awaitable[Response]]:

@@ -11,6 +11,7 @@ import re
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import partial
 from http import HTTPStatus
 from weakref import WeakValueDictionary
 
@@ -70,8 +71,8 @@ class CatalogCache:
         async with self._load_locks.setdefault(path, asyncio.Lock()):
             entry = self.find_fresh_entry(path)
             if entry is None:
-                entry = await asyncio.to_thread(self._load_entry, request.scope["route"], load)
-                self._entries[path] = entry
+                load_entry = partial(self._load_entry, request.scope["route"], load)
+                entry = self._entries[path] = await self._database.run_read(load_entry)
         return entry.create_response(request)
 
     def _load_entry(self, route: BaseRoute, load: Loader) -> CacheEntry:
