@@ -113,7 +113,7 @@ function DailyBars({ days }: { days: ReturnType<typeof fillWeek> }) {
                 variant="label"
                 weight={isSelected ? 'extrabold' : 'medium'}
                 color={isSelected ? 'foreground' : 'muted'}
-                className="text-center"
+                className="text-center uppercase"
               >
                 {formatDatePattern(timestamp, 'EEEEE')}
               </Text>
