@@ -93,11 +93,7 @@ export function OneTapPanel({
       }
     >
       {!esim.installedAt && (
-        <Button
-          variant="secondary"
-          label={t('install.guide.markInstalled')}
-          onPress={onInstalled}
-        />
+        <Button variant="link" label={t('install.guide.markInstalled')} onPress={onInstalled} />
       )}
     </IllustratedCard>
   );
