@@ -1,5 +1,7 @@
 import { Platform, useWindowDimensions, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+
 import { CopyButton } from './copy-button';
 import { Text } from './ui/text';
 
@@ -25,8 +27,10 @@ function addBreakOpportunities(value: string): string {
 /** A code or identifier, with its copy button. A long one gets the whole width, below the button. */
 export function DetailRow({ name, value }: { name: string; value: string }) {
   const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const contentWidth = (value.length * CHARACTER_WIDTH + BUTTON_WIDTH) * fontScale;
-  const fitsBesideButton = contentWidth <= width - ROW_PADDING;
+  const fitsBesideButton = !hasLargeText && contentWidth <= width - ROW_PADDING;
+  const copyButton = <CopyButton text={value} name={name} />;
   return (
     <View className="gap-1.5 py-3">
       <View className="flex-row items-center gap-3">
@@ -36,9 +40,10 @@ export function DetailRow({ name, value }: { name: string; value: string }) {
           </Text>
           {fitsBesideButton && <Text style={CODE_STYLE}>{value}</Text>}
         </View>
-        <CopyButton text={value} name={name} />
+        {!hasLargeText && copyButton}
       </View>
       {!fitsBesideButton && <Text style={CODE_STYLE}>{addBreakOpportunities(value)}</Text>}
+      {hasLargeText && copyButton}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
 import type { EsimResponse, PlanInstanceResponse } from '@/lib/api';
@@ -27,12 +28,14 @@ export function TopUpSummary({ esim, ...props }: TopUpSummaryProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const now = useNow();
   const plan = applyClockToPlan(props.plan, now);
   const level = useUsageLevel(plan);
   const nextPlan = esim && findNextPlan(esim, plan);
   const isRunning = isWithinValidity(plan);
   const remaining = t('esims.plan.remaining', { amount: formatters.formatData(plan.remainingMB) });
+  const badge = <PlanStateBadge state={plan.state} />;
   return (
     <>
       <Card className="gap-3">
@@ -45,8 +48,9 @@ export function TopUpSummary({ esim, ...props }: TopUpSummaryProps) {
             <Text variant="caption" color="muted">
               {describeValidity(plan, t, formatters)}
             </Text>
+            {hasLargeText && <View className="flex-row pt-1.5">{badge}</View>}
           </View>
-          <PlanStateBadge state={plan.state} />
+          {!hasLargeText && badge}
         </View>
         {isRunning && (
           <View className="gap-1.5">

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useTheme } from '@/hooks/use-theme';
 import { mergeClassNames } from '@/lib/class-names';
 
@@ -25,6 +26,7 @@ export interface ButtonProps {
   accessibilityLabel?: string;
   variant?: keyof typeof VARIANTS;
   size?: 'regular' | 'small';
+  /** Hidden with large text, where the label needs the width. */
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
@@ -45,6 +47,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { color, className: variantClassName } = VARIANTS[variant];
+  const hasLargeText = useHasLargeText();
   const isSmall = size === 'small' || variant === 'link';
   return (
     <Touchable
@@ -61,10 +64,11 @@ export function Button({
       )}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isLoading && icon && <Icon name={icon} size={18} color={color} isInline />}
+      {!isLoading && !hasLargeText && icon && <Icon name={icon} size={18} color={color} isInline />}
       <Text
         variant="subheading"
         color={color}
+        maxFontSizeMultiplier={1.7}
         className="shrink text-center"
         style={isSmall && { fontSize: 14 }}
       >

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
@@ -9,12 +11,12 @@ import { Touchable } from './touchable';
 
 const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 py-3';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   subtitle?: string;
   /** Shown under the subtitle, for a badge that would leave the text too little width. */
   footer?: ReactNode;
-  /** Shown on a tile at the start. `leading` takes anything else, such as a flag. */
+  /** Shown on a tile at the start, unless the text is large. `leading` takes anything else, such as a flag. */
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;
@@ -42,9 +44,10 @@ export function ListRow({
   disabled,
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? !hasLargeText && <IconTile icon={icon} tone={tone} /> : leading}
       <View className="flex-1">
         <Text weight="semibold">{title}</Text>
         {subtitle ? (

@@ -1,16 +1,14 @@
-import type { ReactNode } from 'react';
-
 import { playSelectionHaptic } from '@/lib/haptics';
 
-import { ListRow } from './list-row';
+import { ListRow, type ListRowProps } from './list-row';
 import { SelectionMark } from './selection-mark';
 import { Touchable } from './touchable';
 
-interface OptionRowProps {
+interface OptionRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'tone' | 'leading'
+> {
   type?: 'radio' | 'checkbox';
-  title: string;
-  subtitle?: string;
-  leading?: ReactNode;
   isSelected: boolean;
   onPress: () => void;
 }

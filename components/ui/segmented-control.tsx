@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string>({
               <Text
                 weight={isSelected ? 'bold' : 'semibold'}
                 color={isSelected ? 'foreground' : 'muted'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.3}
                 className="text-center"
                 style={{ fontSize: 14 }}
               >

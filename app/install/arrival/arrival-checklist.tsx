@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DetailRow } from '@/components/detail-row';
-import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
 import { OptionRow } from '@/components/ui/option-row';
@@ -38,7 +37,8 @@ export function ArrivalChecklist({ esim }: { esim: EsimResponse }) {
             <OptionRow
               type="checkbox"
               title={t(`install.stepTitles.${step}`)}
-              leading={<IconTile icon={icon} tone={isDone(step) ? 'success' : 'neutral'} />}
+              icon={icon}
+              tone={isDone(step) ? 'success' : 'neutral'}
               isSelected={isDone(step)}
               onPress={() => toggleStep(step)}
             />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { OptionRow } from '@/components/ui/option-row';
 import { Sheet } from '@/components/ui/sheet';
@@ -52,7 +51,7 @@ export function PhoneFamilyPicker({ family, onChange }: PhoneFamilyPickerProps) 
               key={option}
               title={t(`install.phones.${option}.name`)}
               subtitle={t(`install.phones.${option}.description`)}
-              leading={<IconTile icon={FAMILY_ICONS[option]} />}
+              icon={FAMILY_ICONS[option]}
               isSelected={option === family}
               onPress={() => {
                 onChange(option);
