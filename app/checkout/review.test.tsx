@@ -101,8 +101,8 @@ test('paying again after a failed order uses a new idempotency key', async () =>
   expect(new Set(getIdempotencyKeys(api)).size).toBe(2);
 });
 
-test('a changed price shows the old and the new total, and opens no payment page', async () => {
-  const { api, device } = await renderReview();
+test('a changed price shows the old and the new total', async () => {
+  const { api } = await renderReview();
   refuseWithNewTotal(api);
 
   await press('Pay €18.00');
@@ -110,6 +110,14 @@ test('a changed price shows the old and the new total, and opens no payment page
   expect(screen.getByLabelText('The total has changed')).toHaveTextContent(
     /Before€18.00.*Now€19.80/,
   );
+});
+
+test('a changed price opens no payment page', async () => {
+  const { api, device } = await renderReview();
+  refuseWithNewTotal(api);
+
+  await press('Pay €18.00');
+
   expect(device.paymentBrowser.openedUrls).toEqual([]);
 });
 

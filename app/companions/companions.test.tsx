@@ -87,17 +87,25 @@ test('an empty form shows the errors of both fields', async () => {
   expect(screen.getAllByRole('alert')).toHaveLength(2);
 });
 
-test("a refused number shows the server's message and keeps the name", async () => {
+async function submitRefusedNumber() {
   const { api } = await renderApp({ path: '/companions' });
   api.refuse('createCompanion', 400, {
     code: 'companion_phone_is_own',
     message: "That's your own number.",
   });
   await press('Add a companion');
-
   await submitForm('Mia', '15123456789');
+}
+
+test("a refused number shows the server's message", async () => {
+  await submitRefusedNumber();
 
   expect(screen.getByRole('alert')).toHaveTextContent("That's your own number.");
+});
+
+test('a refused number keeps the name', async () => {
+  await submitRefusedNumber();
+
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mia');
 });
 
