@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { useFormatters } from '@/hooks/use-formatters';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import {
   getExampleMobileNumber,
   maskPhoneInput,
@@ -27,6 +28,7 @@ interface PhoneFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
 export function PhoneField({ value, onChange, ...props }: PhoneFieldProps) {
   const { t } = useTranslation();
   const { getCountryName } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const callingCode = `+${getCountryCallingCode(value.country)}`;
   return (
@@ -34,6 +36,7 @@ export function PhoneField({ value, onChange, ...props }: PhoneFieldProps) {
       <TextField
         isLeftToRight
         inputMode="tel"
+        maxFontSizeMultiplier={1.3}
         style={{ letterSpacing: 0.8 }}
         placeholder={getExampleMobileNumber(value.country)}
         value={maskPhoneInput(value)}
@@ -48,7 +51,7 @@ export function PhoneField({ value, onChange, ...props }: PhoneFieldProps) {
             onPress={() => setIsSheetOpen(true)}
             className="min-h-11 flex-row items-center gap-2 border-e border-border pe-3"
           >
-            <Flag isoCode={value.country} size={24} />
+            {!hasLargeText && <Flag isoCode={value.country} size={24} />}
             <Text
               variant="subheading"
               maxFontSizeMultiplier={1.3}

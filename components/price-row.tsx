@@ -12,7 +12,7 @@ interface PriceRowProps extends Omit<ComponentProps<typeof ListRow>, 'trailing' 
 /** A list row with a price at its end, or below its text when the text is large. */
 export function PriceRow({ price, ...row }: PriceRowProps) {
   return useHasLargeText() ? (
-    <ListRow {...row} footer={price} />
+    <ListRow {...row} footer={price} hasChevron={false} />
   ) : (
     <ListRow {...row} trailing={<View className={row.onPress && '-me-1.5'}>{price}</View>} />
   );

@@ -17,6 +17,7 @@ import { AccountHero } from './account-hero';
 import { AppearanceRow } from './appearance-row';
 import { LanguageRow } from './language-row';
 import { NotificationsRow } from './notifications-row';
+import { SettingRow } from './setting-row';
 import { SignOutRow } from './sign-out-row';
 
 export function AccountScreen() {
@@ -45,10 +46,10 @@ export function AccountScreen() {
               title={t('account.orders')}
               onPress={() => navigation.navigate('Orders')}
             />
-            <ListRow
+            <SettingRow
               icon="people"
               title={t('account.companions')}
-              value={companionCount ? String(companionCount) : undefined}
+              summary={companionCount ? String(companionCount) : undefined}
               onPress={() => navigation.navigate('Companions')}
             />
           </ListGroup>

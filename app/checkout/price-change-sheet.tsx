@@ -7,6 +7,8 @@ import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { mergeClassNames } from '@/lib/class-names';
 
 import type { PriceChange } from './use-checkout';
 
@@ -19,6 +21,7 @@ interface PriceChangeSheetProps {
 export function PriceChangeSheet({ priceChange, onConfirm, onClose }: PriceChangeSheetProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const hasLargeText = useHasLargeText();
   return (
     <Sheet
       isOpen={priceChange !== undefined}
@@ -28,7 +31,12 @@ export function PriceChangeSheet({ priceChange, onConfirm, onClose }: PriceChang
       {priceChange && (
         <>
           <Text color="muted">{t('checkout.priceChange.message')}</Text>
-          <Card className="flex-row items-center justify-around bg-background">
+          <Card
+            className={mergeClassNames(
+              'items-center justify-around bg-background',
+              !hasLargeText && 'flex-row',
+            )}
+          >
             <View accessible className="items-center">
               <Text variant="caption" color="muted">
                 {t('checkout.priceChange.before')}
@@ -37,7 +45,7 @@ export function PriceChangeSheet({ priceChange, onConfirm, onClose }: PriceChang
                 {formatMoney(priceChange.oldTotalCents)}
               </Text>
             </View>
-            <Icon name="arrow-forward" color="muted" />
+            <Icon name={hasLargeText ? 'arrow-down' : 'arrow-forward'} color="muted" />
             <View accessible className="items-center">
               <Text variant="caption" color="muted">
                 {t('checkout.priceChange.now')}

@@ -7,16 +7,18 @@ import { CompanionFormSheet } from '@/components/companion-form-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { NavyGradient } from '@/components/ui/navy-gradient';
 import { Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { CompanionResponse } from '@/lib/api';
 import { formatPhoneNumber } from '@/lib/phone-number';
 
 export function CompanionProfileCard({ companion }: { companion: CompanionResponse }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <View className="flex-row items-center gap-3 overflow-hidden rounded-2xl px-4 py-5">
       <NavyGradient />
-      <CompanionAvatar name={companion.name} size={48} />
+      {!hasLargeText && <CompanionAvatar name={companion.name} size={48} />}
       <View className="flex-1">
         <Text
           role="heading"

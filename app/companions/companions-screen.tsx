@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useListCompanionsQuery } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation';
 import { formatPhoneNumber } from '@/lib/phone-number';
@@ -21,6 +22,7 @@ import { formatPhoneNumber } from '@/lib/phone-number';
 export function CompanionsScreen({ navigation }: ScreenProps<'Companions'>) {
   const { t } = useTranslation();
   const query = useListCompanionsQuery();
+  const hasLargeText = useHasLargeText();
   const [isFormOpen, setIsFormOpen] = useState(false);
   const addButton = (
     <Button icon="add" label={t('companions.add')} onPress={() => setIsFormOpen(true)} />
@@ -48,7 +50,7 @@ export function CompanionsScreen({ navigation }: ScreenProps<'Companions'>) {
                 {items.map(({ id, name, phone, claimStatus }) => (
                   <ListRow
                     key={id}
-                    leading={<CompanionAvatar name={name} />}
+                    leading={!hasLargeText && <CompanionAvatar name={name} />}
                     title={name}
                     subtitle={formatPhoneNumber(phone)}
                     footer={claimStatus !== 'noPlan' && <ClaimStatusBadge status={claimStatus} />}

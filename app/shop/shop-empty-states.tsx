@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
 import { MIN_TRIP_COUNTRY_COUNT } from './trip/trip-comparison';
 import { useCountryListFormatter } from './use-country-list-formatter';
@@ -13,10 +14,11 @@ interface EmptySegmentProps {
 
 export function EmptySegment({ isRefreshing, onRefresh }: EmptySegmentProps) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   return (
     <EmptyState
       icon="globe-outline"
-      size={112}
+      size={isShortScreen ? 56 : 112}
       title={t('shop.empty.title')}
       message={t('shop.empty.message')}
     >
