@@ -23,8 +23,8 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
       value={value}
       onChangeText={onChangeText}
       maxLength={MAX_QUERY_LENGTH}
-      // A placeholder neither wraps nor shrinks.
-      maxFontSizeMultiplier={1.1}
+      // The placeholder does not wrap, so it grows less than typed text.
+      maxFontSizeMultiplier={value === '' ? 1.1 : 1.6}
       autoCorrect={false}
       autoCapitalize="none"
       returnKeyType="search"
