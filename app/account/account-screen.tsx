@@ -17,7 +17,6 @@ import { AccountHero } from './account-hero';
 import { AppearanceRow } from './appearance-row';
 import { LanguageRow } from './language-row';
 import { NotificationsRow } from './notifications-row';
-import { SettingRow } from './setting-row';
 import { SignOutRow } from './sign-out-row';
 
 export function AccountScreen() {
@@ -46,10 +45,10 @@ export function AccountScreen() {
               title={t('account.orders')}
               onPress={() => navigation.navigate('Orders')}
             />
-            <SettingRow
+            <ListRow
               icon="people"
               title={t('account.companions')}
-              summary={companionCount ? String(companionCount) : undefined}
+              value={companionCount ? String(companionCount) : undefined}
               onPress={() => navigation.navigate('Companions')}
             />
           </ListGroup>

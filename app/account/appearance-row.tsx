@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/ui/icon-tile';
 import { useStoredValue } from '@/hooks/use-stored-value';
 import { appearancePreference } from '@/lib/store/preferences';
 
@@ -24,7 +23,7 @@ export function AppearanceRow() {
         value,
         title: t(`account.appearance.${value}`),
         subtitle: value === 'system' ? t('account.appearance.systemHint') : undefined,
-        leading: <IconTile icon={icon} />,
+        icon,
       }))}
       value={preference}
       onChange={setPreference}

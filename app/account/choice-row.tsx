@@ -13,7 +13,7 @@ interface ChoiceRowProps<Value> {
   title: string;
   /** Describes the current choice in the row. */
   summary: string;
-  options: { value: Value; title: string; subtitle?: string; leading?: ReactNode }[];
+  options: { value: Value; title: string; subtitle?: string; icon?: IconName }[];
   value: Value;
   onChange: (value: Value) => void;
   /** Shown in the sheet, above the options. */

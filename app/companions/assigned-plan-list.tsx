@@ -8,7 +8,6 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { AssignedPlan, ClaimStatus, CompanionResponse } from '@/lib/api';
 
 function getPlanStatus(plan: AssignedPlan, claimStatus: ClaimStatus): CompanionPlanStatus {
@@ -22,7 +21,6 @@ export function AssignedPlanList({ companion }: { companion: CompanionResponse }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatDays, formatPlanTitle } = useFormatters();
-  const hasLargeText = useHasLargeText();
   if (companion.plans.length === 0) {
     return (
       <EmptyState
@@ -38,16 +36,13 @@ export function AssignedPlanList({ companion }: { companion: CompanionResponse }
       <ListGroup>
         {companion.plans.map((plan) => {
           const status = getPlanStatus(plan, companion.claimStatus);
-          const badge = <ClaimStatusBadge status={status} />;
           return (
             <ListRow
               key={plan.orderId}
               leading={<DestinationIcon destination={plan.destination} size={40} />}
               title={formatPlanTitle(plan)}
               subtitle={`${formatDays(plan.validityDays)} · ${formatDate(plan.createdAt)}`}
-              footer={hasLargeText && badge}
-              trailing={!hasLargeText && badge}
-              hasChevron={false}
+              footer={<ClaimStatusBadge status={status} />}
               accessibilityLabel={`${formatPlanTitle(plan)}, ${t(`companions.status.${status}`)}`}
               onPress={() => navigation.navigate('OrderDetail', { orderId: plan.orderId })}
             />

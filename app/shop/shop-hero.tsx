@@ -21,13 +21,7 @@ export function ShopHero({ searchText, onChangeSearchText }: ShopHeroProps) {
   const isCollapsed = isKeyboardVisible || searchText !== '';
   const isShortScreen = useIsShortScreen();
   const title = (
-    <Text
-      role="heading"
-      variant="title"
-      color="white"
-      maxFontSizeMultiplier={1.2}
-      className="shrink"
-    >
+    <Text role="heading" variant="title" color="white" className="shrink">
       {t('shop.title')}
     </Text>
   );

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { Divider } from '@/components/ui/divider';
 import type { IconName } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
 import { OptionRow } from '@/components/ui/option-row';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Sheet } from '@/components/ui/sheet';
@@ -84,12 +83,8 @@ export function EstimateSheet({ isOpen, onClose, renderAction }: EstimateSheetPr
             subtitle={t(`shop.estimate.assumptions.${id}`, {
               data: formatData(DAILY_MB_BY_HABIT[id]),
             })}
-            leading={
-              <IconTile
-                icon={HABIT_ICONS[id]}
-                tone={habitIds.includes(id) ? 'accent' : 'neutral'}
-              />
-            }
+            icon={HABIT_ICONS[id]}
+            tone={habitIds.includes(id) ? 'accent' : 'neutral'}
             isSelected={habitIds.includes(id)}
             onPress={() => setHabitIds(toggleItem(habitIds, id))}
           />
