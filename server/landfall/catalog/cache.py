@@ -13,7 +13,6 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import partial
 from http import HTTPStatus
-from weakref import WeakValueDictionary
 
 from fastapi import Request, Response
 from pydantic_core import to_json
@@ -59,21 +58,30 @@ class CatalogCache:
     def __init__(self, database: Database) -> None:
         self._database = database
         self._entries: dict[str, CacheEntry] = {}
-        self._load_locks: WeakValueDictionary[str, asyncio.Lock] = WeakValueDictionary()
+        self._refresh_tasks: dict[str, asyncio.Task[CacheEntry]] = {}
 
     def find_fresh_entry(self, path: str) -> CacheEntry | None:
         entry = self._entries.get(path)
         return entry if entry and entry.is_fresh() else None
 
     async def load_response(self, request: Request, load: Loader) -> Response:
-        """Answer a cache miss. Requests that miss together share one `load`."""
-        path = request.scope["path"]
-        async with self._load_locks.setdefault(path, asyncio.Lock()):
-            entry = self.find_fresh_entry(path)
-            if entry is None:
-                load_entry = partial(self._load_entry, request.scope["route"], load)
-                entry = self._entries[path] = await self._database.run_read(load_entry)
+        """Answer a cache miss. Requests that miss together share one `load`.
+
+        They await one task, because a lock would release only one of them per event loop iteration.
+        """
+        path, route = request.scope["path"], request.scope["route"]
+        if path not in self._refresh_tasks:
+            self._refresh_tasks[path] = asyncio.create_task(self._refresh_entry(path, route, load))
+        entry = await asyncio.shield(self._refresh_tasks[path])
         return entry.create_response(request)
+
+    async def _refresh_entry(self, path: str, route: BaseRoute, load: Loader) -> CacheEntry:
+        try:
+            entry = await self._database.run_read(partial(self._load_entry, route, load))
+            self._entries[path] = entry
+            return entry
+        finally:
+            del self._refresh_tasks[path]
 
     def _load_entry(self, route: BaseRoute, load: Loader) -> CacheEntry:
         with self._database.connect() as connection:

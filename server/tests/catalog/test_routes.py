@@ -90,6 +90,14 @@ def test_unknown_destination_is_not_found(client, destination_id):
     assert client.get(f"/v1/destinations/{destination_id}/plans").status_code == 404
 
 
+def test_failed_load_is_not_cached(client, context):
+    client.get("/v1/destinations/de/plans")
+    with context.database.begin() as session:
+        store_packages(session, [build_package("de")])
+
+    assert client.get("/v1/destinations/de/plans").status_code == 200
+
+
 def test_matching_etag_gets_no_body_even_after_a_reload(client, time_machine):
     etag = client.get("/v1/destinations").headers["ETag"]
     time_machine.shift(60)
