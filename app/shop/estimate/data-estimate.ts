@@ -10,7 +10,7 @@ export const HABIT_IDS = [
 
 export type HabitId = (typeof HABIT_IDS)[number];
 
-/** For the durations in `shop.estimate.assumptions`. docs/shopping.md lists the sources. */
+/** Assumed, not measured, for the durations in `shop.estimate.assumptions`. */
 export const DAILY_MB_BY_HABIT: Record<HabitId, number> = {
   maps: 50,
   browsing: 100,
