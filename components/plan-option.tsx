@@ -8,7 +8,9 @@ import { playSelectionHaptic } from '@/lib/haptics';
 import { formatNetworks, getCentsPerGigabyte } from '@/lib/plans';
 
 import { Badge } from './ui/badge';
+import { Card } from './ui/card';
 import { SelectionMark } from './ui/selection-mark';
+import { SkeletonBlock } from './ui/skeleton';
 import { Text } from './ui/text';
 import { Touchable } from './ui/touchable';
 
@@ -104,4 +106,19 @@ export function PlanOption({ plan, isSelected, onSelect, badge }: PlanOptionProp
       ) : null}
     </Touchable>
   );
+}
+
+/** The shapes of `count` options, for use inside a `Skeleton`. */
+export function PlanOptionBlocks({ count }: { count: number }) {
+  return Array.from({ length: count }, (_, index) => (
+    <Card key={index} className="flex-row gap-3">
+      <SkeletonBlock className="h-[22px] w-[22px] rounded-full" />
+      <View className="flex-1 gap-3">
+        <SkeletonBlock className="h-5 w-1/2" />
+        <SkeletonBlock className="h-6 w-3/4 rounded-full" />
+        <SkeletonBlock className="h-3.5 w-2/3" />
+      </View>
+      <SkeletonBlock className="h-5 w-14" />
+    </Card>
+  ));
 }

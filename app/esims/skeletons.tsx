@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { PlanOptionBlocks } from '@/components/plan-option';
 import { Card } from '@/components/ui/card';
 import { ListSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 
@@ -87,17 +88,7 @@ export function TopUpChoiceSkeleton() {
         <SkeletonBlock className="h-4 w-1/3" />
         <SkeletonBlock className="h-3 w-5/6" />
       </View>
-      {Array.from({ length: 3 }, (_, index) => (
-        <Card key={index} className="flex-row gap-3">
-          <SkeletonBlock className="h-6 w-6 rounded-full" />
-          <View className="flex-1 gap-3">
-            <SkeletonBlock className="h-6 w-1/2" />
-            <SkeletonBlock className="h-5 w-3/4" />
-            <SkeletonBlock className="h-3 w-2/3" />
-          </View>
-          <SkeletonBlock className="h-6 w-14" />
-        </Card>
-      ))}
+      <PlanOptionBlocks count={3} />
     </Skeleton>
   );
 }

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PlanOption } from '@/components/plan-option';
+import { PlanOption, PlanOptionBlocks } from '@/components/plan-option';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
@@ -83,17 +83,7 @@ export function PlanPickerSkeleton() {
   return (
     <Skeleton>
       <SkeletonBlock className="mx-1 my-2.5 h-4 w-32" />
-      {Array.from({ length: 4 }, (_, index) => (
-        <Card key={index} className="flex-row gap-3">
-          <SkeletonBlock className="h-[22px] w-[22px] rounded-full" />
-          <View className="flex-1 gap-3">
-            <SkeletonBlock className="h-5 w-1/2" />
-            <SkeletonBlock className="h-6 w-3/4 rounded-full" />
-            <SkeletonBlock className="h-3.5 w-2/3" />
-          </View>
-          <SkeletonBlock className="h-5 w-14" />
-        </Card>
-      ))}
+      <PlanOptionBlocks count={4} />
     </Skeleton>
   );
 }
